@@ -1,0 +1,26 @@
+import { z } from "zod";
+import type { Endpoint } from "./contract";
+import { id, nothing } from "./fields";
+
+const aboutUser = { params: z.object({ userId: id }), response: nothing };
+
+export const putContact = {
+	method: "PUT",
+	path: "/contacts/:userId",
+	...aboutUser,
+} satisfies Endpoint;
+
+/** Leaves a block in place. */
+export const dropContact = {
+	method: "DELETE",
+	path: "/contacts/:userId",
+	...aboutUser,
+} satisfies Endpoint;
+
+export const putBlock = { method: "PUT", path: "/blocks/:userId", ...aboutUser } satisfies Endpoint;
+
+export const dropBlock = {
+	method: "DELETE",
+	path: "/blocks/:userId",
+	...aboutUser,
+} satisfies Endpoint;

@@ -1,0 +1,29 @@
+import { z } from "zod";
+
+/** Every refusal the server can give, with its HTTP status and the words a person sees. */
+export const REFUSALS = {
+	invalid_request: { status: 400, message: "That request wasn't understood." },
+	unauthorized: { status: 401, message: "Your session has ended." },
+	cannot_deliver: { status: 403, message: "Cannot deliver" },
+	not_a_member: { status: 403, message: "You aren't in this conversation." },
+	not_found: { status: 404, message: "That no longer exists." },
+	unknown_user: { status: 404, message: "No user with this ID" },
+	conflict: { status: 409, message: "That ID is already in use." },
+	too_late: { status: 409, message: "A message can be deleted for everyone only within an hour." },
+	account_gone: { status: 410, message: "This account no longer exists." },
+	too_large: { status: 413, message: "That is too large to send." },
+	version_mismatch: { status: 426, message: "This app and its server are different versions." },
+	rate_limited: { status: 429, message: "Too many tries. Wait a moment, then try again." },
+	internal: { status: 500, message: "The server had a problem. Try again." },
+} as const satisfies Record<string, { status: number; message: string }>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const refusalSchema = z.object({
+	error: z.object({
+		code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+		message: z.string(),
+	}),
+});
+
+export type RefusalBody = z.infer<typeof refusalSchema>;
