@@ -1,0 +1,36 @@
+import type { AvatarPicker, Clipboard, Haptics, Launcher, Sharing } from "./interaction";
+import type { BackgroundConnection, Notifier, PushGateway, WakeSource } from "./notifications";
+import type { Biometrics, ScreenGuard } from "./protection";
+import type { Sodium } from "./sodium";
+import type { KeyValueStorage, SecretStorage } from "./storage";
+import type { Clock, Lifecycle, LogSink, NetworkMonitor } from "./system";
+
+/** What one profile's messenger needs, with or without a screen. */
+export interface ClientPorts {
+	serverUrl: string;
+	sodium: Sodium;
+	/** For ids only. Keys and nonces come from sodium. */
+	randomBytes(length: number): Uint8Array;
+	openStorage(name: string): KeyValueStorage;
+	secrets: SecretStorage;
+	network: NetworkMonitor;
+	clock: Clock;
+	log: LogSink;
+}
+
+/** All that an entry point hands to the app. */
+export interface Device extends ClientPorts {
+	platform: "ios" | "android";
+	lifecycle: Lifecycle;
+	biometrics: Biometrics;
+	screenGuard: ScreenGuard;
+	notifier: Notifier;
+	openPushGateway(ownConnection: WakeSource): PushGateway;
+	/** Null where the system allows no such thing, as on iOS. */
+	backgroundConnection: BackgroundConnection | null;
+	clipboard: Clipboard;
+	sharing: Sharing;
+	haptics: Haptics;
+	launcher: Launcher;
+	avatarPicker: AvatarPicker;
+}
