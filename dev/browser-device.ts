@@ -1,0 +1,45 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import { createAvatarPicker } from "@/device/avatar-picker";
+import { clipboard, launcher } from "@/device/interaction";
+import { createSodium } from "@/device/sodium";
+import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
+import type { Device } from "@/src/ports/device";
+import { biometrics } from "./stand-ins/biometrics";
+import { backgroundConnection, screenGuard } from "./stand-ins/indicators";
+import { createNotificationPermission } from "./stand-ins/notification-permission";
+import { createNotifier } from "./stand-ins/notifier";
+import { openFakePushGateway } from "./stand-ins/push-gateway";
+import { createSecrets } from "./stand-ins/secrets";
+import { sharing } from "./stand-ins/sharing";
+import { tabSetting } from "./tab-setting";
+
+/** The phone's own adapters where they work in a browser, and stand-ins for the rest. */
+export function createBrowserDevice(): Device {
+	const name = tabSetting("device") ?? "first";
+	const platform = tabSetting("platform") === "ios" ? "ios" : "android";
+	const permission = createNotificationPermission(name, tabSetting("notifications") === "denied");
+
+	return {
+		platform,
+		serverUrl:
+			tabSetting("server") ?? process.env.EXPO_PUBLIC_SERVER_URL ?? "http://127.0.0.1:4000",
+		sodium: createSodium(),
+		randomBytes,
+		openStorage: (database) => createAsyncStorage(`${name}/${database}`),
+		network,
+		clock,
+		log,
+		lifecycle,
+		clipboard,
+		avatarPicker: createAvatarPicker((uri) => URL.revokeObjectURL(uri)),
+		launcher: { ...launcher, openSettings: permission.openSettings },
+		secrets: createSecrets(name),
+		biometrics,
+		screenGuard,
+		notifier: createNotifier(permission),
+		openPushGateway: openFakePushGateway,
+		backgroundConnection: platform === "android" ? backgroundConnection : null,
+		sharing,
+		haptics: { play() {} },
+	};
+}

@@ -1,0 +1,16 @@
+import type { BackgroundConnection } from "@/src/ports/notifications";
+import type { ScreenGuard } from "@/src/ports/protection";
+
+// A browser can do neither of these. Each sets an attribute on <html>, where a test can see it.
+async function indicate(attribute: string, isOn: boolean): Promise<void> {
+	document.documentElement.toggleAttribute(attribute, isOn);
+}
+
+export const screenGuard: ScreenGuard = {
+	setCaptureBlocked: (isBlocked) => indicate("data-capture-blocked", isBlocked),
+};
+
+export const backgroundConnection: BackgroundConnection = {
+	start: () => indicate("data-background-connection", true),
+	stop: () => indicate("data-background-connection", false),
+};

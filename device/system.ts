@@ -1,0 +1,38 @@
+import { getRandomValues } from "expo-crypto";
+import { addNetworkStateListener } from "expo-network";
+import { AppState, type AppStateStatus } from "react-native";
+import type { AppPhase, Clock, Lifecycle, LogSink, NetworkMonitor } from "@/src/ports/system";
+
+// Not getRandomBytes, which can fall back to Math.random in a development build.
+export function randomBytes(length: number): Uint8Array {
+	return getRandomValues(new Uint8Array(length));
+}
+
+export const clock: Clock = {
+	now: () => Date.now(),
+	monotonic: () => performance.now(),
+};
+
+export const network: NetworkMonitor = {
+	onChange(listener) {
+		const subscription = addNetworkStateListener(({ isConnected }) =>
+			listener(isConnected !== false),
+		);
+		return () => subscription.remove();
+	},
+};
+
+function toPhase(state: AppStateStatus): AppPhase {
+	return state === "active" || state === "background" ? state : "inactive";
+}
+
+export const lifecycle: Lifecycle = {
+	phase: () => toPhase(AppState.currentState),
+	onChange(listener) {
+		const subscription = AppState.addEventListener("change", (state) => listener(toPhase(state)));
+		return () => subscription.remove();
+	},
+};
+
+// biome-ignore lint/suspicious/noConsole: this is the app's one way to the system log
+export const log: LogSink = (level, line) => console[level](line);
