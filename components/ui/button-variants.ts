@@ -1,0 +1,11 @@
+import type { ColorName } from "@/theme";
+
+export type ButtonVariant = "primary" | "secondary" | "plain" | "danger" | "dangerSoft";
+
+export const buttonVariants: Record<ButtonVariant, { surface?: ColorName; content: ColorName }> = {
+	primary: { surface: "ink", content: "onInk" },
+	secondary: { surface: "fill", content: "text" },
+	plain: { content: "text" },
+	danger: { surface: "danger", content: "onDanger" },
+	dangerSoft: { surface: "dangerSoft", content: "danger" },
+};

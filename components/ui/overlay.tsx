@@ -1,0 +1,82 @@
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, {
+	Easing,
+	useAnimatedStyle,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radius, size, space, themedStyles } from "@/theme";
+
+const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
+const RISE = { bottom: 160, center: 16 };
+
+interface OverlayProps {
+	/** The accessible name. */
+	label: string;
+	placement: "bottom" | "center";
+	onClose: () => void;
+	children: ReactNode;
+}
+
+/**
+ * The panel and scrim of sheets and dialogs. Modal confines the focus and answers Back and Escape;
+ * it is drawn by its screen, so it goes when the lock takes that screen away.
+ */
+export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
+	const styles = useStyles();
+	const { top, bottom } = useSafeAreaInsets();
+	const arrival = useSharedValue(0);
+	useEffect(() => arrival.set(withTiming(1, ARRIVAL)), [arrival]);
+	const fade = useAnimatedStyle(() => ({ opacity: arrival.get() }));
+	const rise = useAnimatedStyle(() => ({
+		transform: [{ translateY: (1 - arrival.get()) * RISE[placement] }],
+	}));
+	const margins = { marginTop: top + space.xl, marginBottom: Math.max(bottom, space.sm) };
+
+	return (
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={label}
+			onRequestClose={onClose}
+		>
+			<KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[placement]]}>
+				<Animated.View onAccessibilityEscape={onClose} style={[styles.panel, margins, rise]}>
+					<ScrollView
+						bounces={false}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.content}
+					>
+						{children}
+					</ScrollView>
+				</Animated.View>
+				<Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fade]}>
+					<Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+				</Animated.View>
+			</KeyboardAvoidingView>
+		</Modal>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	stage: { flex: 1, alignItems: "center" },
+	bottom: { justifyContent: "flex-end", paddingHorizontal: space.sm },
+	center: { justifyContent: "center", paddingHorizontal: space.xl },
+	scrim: { backgroundColor: colors.scrim },
+	panel: {
+		zIndex: 1,
+		flexShrink: 1,
+		width: "100%",
+		maxWidth: size.readable,
+		overflow: "hidden",
+		borderRadius: radius.card + space.sm,
+		borderWidth: StyleSheet.hairlineWidth,
+		borderColor: colors.line,
+		backgroundColor: colors.raised,
+	},
+	content: { gap: space.md, padding: space.lg },
+}));

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { space } from "@/theme";
+import { IconButton } from "./icon-button";
+import { Overlay } from "./overlay";
+import { Text } from "./text";
+
+interface SheetProps {
+	title: string;
+	onClose: () => void;
+	children: ReactNode;
+}
+
+/** Open for as long as it is rendered. Close it before opening a dialog: iOS shows one at a time. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+	return (
+		<Overlay label={title} placement="bottom" onClose={onClose}>
+			<View style={styles.top}>
+				<Text role="heading" variant="heading" style={styles.title}>
+					{title}
+				</Text>
+				<IconButton label="Close" icon="close" onPress={onClose} />
+			</View>
+			{children}
+		</Overlay>
+	);
+}
+
+const styles = StyleSheet.create({
+	top: { flexDirection: "row", alignItems: "center", gap: space.md, paddingStart: space.sm },
+	title: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { radius, themedStyles } from "@/theme";
+
+const THUMB = 24;
+const TRAVEL = 20;
+const RIM = 3;
+
+/** The picture of a switch. Its whole row is the control, so the target is large. */
+export function Toggle({ isOn }: { isOn: boolean }): ReactElement {
+	const styles = useStyles();
+	const slide = useAnimatedStyle(() => ({
+		transform: [{ translateX: withTiming(isOn ? TRAVEL : 0, { duration: 160 }) }],
+	}));
+	return (
+		<View style={[styles.track, isOn && styles.trackOn]}>
+			<Animated.View style={[styles.thumb, slide]} />
+		</View>
+	);
+}
+
+const useStyles = themedStyles((colors) => ({
+	track: {
+		width: THUMB + TRAVEL + 2 * RIM,
+		padding: RIM,
+		borderRadius: radius.pill,
+		backgroundColor: colors.outline,
+	},
+	trackOn: { backgroundColor: colors.accent },
+	thumb: { width: THUMB, height: THUMB, borderRadius: radius.pill, backgroundColor: colors.onInk },
+}));
