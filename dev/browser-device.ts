@@ -1,7 +1,7 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import sodium from "libsodium-wrappers-sumo";
 import { createAvatarPicker } from "@/device/avatar-picker";
 import { clipboard, launcher } from "@/device/interaction";
-import { createSodium } from "@/device/sodium";
 import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
 import type { Device } from "@/src/ports/device";
 import { biometrics } from "./stand-ins/biometrics";
@@ -14,7 +14,8 @@ import { sharing } from "./stand-ins/sharing";
 import { tabSetting } from "./tab-setting";
 
 /** The phone's own adapters where they work in a browser, and stand-ins for the rest. */
-export function createBrowserDevice(): Device {
+export async function createBrowserDevice(): Promise<Device> {
+	await sodium.ready;
 	const name = tabSetting("device") ?? "first";
 	const platform = tabSetting("platform") === "ios" ? "ios" : "android";
 	const permission = createNotificationPermission(name, tabSetting("notifications") === "denied");
@@ -23,7 +24,7 @@ export function createBrowserDevice(): Device {
 		platform,
 		serverUrl:
 			tabSetting("server") ?? process.env.EXPO_PUBLIC_SERVER_URL ?? "http://127.0.0.1:4000",
-		sodium: createSodium(),
+		sodium,
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),
 		network,
@@ -31,7 +32,7 @@ export function createBrowserDevice(): Device {
 		log,
 		lifecycle,
 		clipboard,
-		avatarPicker: createAvatarPicker((uri) => URL.revokeObjectURL(uri)),
+		avatarPicker: createAvatarPicker(() => {}),
 		launcher: { ...launcher, openSettings: permission.openSettings },
 		secrets: createSecrets(name),
 		biometrics,

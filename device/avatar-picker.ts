@@ -1,36 +1,42 @@
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 import type { AvatarPicker } from "@/src/ports/interaction";
+import { flattenOnWhite } from "./flatten-png";
 
-const AVATAR_SIDE = 320;
+// Even pure noise stays under MAX_AVATAR_BYTES at this size and quality.
+const AVATAR_SIDE = 384;
+const JPEG_QUALITY = 0.8;
 
-export function createAvatarPicker(discardFile: (uri: string) => void): AvatarPicker {
+async function centreSquare(uri: string): Promise<ImageRef> {
+	const editor = ImageManipulator.manipulate(uri);
+	// Measured after decoding, which turns the photo upright.
+	const { width, height } = await editor.renderAsync();
+	const side = Math.min(width, height);
+	const originX = Math.floor((width - side) / 2);
+	const originY = Math.floor((height - side) / 2);
+	editor.crop({ originX, originY, width: side, height: side });
+	if (side > AVATAR_SIDE) editor.resize({ width: AVATAR_SIDE, height: AVATAR_SIDE });
+	return editor.renderAsync();
+}
+
+// Encoding starts from bare pixels, so none of the photo's metadata comes along.
+async function encode(image: ImageRef, format: SaveFormat): Promise<string> {
+	const { base64 } = await image.saveAsync({ format, compress: JPEG_QUALITY, base64: true });
+	if (!base64) throw new Error("The image was saved without its base64");
+	return base64;
+}
+
+export function createAvatarPicker(deleteCopies: () => void): AvatarPicker {
 	return {
 		async pick() {
-			const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
-			const uri = assets?.[0]?.uri;
-			if (!uri) return null;
 			try {
-				const photo = await ImageManipulator.manipulate(uri).renderAsync();
-				const side = Math.min(photo.width, photo.height);
-				const square = await ImageManipulator.manipulate(uri)
-					.crop({
-						originX: Math.floor((photo.width - side) / 2),
-						originY: Math.floor((photo.height - side) / 2),
-						width: side,
-						height: side,
-					})
-					.resize({ width: AVATAR_SIDE, height: AVATAR_SIDE })
-					.renderAsync();
-				const saved = await square.saveAsync({
-					format: SaveFormat.JPEG,
-					compress: 0.8,
-					base64: true,
-				});
-				discardFile(saved.uri);
-				return saved.base64 ?? null;
+				const { assets } = await launchImageLibraryAsync({ allowsEditing: true, aspect: [1, 1] });
+				if (!assets?.[0]) return null;
+				const png = flattenOnWhite(await encode(await centreSquare(assets[0].uri), SaveFormat.PNG));
+				const opaque = ImageManipulator.manipulate(`data:image/png;base64,${png}`);
+				return await encode(await opaque.renderAsync(), SaveFormat.JPEG);
 			} finally {
-				discardFile(uri);
+				deleteCopies();
 			}
 		},
 	};

@@ -1,0 +1,72 @@
+import type { ExpoConfig } from "expo/config";
+
+const APP_ID = "app.alcove.messenger";
+const DEEP_GREEN = "#06301F";
+
+const config: ExpoConfig = {
+	name: "Alcove",
+	slug: "alcove",
+	scheme: "alcove",
+	platforms: ["ios", "android"],
+	orientation: "portrait",
+	userInterfaceStyle: "automatic",
+	icon: "./assets/icon.png",
+	experiments: { reactCompiler: true },
+	ios: {
+		bundleIdentifier: APP_ID,
+		infoPlist: {
+			// The local network is for development builds. A release accepts only an https server.
+			NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+		},
+	},
+	android: {
+		package: APP_ID,
+		allowBackup: false,
+		adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: DEEP_GREEN },
+		// For the background connection. Libraries bring the rest; docs/phone.md gives each its reason.
+		permissions: ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_REMOTE_MESSAGING", "WAKE_LOCK"],
+		blockedPermissions: [
+			"android.permission.ACCESS_WIFI_STATE",
+			"android.permission.READ_EXTERNAL_STORAGE",
+			"android.permission.READ_MEDIA_IMAGES",
+			"android.permission.RECEIVE_BOOT_COMPLETED",
+			"android.permission.SYSTEM_ALERT_WINDOW",
+			"android.permission.WRITE_EXTERNAL_STORAGE",
+			"com.google.android.c2dm.permission.RECEIVE",
+		],
+	},
+	plugins: [
+		// First, so that it runs after expo-notifications: a plugin's edits apply in reverse order.
+		"./plugins/no-apple-push.ts",
+		"./plugins/no-ios-backup.ts",
+		"./plugins/messaging-service.ts",
+		"expo-router",
+		"expo-secure-store",
+		["expo-dev-client", { addGeneratedScheme: false }],
+		["expo-build-properties", { android: { usesCleartextTraffic: false } }],
+		["expo-notifications", { icon: "./assets/notification-icon.png", color: DEEP_GREEN }],
+		[
+			"expo-local-authentication",
+			{ faceIDPermission: "Alcove uses Face ID to unlock without your PIN." },
+		],
+		[
+			"expo-image-picker",
+			{
+				photosPermission: "Alcove uses the photo you choose as your profile picture.",
+				cameraPermission: false,
+				microphonePermission: false,
+			},
+		],
+		[
+			"expo-splash-screen",
+			{
+				image: "./assets/splash-icon.png",
+				imageWidth: 160,
+				backgroundColor: "#FFFFFF",
+				dark: { image: "./assets/splash-icon-dark.png", backgroundColor: "#000000" },
+			},
+		],
+	],
+};
+
+export default config;

@@ -1,0 +1,44 @@
+import { createAsyncStorage } from "@react-native-async-storage/async-storage";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { mountApp } from "@/components/root";
+import { createAvatarPicker } from "@/device/avatar-picker";
+import { backgroundConnection } from "@/device/background-connection";
+import { biometrics } from "@/device/biometrics";
+import { clipboard, haptics, launcher, sharing } from "@/device/interaction";
+import { createNotifier } from "@/device/notifier";
+import { deletePhotoCopies } from "@/device/photo-copies";
+import { openPushGateway } from "@/device/push-gateway";
+import { screenGuard } from "@/device/screen-guard";
+import { secrets } from "@/device/secrets";
+import { serverUrlFor } from "@/device/server-url";
+import { sodium } from "@/device/sodium";
+import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
+
+const isAndroid = Platform.OS === "android";
+
+mountApp({
+	platform: isAndroid ? "android" : "ios",
+	serverUrl: serverUrlFor({
+		configuredUrl: process.env.EXPO_PUBLIC_SERVER_URL,
+		bundlerAddress: Constants.expoConfig?.hostUri,
+	}),
+	sodium,
+	randomBytes,
+	openStorage: createAsyncStorage,
+	secrets,
+	network,
+	clock,
+	log,
+	lifecycle,
+	biometrics,
+	screenGuard,
+	notifier: createNotifier(),
+	openPushGateway,
+	backgroundConnection: isAndroid ? backgroundConnection : null,
+	clipboard,
+	sharing,
+	haptics,
+	launcher,
+	avatarPicker: createAvatarPicker(deletePhotoCopies),
+});
