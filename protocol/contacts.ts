@@ -24,3 +24,10 @@ export const dropBlock = {
 	path: "/blocks/:userId",
 	...aboutUser,
 } satisfies Endpoint;
+
+/** For a device that has kept its keys but lost its data. */
+export const listContacts = {
+	method: "GET",
+	path: "/contacts",
+	response: z.object({ contactIds: z.array(id), blockedIds: z.array(id) }),
+} satisfies Endpoint;
