@@ -1,0 +1,62 @@
+import { REFUSALS, type RefusalCode } from "@alcove/protocol/errors";
+import type { z } from "zod";
+
+/** What can go wrong on the device, in the words a person sees. */
+const FAILURES = {
+	invalid_input: "That can't be used.",
+	offline: "Can't reach the server. Check your connection and try again.",
+	timeout: "The server is taking too long. Try again.",
+	bad_response: "The server's answer wasn't understood. Try again.",
+	storage_failed: "This phone's storage didn't respond. Check its free space and try again.",
+	store_damaged: "The chats saved on this phone can't be read.",
+	store_too_new: "These chats were saved by a newer version of Alcove. Update to open them.",
+	migration_failed: "Your chats couldn't be updated for this version. Nothing was changed.",
+	closed: "This account is no longer open.",
+} as const;
+
+export type ErrorCode = RefusalCode | keyof typeof FAILURES;
+
+const RETRYABLE: ReadonlySet<ErrorCode> = new Set([
+	"offline",
+	"timeout",
+	"bad_response",
+	"storage_failed",
+	"rate_limited",
+	"internal",
+]);
+
+const isRefusal = (code: ErrorCode): code is RefusalCode => code in REFUSALS;
+
+/** An error whose message is fit to show. */
+export class AppError extends Error {
+	override readonly name = "AppError";
+	readonly code: ErrorCode;
+	readonly isRetryable: boolean;
+
+	constructor(code: ErrorCode, details: { message?: string; cause?: unknown } = {}) {
+		const usualMessage = isRefusal(code) ? REFUSALS[code].message : FAILURES[code];
+		super(details.message ?? usualMessage, { cause: details.cause });
+		this.code = code;
+		this.isRetryable = RETRYABLE.has(code);
+	}
+}
+
+export function hasCode(error: unknown, ...codes: ErrorCode[]): boolean {
+	return error instanceof AppError && codes.includes(error.code);
+}
+
+/** What a person typed, cleaned by its schema, or an error that names the first thing wrong. */
+export function checkInput<Schema extends z.ZodType>(
+	schema: Schema,
+	input: unknown,
+): z.output<Schema> {
+	const result = schema.safeParse(input);
+	if (result.success) return result.data;
+	throw new AppError("invalid_input", { message: result.error.issues[0]?.message });
+}
+
+/** Whether the same request can never succeed. A new session or an update may rescue the others. */
+export function isFinal(error: unknown): boolean {
+	if (!(error instanceof AppError) || error.isRetryable) return false;
+	return !hasCode(error, "unauthorized", "version_mismatch", "closed");
+}

@@ -1,0 +1,9 @@
+export function inChunks<Item>(items: readonly Item[], size: number): Item[][] {
+	return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+		items.slice(index * size, (index + 1) * size),
+	);
+}
+
+export function distinct<Item>(items: readonly Item[]): Item[] {
+	return [...new Set(items)];
+}
