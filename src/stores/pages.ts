@@ -1,0 +1,106 @@
+import { shelf } from "./engine/definitions";
+import type { Transaction } from "./engine/transaction";
+import type { Message } from "./messages";
+
+const MAX_PAGE_MESSAGES = 64;
+// In UTF-16 units of JSON, so at most three times as many bytes.
+const MAX_PAGE_LENGTH = 48 * 1024;
+
+/** A chat's messages from the stamp `from` up to the next page's, oldest first. */
+export interface Page {
+	from: number;
+	messages: Message[];
+}
+
+// The latest page has a fixed name, so that opening a chat or adding to it reads no index.
+const latestPages = shelf<Page>("latest-page");
+const olderPages = shelf<Page>("page");
+const olderPageStarts = shelf<number[]>("page-starts");
+
+const pageId = (conversationId: string, from: number): string => `${conversationId}/${from}`;
+
+export async function latestPage(tx: Transaction, conversationId: string): Promise<Page> {
+	return (await tx.read(latestPages, conversationId)) ?? { from: 0, messages: [] };
+}
+
+async function startsOf(tx: Transaction, conversationId: string): Promise<number[]> {
+	return (await tx.read(olderPageStarts, conversationId)) ?? [];
+}
+
+/** The page where a message with this stamp belongs. */
+export async function pageAt(
+	tx: Transaction,
+	conversationId: string,
+	stamp: number,
+): Promise<Page> {
+	const latest = await latestPage(tx, conversationId);
+	if (stamp >= latest.from) return latest;
+	const from = (await startsOf(tx, conversationId)).findLast((start) => start <= stamp) ?? 0;
+	return (await tx.read(olderPages, pageId(conversationId, from))) ?? { from, messages: [] };
+}
+
+/** Walks from the newest message towards the oldest until `visit` returns false. */
+export async function walkBack(
+	tx: Transaction,
+	conversationId: string,
+	visit: (message: Message) => boolean,
+): Promise<void> {
+	for (let stamp = Number.POSITIVE_INFINITY; stamp >= 0;) {
+		const page = await pageAt(tx, conversationId, stamp);
+		if (![...page.messages].reverse().every(visit)) return;
+		stamp = page.from - 1;
+	}
+}
+
+function isOverfull({ messages }: Page): boolean {
+	return messages.length > MAX_PAGE_MESSAGES || JSON.stringify(messages).length > MAX_PAGE_LENGTH;
+}
+
+/** Halves a page until each part fits. Messages with one stamp stay together. */
+function split(page: Page): Page[] {
+	const { from, messages } = page;
+	const middle = messages[messages.length >> 1]?.stamp ?? from;
+	const cut = messages.findIndex((message) => message.stamp === middle);
+	if (cut <= 0 || !isOverfull(page)) return [page];
+	return [
+		...split({ from, messages: messages.slice(0, cut) }),
+		...split({ from: middle, messages: messages.slice(cut) }),
+	];
+}
+
+/** Puts `pages` in the place of the older page that starts at `from`. */
+async function replaceOlder(
+	tx: Transaction,
+	conversationId: string,
+	from: number,
+	pages: Page[],
+): Promise<void> {
+	const others = (await startsOf(tx, conversationId)).filter((start) => start !== from);
+	const starts = [...others, ...pages.map((page) => page.from)].sort((a, b) => a - b);
+	tx.write(olderPageStarts, conversationId, starts);
+	tx.write(olderPages, pageId(conversationId, from), undefined);
+	for (const page of pages) tx.write(olderPages, pageId(conversationId, page.from), page);
+}
+
+async function rebalance(tx: Transaction, conversationId: string, stamp: number): Promise<void> {
+	const page = await pageAt(tx, conversationId, stamp);
+	const isLatest = page.from === (await latestPage(tx, conversationId)).from;
+	// The first page stays even when empty, so that every stamp has a page.
+	const parts = page.messages.length === 0 && page.from > 0 ? [] : split(page);
+	if (parts.length === 1) return;
+	if (!isLatest) return replaceOlder(tx, conversationId, page.from, parts);
+
+	const heir = parts.pop() ?? (await pageAt(tx, conversationId, page.from - 1));
+	tx.write(latestPages, conversationId, heir);
+	await replaceOlder(tx, conversationId, heir.from, parts);
+	await rebalance(tx, conversationId, heir.from);
+}
+
+/** Stores a changed page. It is split or dropped, if need be, as the transaction ends. */
+export async function savePage(tx: Transaction, conversationId: string, page: Page): Promise<void> {
+	const id = pageId(conversationId, page.from);
+	const isLatest = page.from === (await latestPage(tx, conversationId)).from;
+	if (isLatest) tx.write(latestPages, conversationId, page);
+	else tx.write(olderPages, id, page);
+	tx.finishWith(`rebalance/${id}`, () => rebalance(tx, conversationId, page.from));
+}
