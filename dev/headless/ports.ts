@@ -1,0 +1,28 @@
+import { randomBytes } from "node:crypto";
+import sodium from "libsodium-wrappers-sumo";
+import type { ClientPorts } from "@/src/ports/device";
+import type { KeyValueStorage } from "@/src/ports/storage";
+import { memoryStorage, secretsIn } from "./memory-storage";
+
+/** A device without a screen, for a client that runs in Node. Each storage is opened once. */
+export async function headlessPorts(
+	serverUrl: string,
+	newStorage: (name: string) => KeyValueStorage = () => memoryStorage(),
+): Promise<ClientPorts> {
+	await sodium.ready;
+	const opened = new Map<string, KeyValueStorage>();
+	return {
+		serverUrl,
+		sodium,
+		randomBytes,
+		openStorage(name) {
+			const storage = opened.get(name) ?? newStorage(name);
+			opened.set(name, storage);
+			return storage;
+		},
+		secrets: secretsIn(newStorage("secrets")),
+		network: { onChange: () => () => undefined },
+		clock: { now: () => Date.now(), monotonic: () => performance.now() },
+		log: (level, line) => process.stderr.write(`${level} ${line}\n`),
+	};
+}

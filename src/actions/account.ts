@@ -1,0 +1,32 @@
+import { patchProfile } from "@alcove/protocol/profiles";
+import { displayName as displayNameSchema } from "@alcove/protocol/text";
+import { checkInput } from "../errors";
+import { account } from "../stores/account";
+import { avatarFiles, forgetAvatar } from "../stores/avatars";
+import { sessionStatus } from "../stores/connection";
+import type { ActionContext } from "./context";
+
+export interface ProfileChange {
+	displayName: string;
+	/** A JPEG in base64. Null removes the picture; undefined keeps it. */
+	avatar?: string | null;
+}
+
+export async function saveProfile(
+	{ rest, store }: ActionContext,
+	{ displayName, avatar }: ProfileChange,
+): Promise<void> {
+	const body = { displayName: checkInput(displayNameSchema, displayName), avatar };
+	const saved = await rest(patchProfile, { body });
+	await store.transact((tx) => {
+		const before = tx.value(account);
+		if (before.avatarKey !== saved.avatarKey) forgetAvatar(tx, before.avatarKey);
+		if (saved.avatarKey && avatar) tx.write(avatarFiles, saved.avatarKey, avatar);
+		tx.set(account, { ...before, displayName: saved.displayName, avatarKey: saved.avatarKey });
+	});
+}
+
+/** After a 401, once the user has unlocked. `sessionStatus` ends as "valid" or "gone". */
+export function renewSession({ store }: ActionContext): void {
+	if (store.value(sessionStatus) !== "valid") store.set(sessionStatus, "renewing");
+}

@@ -1,0 +1,35 @@
+import { chats, ensureDirectChat } from "../stores/chats";
+import { closeTimeline, extendTimeline, openTimeline } from "../stores/timeline";
+import { oweReadReceipt } from "../sync/receipts";
+import type { ActionContext } from "./context";
+
+/** Returns the id of the chat with someone already known. Works offline. */
+export function startChat({ store, clock }: ActionContext, userId: string): Promise<string> {
+	return store.transact((tx) => ensureDirectChat(tx, userId, clock.serverNow()).id);
+}
+
+/** Brings a chat's newest messages into `timelines`, which follows it until `closeChat`. */
+export function openChat({ store }: ActionContext, conversationId: string): Promise<void> {
+	return store.transact((tx) => openTimeline(tx, conversationId));
+}
+
+export function showOlderMessages({ store }: ActionContext, conversationId: string): Promise<void> {
+	return store.transact((tx) => extendTimeline(tx, conversationId));
+}
+
+export function closeChat({ store, tasks }: ActionContext, conversationId: string): void {
+	tasks.detach(
+		"closing a chat",
+		store.transact((tx) => closeTimeline(tx, conversationId)),
+	);
+}
+
+/** Only for a chat that is on screen in the unlocked app. */
+export function markRead({ store }: ActionContext, conversationId: string): Promise<void> {
+	return store.transact((tx) => {
+		const chat = tx.get(chats, conversationId);
+		if (!chat || chat.readUpTo === chat.receivedUpTo) return;
+		oweReadReceipt(tx, chat);
+		tx.patch(chats, chat.id, { unread: 0, unreadAuthorIds: [], readUpTo: chat.receivedUpTo });
+	});
+}

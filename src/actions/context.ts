@@ -1,0 +1,11 @@
+import type { Connection } from "../sync/connection";
+import type { SyncContext } from "../sync/context";
+import type { Inbox } from "../sync/inbox";
+import type { Typing } from "../sync/typing";
+
+/** The first argument of every action. */
+export interface ActionContext extends SyncContext {
+	connection: Connection;
+	inbox: Inbox;
+	typing: Typing;
+}

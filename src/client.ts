@@ -1,0 +1,80 @@
+import { v4 as randomUuid } from "uuid";
+import type { ActionContext } from "./actions/context";
+import { createLink } from "./api/link";
+import { type Credentials, createRest } from "./api/rest";
+import { AppError } from "./errors";
+import { scopedLogger } from "./logger";
+import { account } from "./stores/account";
+import { clockSkew, sessionStatus } from "./stores/connection";
+import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
+import { writeSecrets } from "./stores/secrets";
+import { Tasks } from "./support/tasks";
+import { DEFAULT_TIMING, type Timing } from "./support/timing";
+import { startConnection } from "./sync/connection";
+import type { SyncContext } from "./sync/context";
+import { startInbox } from "./sync/inbox";
+import { startOutbox } from "./sync/outbox";
+import { requeueUndelivered } from "./sync/outbox/enqueue";
+import { startReadReceipts } from "./sync/receipts";
+import { startSessionRenewal } from "./sync/session";
+import { startTyping } from "./sync/typing";
+
+export interface Client extends ActionContext {
+	close(): Promise<void>;
+}
+
+/** A whole messenger for one profile whose account exists. It connects by itself. */
+export async function createClient(
+	ports: ProfilePorts,
+	timing: Timing = DEFAULT_TIMING,
+): Promise<Client> {
+	const { serverUrl, sodium, clock } = ports;
+	let secrets = await requireSecrets(ports);
+	const store = await openStore(ports, secrets);
+	if (store.value(account).id !== secrets.userId) throw new AppError("store_damaged");
+
+	const log = scopedLogger(ports.log, "client");
+	const tasks = new Tasks(log, timing);
+	const credentials: Credentials = {
+		token: () => secrets.token,
+		onRefused(token) {
+			const isNews = token === secrets.token && store.value(sessionStatus) === "valid";
+			if (isNews) store.set(sessionStatus, "expired");
+		},
+	};
+	const context: SyncContext = {
+		store,
+		sodium,
+		identity: identityFrom(ports, secrets),
+		rest: createRest(serverUrl, timing.timeout, credentials),
+		link: createLink({ serverUrl, credentials, timing, log }),
+		clock: {
+			now: () => clock.now(),
+			monotonic: () => clock.monotonic(),
+			serverNow: () => clock.now() + store.value(clockSkew),
+		},
+		newId: () => randomUuid({ random: ports.randomBytes(16) }),
+		tasks,
+		timing,
+		log,
+	};
+
+	const connection = startConnection(context, ports.network);
+	startSessionRenewal(context, async (token) => {
+		await writeSecrets(ports.secrets, ports.profileId, { ...secrets, token });
+		secrets = { ...secrets, token };
+	});
+	startOutbox(context);
+	startReadReceipts(context);
+
+	return {
+		...context,
+		connection,
+		inbox: startInbox(context, connection, (tx) => requeueUndelivered(context, tx)),
+		typing: startTyping(context),
+		close() {
+			tasks.stop();
+			return store.close();
+		},
+	};
+}

@@ -1,0 +1,27 @@
+import type { z } from "zod";
+import type { ErrorCode } from "../errors";
+import type { Transaction } from "../stores/engine/transaction";
+import { addMessage } from "../stores/history";
+import type { MessageOrigin, NoticeBody, PostBody } from "../stores/messages";
+import type { Parcel } from "../stores/outbox";
+import { people } from "../stores/people";
+
+/** One kind of thing that travels sealed. The same `apply` runs for its sender and its recipients. */
+export interface ContentType<Content> {
+	schema: z.ZodType<Content>;
+	/** What the server is told about it. */
+	label(content: Content): Omit<Parcel["label"], "id" | "conversationId">;
+	/**
+	 * A post has a bubble, where a failure shows. An instruction changes what is there already:
+	 * it counts only under a pinned key, and is retried until the server takes or refuses it.
+	 */
+	role: "post" | "instruction";
+	apply(tx: Transaction, origin: MessageOrigin, content: Content): Promise<void>;
+	/** What to tell the sender of a refused instruction. */
+	refusalNotice?(reason: ErrorCode): NoticeBody;
+}
+
+/** Adds a bubble to the chat, unless its author is blocked. */
+export async function post(tx: Transaction, origin: MessageOrigin, body: PostBody): Promise<void> {
+	if (!tx.get(people, origin.authorId)?.isBlocked) await addMessage(tx, { ...origin, body });
+}

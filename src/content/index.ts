@@ -1,0 +1,37 @@
+import { z } from "zod";
+import type { ContentType } from "./content-type";
+import { retract } from "./retract";
+import { text } from "./text";
+
+/** Every kind of sealed content, under its `type`. A new one is a file beside these and a name here. */
+const CONTENT_TYPES = { text, retract };
+
+const CONTENT_VERSION = 1;
+
+type ContentName = keyof typeof CONTENT_TYPES;
+
+export type Content = z.infer<(typeof CONTENT_TYPES)[ContentName]["schema"]>;
+
+const heading = z.object({ version: z.int(), type: z.string() });
+
+const isKnown = (type: string): type is ContentName => Object.hasOwn(CONTENT_TYPES, type);
+
+export function typeOf(content: Content): ContentType<Content> {
+	return CONTENT_TYPES[content.type];
+}
+
+export function encodeContent(content: { type: string }): string {
+	return JSON.stringify({ version: CONTENT_VERSION, ...content });
+}
+
+/** "unsupported" is content from a newer Alcove; "unreadable" is content that none would send. */
+export function decodeContent(encoded: string): Content | "unsupported" | "unreadable" {
+	try {
+		const json: unknown = JSON.parse(encoded);
+		const { version, type } = heading.parse(json);
+		if (version !== CONTENT_VERSION || !isKnown(type)) return "unsupported";
+		return CONTENT_TYPES[type].schema.parse(json);
+	} catch {
+		return "unreadable";
+	}
+}

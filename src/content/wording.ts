@@ -1,0 +1,37 @@
+import { AppError } from "../errors";
+import type { Message, NoticeBody } from "../stores/messages";
+
+function noticeWording(notice: NoticeBody): string {
+	switch (notice.event) {
+		case "key_changed":
+			return "Safety number changed";
+		case "retract_refused":
+			return notice.reason === "too_late"
+				? "A message was deleted only on this phone, because its hour had passed."
+				: "A message was deleted only on this phone, because the request couldn't be delivered.";
+	}
+}
+
+/** A message in words, for its bubble, the chat list and a notification. */
+export function wordingOf({ body }: Message): string {
+	switch (body.type) {
+		case "text":
+			return body.text;
+		case "retracted":
+			return "This message was deleted";
+		case "unreadable":
+			return "This message couldn't be opened";
+		case "unsupported":
+			return "Update Alcove to see this message";
+		case "notice":
+			return noticeWording(body);
+	}
+}
+
+/** What stands under an own message that didn't go out. */
+export function failureWordingOf({ unsent }: Message): string | null {
+	if (!unsent || unsent.state === "queued") return null;
+	return unsent.state === "failed"
+		? "Not sent — tap to retry"
+		: new AppError(unsent.reason).message;
+}

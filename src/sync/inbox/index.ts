@@ -1,0 +1,105 @@
+import {
+	formatCursor,
+	mailSince,
+	messageNew,
+	messageReceipt,
+	type PlacedEntry,
+	receiptDelivered,
+} from "@alcove/protocol/mailbox";
+import { AppError } from "../../errors";
+import { mailboxCursor } from "../../stores/connection";
+import type { Transaction } from "../../stores/engine/transaction";
+import { inChunks } from "../../support/lists";
+import { createSignal, type Subscribe } from "../../support/signal";
+import type { Connection } from "../connection";
+import type { SyncContext } from "../context";
+import { storeEntries } from "./store-entries";
+
+// Small enough that taking in a long backlog never holds the screen.
+const ENTRIES_PER_WRITE = 50;
+
+export interface Inbox {
+	/** Fires after each write of new entries. */
+	onStored: Subscribe;
+}
+
+/**
+ * Takes in the mailbox in order, live or by fetching what was missed. `recover` runs when the
+ * server turns out to have been restored from a backup.
+ */
+export function startInbox(
+	context: SyncContext,
+	connection: Connection,
+	recover: (tx: Transaction) => Promise<void>,
+): Inbox {
+	const { store, rest, link, tasks } = context;
+	const stored = createSignal();
+	const position = (): number => store.value(mailboxCursor).position;
+	let arrived: PlacedEntry[] = [];
+	let isBehind = true;
+
+	const confirm = tasks.chore("confirming delivery", async () => {
+		if (link.isUp() && position() > 0)
+			await link.request(receiptDelivered, store.value(mailboxCursor));
+	});
+
+	/** Returns false if it met a gap. */
+	async function takeIn(entries: PlacedEntry[]): Promise<boolean> {
+		const next = position() + 1;
+		const fresh = entries.filter((entry) => entry.position >= next);
+		const gap = fresh.findIndex((entry, index) => entry.position !== next + index);
+		for (const chunk of inChunks(gap < 0 ? fresh : fresh.slice(0, gap), ENTRIES_PER_WRITE)) {
+			await storeEntries(context, chunk);
+			stored.emit();
+		}
+		confirm();
+		return gap < 0;
+	}
+
+	/** Returns false if there is more to fetch. */
+	async function fetchPage(): Promise<boolean> {
+		const since = formatCursor(store.value(mailboxCursor));
+		const { entries, hasMore, rewoundTo } = await rest(mailSince, { query: { since } });
+		if (rewoundTo) {
+			await store.transact((tx) => {
+				tx.set(mailboxCursor, rewoundTo);
+				return recover(tx);
+			});
+		}
+		const isWhole = await takeIn(entries);
+		if (!isWhole || (hasMore && entries.length === 0)) throw new AppError("bad_response");
+		return !hasMore;
+	}
+
+	const drain = tasks.chore("taking in mail", async () => {
+		while (link.isUp() && (isBehind || arrived.length > 0)) {
+			const step = isBehind ? fetchPage() : takeIn(arrived.splice(0));
+			isBehind = false;
+			let isLevel = false;
+			try {
+				isLevel = await step;
+			} finally {
+				isBehind ||= !isLevel;
+			}
+		}
+	});
+
+	function catchUp(): void {
+		isBehind = true;
+		arrived = [];
+		drain();
+	}
+
+	function onEntries(entries: PlacedEntry[]): void {
+		// While behind, the next fetch brings these too.
+		if (!isBehind) arrived.push(...entries);
+		drain();
+	}
+
+	link.on(messageNew, onEntries);
+	link.on(messageReceipt, onEntries);
+	link.onUp(catchUp);
+	connection.onHeartbeat((last) => last > position() && catchUp());
+
+	return { onStored: stored.subscribe };
+}

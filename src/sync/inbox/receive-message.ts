@@ -1,0 +1,88 @@
+import { directConversationId } from "@alcove/protocol/conversations";
+import { stampToTime } from "@alcove/protocol/fields";
+import { type IncomingMessage, messageNews } from "@alcove/protocol/messages";
+import type { z } from "zod";
+import { decodeContent, typeOf } from "../../content";
+import { post } from "../../content/content-type";
+import { fromUtf8 } from "../../crypto/bytes";
+import { decryptMessage } from "../../crypto/message";
+import { chats, ensureDirectChat } from "../../stores/chats";
+import type { Transaction } from "../../stores/engine/transaction";
+import { markKnown, whichAreKnown } from "../../stores/history";
+import type { MessageOrigin } from "../../stores/messages";
+import { people } from "../../stores/people";
+import type { SyncContext } from "../context";
+import { witnessKey } from "../directory";
+
+const messageHeading = messageNews.pick({
+	type: true,
+	messageId: true,
+	conversationId: true,
+	senderId: true,
+	stamp: true,
+});
+
+export function originOf({
+	messageId,
+	conversationId,
+	senderId,
+	stamp,
+}: z.infer<typeof messageHeading>): MessageOrigin {
+	return { id: messageId, conversationId, authorId: senderId, stamp, time: stampToTime(stamp) };
+}
+
+/** Whether the author belongs in that conversation. A stranger's first message opens their chat. */
+function admit(
+	{ identity }: SyncContext,
+	tx: Transaction,
+	{ conversationId, authorId, time }: MessageOrigin,
+): boolean {
+	const author = tx.get(people, authorId);
+	const chat = tx.get(chats, conversationId);
+	if (chat) return chat.peerId === authorId;
+	if (!author || conversationId !== directConversationId(identity.id, authorId)) return false;
+	if (!author.isBlocked) ensureDirectChat(tx, authorId, time);
+	return true;
+}
+
+/** True once for each message that belongs here, however often it arrives. */
+async function claim(
+	context: SyncContext,
+	tx: Transaction,
+	origin: MessageOrigin,
+): Promise<boolean> {
+	const [isKnown] = await whichAreKnown(tx, [origin]);
+	if (isKnown || !admit(context, tx, origin)) return false;
+	markKnown(tx, origin);
+	return true;
+}
+
+export async function receiveMessage(
+	context: SyncContext,
+	tx: Transaction,
+	message: IncomingMessage,
+): Promise<void> {
+	const origin = originOf(message);
+	if (message.senderId === context.identity.id) return;
+	await witnessKey(context, tx, { id: message.senderId, publicKey: message.senderKey });
+	if (!(await claim(context, tx, origin))) return;
+
+	const plain = decryptMessage(context, message);
+	const content = plain ? decodeContent(fromUtf8(plain)) : "unreadable";
+	if (typeof content === "string") return post(tx, origin, { type: content });
+
+	const type = typeOf(content);
+	const isUnderPinnedKey = tx.get(people, message.senderId)?.publicKey === message.senderKey;
+	if (type.role === "post" || isUnderPinnedKey) await type.apply(tx, origin, content);
+}
+
+/** Leaves a placeholder for an entry that couldn't be taken in, if it says whose message it was. */
+export async function markUnreadable(
+	context: SyncContext,
+	tx: Transaction,
+	entry: unknown,
+): Promise<void> {
+	const heading = messageHeading.safeParse(entry).data;
+	const origin = heading && originOf(heading);
+	if (origin && (await claim(context, tx, origin))) await post(tx, origin, { type: "unreadable" });
+}

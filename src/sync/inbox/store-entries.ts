@@ -1,0 +1,64 @@
+import { type News, news as newsSchema, type PlacedEntry } from "@alcove/protocol/mailbox";
+import { AppError, hasCode } from "../../errors";
+import { mailboxCursor } from "../../stores/connection";
+import type { Reader } from "../../stores/engine/definitions";
+import type { Transaction } from "../../stores/engine/transaction";
+import { whichAreKnown } from "../../stores/history";
+import { people } from "../../stores/people";
+import type { SyncContext } from "../context";
+import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
+import { applyReceipt } from "../receipts";
+import { markUnreadable, originOf, receiveMessage } from "./receive-message";
+
+function profilesNeededBy(reader: Reader, news: News): string[] {
+	if (news.type === "message") return reader.get(people, news.senderId) ? [] : [news.senderId];
+	if (news.type === "profile_changed") return reader.get(people, news.userId) ? [news.userId] : [];
+	return [];
+}
+
+async function applyNews(
+	context: SyncContext,
+	tx: Transaction,
+	news: News | undefined,
+): Promise<void> {
+	if (!news) throw new AppError("bad_response");
+	switch (news.type) {
+		case "message":
+			return receiveMessage(context, tx, news);
+		case "receipt":
+			return applyReceipt(tx, news);
+		case "account_deleted":
+			return replaceProfile(tx, news.userId, null);
+		case "profile_changed":
+		case "erased":
+			return;
+	}
+}
+
+/** Stores consecutive entries and the cursor behind them in one write. */
+export async function storeEntries(context: SyncContext, entries: PlacedEntry[]): Promise<void> {
+	const { store, log } = context;
+	const checked = entries.map((entry) => ({ entry, news: newsSchema.safeParse(entry).data }));
+	const allNews = checked.flatMap(({ news }) => news ?? []);
+	const profiles = await fetchProfiles(
+		context,
+		allNews.flatMap((news) => profilesNeededBy(store, news)),
+	);
+
+	await store.transact(async (tx) => {
+		await rememberProfiles(context, tx, profiles);
+		// One read for all, in place of one for each message below.
+		await whichAreKnown(tx, allNews.filter((news) => news.type === "message").map(originOf));
+		for (const { entry, news } of checked) {
+			try {
+				await tx.allOrNothing(() => applyNews(context, tx, news));
+			} catch (error) {
+				// A bad entry must not block those behind it, but a bad disk must not lose a good one.
+				if (hasCode(error, "storage_failed", "store_damaged")) throw error;
+				log.warn("a mailbox entry was set aside", error);
+				await markUnreadable(context, tx, entry);
+			}
+			tx.set(mailboxCursor, { position: entry.position, tag: entry.tag });
+		}
+	});
+}

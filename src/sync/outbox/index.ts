@@ -1,0 +1,57 @@
+import { hasCode, isFinal } from "../../errors";
+import { type QueueEntry, queue, queueOf } from "../../stores/outbox";
+import { people } from "../../stores/people";
+import { distinct } from "../../support/lists";
+import type { SyncContext } from "../context";
+import { isHeld } from "./audience";
+import { giveUp } from "./outcomes";
+import { transmit } from "./transmit";
+
+const MAX_RETRIES = 3;
+
+/** Sends whatever is queued, one message at a time in each conversation so that order holds. */
+export function startOutbox(context: SyncContext): void {
+	const { store, link, tasks } = context;
+	const lanes = new Map<string, () => void>();
+
+	function startLane(conversationId: string): () => void {
+		let failed = { stamp: 0, times: 0 };
+
+		async function send(entry: QueueEntry): Promise<void> {
+			try {
+				await transmit(context, entry);
+			} catch (error) {
+				// Time without a link or a session uses no retries.
+				if (!link.isUp() || hasCode(error, "offline", "unauthorized")) throw error;
+				failed = { stamp: entry.stamp, times: failed.stamp === entry.stamp ? failed.times + 1 : 1 };
+				if (!isFinal(error) && failed.times <= MAX_RETRIES) throw error;
+				await store.transact((tx) => giveUp(context, tx, entry, error));
+			}
+		}
+
+		return tasks.chore("sending", async () => {
+			for (const entry of queueOf(store, conversationId)) {
+				if (!link.isUp() || isHeld(store, conversationId)) return;
+				if (store.get(queue, entry.id)?.stamp === entry.stamp) await send(entry);
+			}
+		});
+	}
+
+	function wake(conversationId: string): void {
+		const lane = lanes.get(conversationId) ?? startLane(conversationId);
+		lanes.set(conversationId, lane);
+		lane();
+	}
+
+	function wakeAll(): void {
+		distinct(store.all(queue).map((entry) => entry.conversationId)).forEach(wake);
+	}
+
+	store.watch(queue, (id) => {
+		const entry = store.get(queue, id);
+		if (entry) wake(entry.conversationId);
+	});
+	// Accepting a changed key ends a hold.
+	store.watch(people, wakeAll);
+	link.onUp(wakeAll);
+}

@@ -1,0 +1,39 @@
+import { stampToTime } from "@alcove/protocol/fields";
+import { decodeContent, typeOf } from "../../content";
+import { AppError, isFinal } from "../../errors";
+import type { Transaction } from "../../stores/engine/transaction";
+import { stampAtEnd, updateMessage } from "../../stores/history";
+import type { MessageRef } from "../../stores/messages";
+import { discardParcel, parcels, queue } from "../../stores/outbox";
+import type { SyncContext } from "../context";
+import { addNotice } from "../notices";
+
+/** Safe to repeat, and right even for a message that had already been given up on. */
+export async function markSent(tx: Transaction, ref: MessageRef, stamp: number): Promise<void> {
+	discardParcel(tx, ref.id);
+	await updateMessage(tx, ref, { stamp, time: stampToTime(stamp), unsent: undefined });
+}
+
+/** Takes a message out of the queue and shows why. Rethrows for one that has to keep trying. */
+export async function giveUp(
+	context: SyncContext,
+	tx: Transaction,
+	ref: MessageRef,
+	error: unknown,
+): Promise<void> {
+	const parcel = await tx.read(parcels, ref.id);
+	if (!parcel) return;
+	const content = decodeContent(parcel.plain);
+	const type = typeof content === "string" ? undefined : typeOf(content);
+	const state = isFinal(error) ? "refused" : "failed";
+	const reason = error instanceof AppError ? error.code : "internal";
+	if (state === "failed" && type?.role === "instruction") throw error;
+
+	if (state === "refused") discardParcel(tx, ref.id);
+	else tx.put(queue, ref.id, undefined);
+	const stamp = await stampAtEnd(tx, ref.conversationId);
+	await updateMessage(tx, ref, { stamp, unsent: { state, reason } });
+
+	const notice = type?.refusalNotice?.(reason);
+	if (notice) await addNotice(context, tx, { ...ref, authorId: context.identity.id }, notice);
+}
