@@ -1,0 +1,27 @@
+import type { Bulk } from "../db/bulk";
+
+interface Audience {
+	type: "direct" | "group";
+	hasMessages: boolean;
+	/** The other members, without one who blocks the speaker in their direct chat. */
+	listenerIds: string[];
+}
+
+/**
+ * Whom a member's messages, typing and receipts reach. There is no row for a non-member.
+ * A blocker and a deleted account both leave no listener, so nothing above can tell them apart.
+ */
+export const audienceOf: Bulk<[conversationId: string, speakerId: string], Audience> = {
+	name: "audience_of",
+	text: `
+		select call, type, has_messages as "hasMessages", to_json(array(
+			select other.user_id from memberships other
+			where other.conversation_id = asked.conversation_id and other.user_id <> asked.user_id
+				and (type <> 'direct' or (
+					select blocked from contacts where owner_id = other.user_id and contact_id = asked.user_id
+				) is not true)
+		)) as "listenerIds"
+		from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (conversation_id, user_id, call)
+		join memberships using (conversation_id, user_id)
+		join conversations on conversations.id = asked.conversation_id`,
+};

@@ -1,0 +1,24 @@
+import { type Migration, Migrator, sql } from "kysely";
+import { accounts } from "./migrations/001-accounts";
+import { messaging } from "./migrations/002-messaging";
+import type { Db } from "./tables";
+
+const MIGRATIONS = {
+	"001-accounts": fromSql(accounts),
+	"002-messaging": fromSql(messaging),
+};
+
+function fromSql(statements: string): Migration {
+	return {
+		async up(db) {
+			await sql.raw(statements).execute(db);
+		},
+	};
+}
+
+/** Kysely holds an advisory lock meanwhile, so several processes can start at once. */
+export async function migrate(db: Db): Promise<void> {
+	const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+	const { error } = await migrator.migrateToLatest();
+	if (error) throw error;
+}

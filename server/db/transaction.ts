@@ -1,0 +1,46 @@
+import { Kysely, PostgresDialect } from "kysely";
+import type { PoolClient, QueryConfig, QueryResultRow } from "pg";
+import { type AnyBulk, type Bulk, BulkReader, bulkQuery } from "./bulk";
+import type { Db } from "./tables";
+
+/** Its connection is pipelined: queries run in the order asked, without waiting for each reply. */
+export class Transaction extends BulkReader {
+	private readonly client: PoolClient;
+	private readonly deferred = new Map<AnyBulk, unknown[][]>();
+	private builder: Db | undefined;
+
+	constructor(client: PoolClient) {
+		super(client);
+		this.client = client;
+	}
+
+	/** Kysely, inside this transaction. */
+	get db(): Db {
+		if (!this.builder) {
+			const lent = { query: this.client.query.bind(this.client), release() {} };
+			const pool = { connect: async () => lent, async end() {} };
+			this.builder = new Kysely({ dialect: new PostgresDialect({ pool }) });
+		}
+		return this.builder;
+	}
+
+	async rows<Row extends QueryResultRow>(query: QueryConfig): Promise<Row[]> {
+		return (await this.client.query<Row>(query)).rows;
+	}
+
+	/** Runs just before COMMIT, once for all of the statement's calls. Reads don't see it until then. */
+	defer<Args extends unknown[]>(statement: Bulk<Args>, ...args: NoInfer<Args>): void {
+		const calls = this.deferred.get(statement);
+		if (calls) calls.push(args);
+		else this.deferred.set(statement, [args]);
+	}
+
+	async commit(): Promise<void> {
+		const writes = [...this.deferred].map(([statement, calls]) =>
+			this.client.query(bulkQuery(statement, calls)),
+		);
+		const results = await Promise.all([...writes, this.client.query("commit")]);
+		// After any failed query, PostgreSQL answers COMMIT with ROLLBACK and no error.
+		if (results.at(-1)?.command !== "COMMIT") throw new Error("The transaction was rolled back");
+	}
+}

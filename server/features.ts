@@ -1,0 +1,19 @@
+import { accounts } from "./accounts/feature";
+import { contacts } from "./contacts/feature";
+import { conversations } from "./conversations/feature";
+import type { Feature } from "./feature";
+import { mailbox } from "./mailbox/feature";
+import { messages } from "./messages/feature";
+import { profiles } from "./profiles/feature";
+import { receipts } from "./receipts/feature";
+
+/** Hooks run in this order, and the first refusal of a send is the one that its sender gets. */
+export const FEATURES: readonly Feature[] = [
+	mailbox,
+	accounts,
+	profiles,
+	contacts,
+	conversations,
+	messages,
+	receipts,
+];

@@ -1,0 +1,92 @@
+import { randomInt } from "node:crypto";
+import type { Cursor, MailboxEntry, News } from "@alcove/protocol/mailbox";
+import type { Transaction } from "../db/transaction";
+import { insertEntry, lockMailboxes, type Mailbox, readClock, saveMailbox } from "./queries";
+
+const TAG_LIMIT = 2 ** 31;
+
+/**
+ * A transaction that holds some mailboxes' locks, and the only way to append to them.
+ * Work locks the mailbox of everyone that it concerns, its author included, so those locks also
+ * order a conversation's sends, a retry and its original, and a send and an account's deletion.
+ */
+export class Commit {
+	readonly transaction: Transaction;
+	readonly appended = new Map<string, MailboxEntry[]>();
+	readonly followUps: (() => Promise<void> | void)[] = [];
+	private readonly mailboxes: Map<string, Mailbox>;
+	private lastStamp: number;
+
+	static async open(transaction: Transaction, userIds: Iterable<string>): Promise<Commit> {
+		const [mailboxes, now] = await Promise.all([
+			lockMailboxes(transaction, [...userIds]),
+			readClock(transaction),
+		]);
+		return new Commit(transaction, mailboxes, now);
+	}
+
+	private constructor(transaction: Transaction, mailboxes: Mailbox[], now: number) {
+		this.transaction = transaction;
+		this.mailboxes = new Map(mailboxes.map((mailbox) => [mailbox.userId, mailbox]));
+		this.lastStamp = mailboxes.reduce((last, { lastStamp }) => Math.max(last, lastStamp), now);
+	}
+
+	/** Later than every stamp that these mailboxes have seen, even if the clock was set back. */
+	nextStamp(): number {
+		return ++this.lastStamp;
+	}
+
+	/** Returns the entry's position, or nothing if that account is gone. */
+	append(userId: string, news: News): number | undefined {
+		const mailbox = this.mailboxes.get(userId);
+		if (!mailbox) return undefined;
+		const position = ++mailbox.lastPosition;
+		const tag = randomInt(1, TAG_LIMIT);
+		const [messageId, envelope, json] =
+			news.type === "message"
+				? [news.messageId, news.envelope, null]
+				: [null, null, JSON.stringify(news)];
+		this.transaction.defer(insertEntry, userId, position, tag, messageId, envelope, json);
+
+		const entries = this.appended.get(userId) ?? [];
+		entries.push({ position, tag, ...news });
+		this.appended.set(userId, entries);
+		return position;
+	}
+
+	/** Moves the acknowledged cursor, never backwards, and returns the position that it had. */
+	acknowledge(userId: string, { position, tag }: Cursor): number {
+		const mailbox = this.mailboxes.get(userId);
+		if (!mailbox) return position;
+		const before = mailbox.acknowledgedPosition;
+		if (position > before) {
+			mailbox.acknowledgedPosition = position;
+			mailbox.acknowledgedTag = tag;
+		}
+		return before;
+	}
+
+	/** Empties the mailbox, and drops whatever is appended to it from now on. */
+	async discardMailbox(userId: string): Promise<void> {
+		this.mailboxes.delete(userId);
+		await this.transaction.db.deleteFrom("mailbox_entries").where("user_id", "=", userId).execute();
+	}
+
+	/** For what can't be rolled back. It runs after COMMIT, and its failure is only logged. */
+	afterwards(followUp: () => Promise<void> | void): void {
+		this.followUps.push(followUp);
+	}
+
+	saveCounters(): void {
+		for (const mailbox of this.mailboxes.values()) {
+			this.transaction.defer(
+				saveMailbox,
+				mailbox.userId,
+				mailbox.lastPosition,
+				this.lastStamp,
+				mailbox.acknowledgedPosition,
+				mailbox.acknowledgedTag,
+			);
+		}
+	}
+}

@@ -1,0 +1,22 @@
+import { stampToTime } from "@alcove/protocol/fields";
+import { heartbeat, mailSince } from "@alcove/protocol/mailbox";
+import { type Feature, onEvent, route } from "../feature";
+import { Refusal } from "../refusal";
+import { readPage } from "./pages";
+import { mailboxEnd } from "./queries";
+
+export const mailbox: Feature = {
+	routes: [
+		route(mailSince, ({ database }, { userId, query }) =>
+			readPage(database.db, userId, query.since),
+		),
+	],
+	events: [
+		onEvent(heartbeat, async ({ database }, userId) => {
+			const end = await database.lookUp(mailboxEnd, userId);
+			if (!end) throw new Refusal("unauthorized");
+			return { position: end.position, now: stampToTime(end.stamp) };
+		}),
+	],
+	eraseAccount: (_, commit, userId) => commit.discardMailbox(userId),
+};

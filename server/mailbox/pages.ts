@@ -1,0 +1,80 @@
+import type { EndpointResponse } from "@alcove/protocol/contract";
+import type { Cursor, mailSince, News, PlacedEntry } from "@alcove/protocol/mailbox";
+import { sql } from "kysely";
+import type { Db } from "../db/tables";
+import { Refusal } from "../refusal";
+
+const MAX_PAGE_ENTRIES = 500;
+const MAX_PAGE_BYTES = 256 * 1024;
+
+interface EntryRow extends Cursor {
+	news: News | null;
+	ciphertext: Buffer | null;
+	envelope: Buffer | null;
+}
+
+export async function readPage(
+	db: Db,
+	userId: string,
+	since: Cursor,
+): Promise<EndpointResponse<typeof mailSince>> {
+	const { lastPosition, rewoundTo } = await locate(db, userId, since);
+	const entries = await entriesAfter(db, userId, (rewoundTo ?? since).position);
+	const hasMore = (entries.at(-1)?.position ?? lastPosition) < lastPosition;
+	return { entries, hasMore, rewoundTo };
+}
+
+async function locate(
+	db: Db,
+	userId: string,
+	since: Cursor,
+): Promise<{ lastPosition: number; rewoundTo?: Cursor }> {
+	// The start has no entry of its own, and holds for as long as the first entry is kept.
+	const isStart = since.position === 0;
+	const { lastPosition, storedTag, ...acknowledged } = await db
+		.selectFrom("mailboxes")
+		.select((query) => [
+			"last_position as lastPosition",
+			"acknowledged_position as position",
+			"acknowledged_tag as tag",
+			query
+				.selectFrom("mailbox_entries")
+				.select("tag")
+				.where("user_id", "=", userId)
+				.where("position", "=", isStart ? 1 : since.position)
+				.as("storedTag"),
+		])
+		.where("user_id", "=", userId)
+		.executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
+
+	const isStored = isStart ? storedTag !== null : storedTag === since.tag;
+	const isAcknowledged = since.position === acknowledged.position && since.tag === acknowledged.tag;
+	return isStored || isAcknowledged ? { lastPosition } : { lastPosition, rewoundTo: acknowledged };
+}
+
+/** A page ends with the entry that takes it past the byte limit, so it always makes progress. */
+async function entriesAfter(db: Db, userId: string, position: number): Promise<PlacedEntry[]> {
+	const { rows } = await sql<EntryRow>`
+		select position, tag, news, message_id as "messageId", conversation_id as "conversationId",
+			sender_id as "senderId", sender_key as "senderKey", stamp, kind, nonce, ciphertext, envelope
+		from (
+			select *, sum(octet_length(ciphertext) + octet_length(envelope))
+				over (order by position rows between unbounded preceding and 1 preceding) as bytes_before
+			from mailbox_entries left join messages on messages.id = message_id
+			where user_id = ${userId} and position > ${position}
+				and position <= ${position + MAX_PAGE_ENTRIES}
+		) page
+		where coalesce(bytes_before, 0) < ${MAX_PAGE_BYTES}
+		order by position`.execute(db);
+	return rows.map(toEntry);
+}
+
+function toEntry({ news, ...row }: EntryRow): PlacedEntry {
+	if (news) return { position: row.position, tag: row.tag, ...news };
+	return {
+		...row,
+		type: "message",
+		ciphertext: row.ciphertext?.toString("base64"),
+		envelope: row.envelope?.toString("base64"),
+	};
+}

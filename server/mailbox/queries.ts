@@ -1,0 +1,74 @@
+import type { Bulk } from "../db/bulk";
+import type { Transaction } from "../db/transaction";
+
+const CLOCK_STAMP = "(extract(epoch from clock_timestamp()) * 1000000)::bigint";
+
+export interface Mailbox {
+	userId: string;
+	lastPosition: number;
+	lastStamp: number;
+	acknowledgedPosition: number;
+	acknowledgedTag: number;
+}
+
+/** Locks in id order, so two overlapping commits can't deadlock. */
+export function lockMailboxes(transaction: Transaction, userIds: string[]): Promise<Mailbox[]> {
+	return transaction.rows<Mailbox>({
+		name: "lock_mailboxes",
+		text: `
+			select user_id as "userId", last_position as "lastPosition", last_stamp as "lastStamp",
+				acknowledged_position as "acknowledgedPosition", acknowledged_tag as "acknowledgedTag"
+			from mailboxes where user_id = any($1::uuid[])
+			order by user_id for no key update`,
+		values: [userIds],
+	});
+}
+
+export async function readClock(transaction: Transaction): Promise<number> {
+	const [clock] = await transaction.rows({ name: "clock", text: `select ${CLOCK_STAMP} as stamp` });
+	return clock?.stamp;
+}
+
+export const mailboxEnd: Bulk<[userId: string], { position: number; stamp: number }> = {
+	name: "mailbox_end",
+	text: `
+		select call, last_position as position, ${CLOCK_STAMP} as stamp
+		from unnest($1::uuid[]) with ordinality as asked (user_id, call)
+		join mailboxes using (user_id)`,
+};
+
+export const insertEntry: Bulk<
+	[
+		userId: string,
+		position: number,
+		tag: number,
+		messageId: string | null,
+		envelope: string | null,
+		news: string | null,
+	]
+> = {
+	name: "insert_entry",
+	text: `
+		insert into mailbox_entries (user_id, position, tag, message_id, envelope, news)
+		select unnest($1::uuid[]), unnest($2::bigint[]), unnest($3::integer[]), unnest($4::uuid[]),
+			decode(unnest($5::text[]), 'base64'), unnest($6::json[])`,
+};
+
+export const saveMailbox: Bulk<
+	[
+		userId: string,
+		lastPosition: number,
+		lastStamp: number,
+		acknowledgedPosition: number,
+		acknowledgedTag: number,
+	]
+> = {
+	name: "save_mailbox",
+	text: `
+		update mailboxes
+		set last_position = saved.last_position, last_stamp = saved.last_stamp,
+			acknowledged_position = saved.position, acknowledged_tag = saved.tag
+		from unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[], $5::integer[])
+			as saved (user_id, last_position, last_stamp, position, tag)
+		where mailboxes.user_id = saved.user_id`,
+};

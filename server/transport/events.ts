@@ -1,0 +1,50 @@
+import { handshake } from "@alcove/protocol/accounts";
+import type { Ack } from "@alcove/protocol/contract";
+import { authenticate } from "../accounts/sessions";
+import type { EventRoute, Services } from "../feature";
+import { Refusal } from "../refusal";
+import { asRefusal, checked, checkVersion } from "./checks";
+
+export function serveEvents(services: Services): void {
+	const { sockets, database, log, features } = services;
+	const routes = new Map<unknown, EventRoute>(
+		features.flatMap(({ events = [] }) => events.map((route) => [route.name, route] as const)),
+	);
+
+	async function answer(userId: string, name: unknown, payload: unknown): Promise<Ack<unknown>> {
+		const route = routes.get(name);
+		if (!route) return new Refusal("not_found", "There is no such event.").body;
+		try {
+			return { reply: await route.answer(services, userId, payload) };
+		} catch (error) {
+			return asRefusal(error, log, route.name).body;
+		}
+	}
+
+	// Socket.IO would otherwise keep each connection's HTTP request for as long as it lasts.
+	sockets.io.engine.on("connection", (connection: { request: unknown }) => {
+		connection.request = null;
+	});
+
+	sockets.io.use(async (socket, next) => {
+		try {
+			checkVersion(socket.handshake.auth.version);
+			const { token } = checked(handshake.partial(), socket.handshake.auth);
+			socket.data.userId = await authenticate(database, token);
+			next();
+		} catch (error) {
+			const { code, body } = asRefusal(error, log, "handshake");
+			next(Object.assign(new Error(code), { data: body }));
+		}
+	});
+
+	sockets.io.on("connection", (socket) => {
+		const { userId } = socket.data;
+		socket.join(userId);
+		socket.onAny(async (name: unknown, ...args: unknown[]) => {
+			const acknowledge = args.at(-1);
+			const ack = await answer(userId, name, args[0]);
+			if (typeof acknowledge === "function") acknowledge(ack);
+		});
+	});
+}

@@ -1,0 +1,66 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { createLog } from "@alcove/server/log";
+import type { Settings } from "@alcove/server/settings";
+import { startServer } from "@alcove/server/start";
+import { createTestDatabase, type TestDatabase } from "./database";
+
+export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
+	url: string;
+	databaseUrl: string;
+	blobDirectory: string;
+	logText(): string;
+	/** Stops the server, then starts it again on the same port with the same data. */
+	restart(whileDown?: () => Promise<void>): Promise<void>;
+	/** Also drops its database and its blobs. */
+	stop(): Promise<void>;
+}
+
+type Options = Partial<Omit<Settings, "databaseUrl" | "blobDirectory" | "host">>;
+
+/** The real server, in this process, on loopback and a throw-away database. */
+export async function startTestServer(options: Options = {}): Promise<TestServer> {
+	const database = await createTestDatabase();
+	const blobDirectory = await mkdtemp(join(tmpdir(), "alcove-blobs-"));
+	const lines: string[] = [];
+	const log = createLog({ write: (line) => lines.push(line) });
+	const settings: Settings = {
+		databaseUrl: database.url,
+		blobDirectory,
+		host: "127.0.0.1",
+		port: 0,
+		allowedOrigins: ["*"],
+		...options,
+	};
+
+	async function discardData(): Promise<void> {
+		await Promise.all([database.drop(), rm(blobDirectory, { recursive: true, force: true })]);
+	}
+
+	let server = await startServer(settings, log).catch(async (error) => {
+		await discardData();
+		throw error;
+	});
+
+	return {
+		url: server.url,
+		databaseUrl: database.url,
+		blobDirectory,
+		query: database.query,
+		dumpText: database.dumpText,
+		logText: () => lines.join(""),
+		async restart(whileDown) {
+			await server.stop();
+			try {
+				await whileDown?.();
+			} finally {
+				server = await startServer({ ...settings, port: Number(new URL(server.url).port) }, log);
+			}
+		},
+		async stop() {
+			await server.stop();
+			await discardData();
+		},
+	};
+}
