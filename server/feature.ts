@@ -76,7 +76,7 @@ export function route<E extends Endpoint>(
 }
 
 export interface EventRoute {
-	name: string;
+	event: ClientEvent;
 	answer(services: Services, userId: string, payload: unknown): Promise<unknown>;
 }
 
@@ -89,7 +89,7 @@ export function onEvent<E extends ClientEvent>(
 	) => Promise<z.output<E["reply"]>>,
 ): EventRoute {
 	return {
-		name: event.name,
+		event,
 		answer: (services, userId, payload) =>
 			handle(services, userId, checked<E["payload"]>(event.payload, payload)),
 	};

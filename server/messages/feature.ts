@@ -1,17 +1,26 @@
 import { messageSend } from "@alcove/protocol/messages";
+import pg from "pg";
 import { type Feature, onEvent } from "../feature";
+import { Refusal } from "../refusal";
 import { checkRetraction } from "./retraction";
 import { prepareSend } from "./send";
 
+/** Different senders hold different locks, so only the key can settle a race for one id. */
+function explainTakenId(error: unknown): never {
+	const isTaken = error instanceof pg.DatabaseError && error.constraint === "messages_pkey";
+	throw isTaken ? new Refusal("conflict") : error;
+}
+
 export const messages: Feature = {
 	events: [
-		onEvent(messageSend, async ({ mail, features }, senderId, message) => ({
-			stamp: await mail.share({
+		onEvent(messageSend, async ({ mail, features }, senderId, message) => {
+			const sending = mail.share({
 				userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
 				claims: message.retracts ? [message.id, message.retracts] : [message.id],
 				prepare: (transaction) => prepareSend(features, transaction, senderId, message),
-			}),
-		})),
+			});
+			return { stamp: await sending.catch(explainTakenId) };
+		}),
 	],
 	checkSend: checkRetraction,
 };

@@ -8,7 +8,9 @@ import { asRefusal, checked, checkVersion } from "./checks";
 export function serveEvents(services: Services): void {
 	const { sockets, database, log, features } = services;
 	const routes = new Map<unknown, EventRoute>(
-		features.flatMap(({ events = [] }) => events.map((route) => [route.name, route] as const)),
+		features.flatMap(({ events = [] }) =>
+			events.map((route) => [route.event.name, route] as const),
+		),
 	);
 
 	async function answer(userId: string, name: unknown, payload: unknown): Promise<Ack<unknown>> {
@@ -17,7 +19,7 @@ export function serveEvents(services: Services): void {
 		try {
 			return { reply: await route.answer(services, userId, payload) };
 		} catch (error) {
-			return asRefusal(error, log, route.name).body;
+			return asRefusal(error, log, route.event.name).body;
 		}
 	}
 

@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createLog } from "@alcove/server/log";
 import type { Settings } from "@alcove/server/settings";
-import { startServer } from "@alcove/server/start";
+import { type RunningServer, startServer } from "@alcove/server/start";
 import { createTestDatabase, type TestDatabase } from "./database";
 
 export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
@@ -13,6 +13,8 @@ export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
 	logText(): string;
 	/** Stops the server, then starts it again on the same port with the same data. */
 	restart(whileDown?: () => Promise<void>): Promise<void>;
+	/** Starts one more server on the same data, and gives its address. */
+	addNode(): Promise<string>;
 	/** Also drops its database and its blobs. */
 	stop(): Promise<void>;
 }
@@ -42,6 +44,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 		await discardData();
 		throw error;
 	});
+	const otherNodes: RunningServer[] = [];
 
 	return {
 		url: server.url,
@@ -58,8 +61,13 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 				server = await startServer({ ...settings, port: Number(new URL(server.url).port) }, log);
 			}
 		},
+		async addNode() {
+			const node = await startServer({ ...settings, port: 0 }, log);
+			otherNodes.push(node);
+			return node.url;
+		},
 		async stop() {
-			await server.stop();
+			await Promise.all([server, ...otherNodes].map((node) => node.stop()));
 			await discardData();
 		},
 	};

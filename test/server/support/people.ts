@@ -9,6 +9,7 @@ import {
 	type MailboxEntry,
 	mailSince,
 	news,
+	receiptDelivered,
 } from "@alcove/protocol/mailbox";
 import { messageSend, type SealedMessage } from "@alcove/protocol/messages";
 import { patchProfile } from "@alcove/protocol/profiles";
@@ -63,6 +64,12 @@ export async function signUp(url: string, displayName: string) {
 				hasMore = page.hasMore;
 			}
 			return entries;
+		},
+
+		async confirmAll() {
+			const { position, tag } = (await this.mailbox()).at(-1) ?? MAILBOX_START;
+			await emit(socket, receiptDelivered, { position, tag });
+			return { position, tag };
 		},
 	};
 }

@@ -9,7 +9,7 @@ import { REFUSALS, refusalSchema } from "@alcove/protocol/errors";
 import { io, type Socket } from "socket.io-client";
 import type { z } from "zod";
 
-export interface RawInput {
+interface RawInput {
 	params?: object;
 	query?: object;
 	body?: unknown;
