@@ -86,3 +86,8 @@ body {
 		cursor: pointer;
 	}
 }
+
+/* A phone's multiline input grows with its text. */
+textarea {
+	field-sizing: content;
+}
