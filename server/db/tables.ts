@@ -2,7 +2,7 @@ import type { News } from "@alcove/protocol/mailbox";
 import type { MessageKind } from "@alcove/protocol/messages";
 import type { Generated, GeneratedAlways, Kysely } from "kysely";
 
-/** The schema as the migrations leave it. A feature can add its tables by module augmentation. */
+/** The schema as the migrations leave it. */
 export interface Tables {
 	users: {
 		id: Generated<string>;

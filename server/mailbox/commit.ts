@@ -14,19 +14,26 @@ export class Commit {
 	readonly transaction: Transaction;
 	readonly appended = new Map<string, MailboxEntry[]>();
 	readonly followUps: (() => Promise<void> | void)[] = [];
+	private readonly userIds: Set<string>;
 	private readonly mailboxes: Map<string, Mailbox>;
 	private lastStamp: number;
 
-	static async open(transaction: Transaction, userIds: Iterable<string>): Promise<Commit> {
+	static async open(transaction: Transaction, userIds: Set<string>): Promise<Commit> {
 		const [mailboxes, now] = await Promise.all([
 			lockMailboxes(transaction, [...userIds]),
 			readClock(transaction),
 		]);
-		return new Commit(transaction, mailboxes, now);
+		return new Commit(transaction, userIds, mailboxes, now);
 	}
 
-	private constructor(transaction: Transaction, mailboxes: Mailbox[], now: number) {
+	private constructor(
+		transaction: Transaction,
+		userIds: Set<string>,
+		mailboxes: Mailbox[],
+		now: number,
+	) {
 		this.transaction = transaction;
+		this.userIds = userIds;
 		this.mailboxes = new Map(mailboxes.map((mailbox) => [mailbox.userId, mailbox]));
 		this.lastStamp = mailboxes.reduce((last, { lastStamp }) => Math.max(last, lastStamp), now);
 	}
@@ -38,6 +45,7 @@ export class Commit {
 
 	/** Returns the entry's position, or nothing if that account is gone. */
 	append(userId: string, news: News): number | undefined {
+		if (!this.userIds.has(userId)) throw new Error("A mailbox must be locked before an append");
 		const mailbox = this.mailboxes.get(userId);
 		if (!mailbox) return undefined;
 		const position = ++mailbox.lastPosition;

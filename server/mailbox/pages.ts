@@ -3,6 +3,7 @@ import type { Cursor, mailSince, News, PlacedEntry } from "@alcove/protocol/mail
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import { Refusal } from "../refusal";
+import { messageWithId } from "./queries";
 
 const MAX_PAGE_ENTRIES = 500;
 const MAX_PAGE_BYTES = 256 * 1024;
@@ -60,7 +61,7 @@ async function entriesAfter(db: Db, userId: string, position: number): Promise<P
 		from (
 			select *, sum(octet_length(ciphertext) + octet_length(envelope))
 				over (order by position rows between unbounded preceding and 1 preceding) as bytes_before
-			from mailbox_entries left join messages on messages.id = message_id
+			from mailbox_entries left join ${sql.raw(messageWithId("message_id"))} on true
 			where user_id = ${userId} and position > ${position}
 				and position <= ${position + MAX_PAGE_ENTRIES}
 		) page

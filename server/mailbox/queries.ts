@@ -3,6 +3,11 @@ import type { Transaction } from "../db/transaction";
 
 const CLOCK_STAMP = "(extract(epoch from clock_timestamp()) * 1000000)::bigint";
 
+/** Stays a key look-up. A plain join, planned while the table was small, would scan it as it grows. */
+export function messageWithId(column: string): string {
+	return `lateral (select * from messages where messages.id = ${column} limit 1) as message`;
+}
+
 export interface Mailbox {
 	userId: string;
 	lastPosition: number;

@@ -1,6 +1,7 @@
 import type { Bulk } from "../db/bulk";
+import { messageWithId } from "../mailbox/queries";
 
-export interface StoredMessage {
+interface StoredMessage {
 	senderId: string;
 	conversationId: string;
 	/** Null if it was deleted for everyone before it arrived. */
@@ -14,7 +15,7 @@ export const messageById: Bulk<[id: string], StoredMessage> = {
 		select call, sender_id as "senderId", conversation_id as "conversationId", stamp,
 			deleted_for_all as "deletedForAll"
 		from unnest($1::uuid[]) with ordinality as asked (id, call)
-		join messages using (id)`,
+		cross join ${messageWithId("asked.id")}`,
 };
 
 export const senderById: Bulk<[userId: string], { publicKey: string }> = {

@@ -1,4 +1,5 @@
 import type { Bulk } from "../db/bulk";
+import { messageWithId } from "../mailbox/queries";
 
 /** The last of one sender's messages in one conversation that a cursor passes. */
 type Passed = [conversationId: string, senderId: string, stamp: number, position: number];
@@ -12,16 +13,17 @@ export const newlyPassed: Bulk<
 	text: `
 		select call, to_json(array(
 			select json_build_array(conversation_id, sender_id, max(stamp), max(entry.position))
-			from mailbox_entries entry join messages on messages.id = entry.message_id
+			from mailbox_entries entry cross join ${messageWithId("entry.message_id")}
 			where entry.user_id = asked.user_id
 				and entry.position > acknowledged_position and entry.position <= asked.position
 			group by conversation_id, sender_id
 		)) as passed
 		from unnest($1::uuid[], $2::bigint[], $3::bigint[])
 			with ordinality as asked (user_id, position, tag, call)
-		join mailbox_entries using (user_id, position, tag)
 		join mailboxes using (user_id)
-		where asked.position > acknowledged_position`,
+		where asked.position > acknowledged_position and asked.tag = (
+			select tag from mailbox_entries where user_id = asked.user_id and position = asked.position
+		)`,
 };
 
 export const noteRead: Bulk<[conversationId: string, userId: string]> = {
