@@ -8,7 +8,7 @@ import { useRow } from "./useRow";
 export function useAvatarUri(key: string | null | undefined): string | undefined {
 	const client = useClient();
 	const isOnline = useIsOnline();
-	// biome-ignore lint/correctness/useExhaustiveDependencies: reconnecting is a reason to try again
+	// Reconnecting is a reason to try again.
 	useEffect(() => {
 		if (key) client.tasks.detach("loading an avatar", loadAvatar(client, key));
 	}, [client, key, isOnline]);

@@ -15,3 +15,6 @@ export const size = {
 export const iconSize = { xs: 15, sm: 18, md: 22, lg: 26, xl: 34 } as const;
 
 export const avatarSize = { sm: 32, md: 40, lg: 52, xl: 96 } as const;
+
+/** The full width of a phone, and a centred strip of anything wider. */
+export const column = { width: "100%", maxWidth: size.readable, alignSelf: "center" } as const;

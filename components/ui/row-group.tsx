@@ -32,8 +32,26 @@ export function GroupLabel({ label }: { label: string }): ReactElement {
 	);
 }
 
+interface ListedRowProps {
+	index: number;
+	count: number;
+	children: ReactNode;
+}
+
+/** Makes the rows of a long list look like one group, without a view around them all. */
+export function ListedRow({ index, count, children }: ListedRowProps): ReactElement {
+	return (
+		<View style={[styles.listed, index === 0 && styles.first, index === count - 1 && styles.last]}>
+			{children}
+		</View>
+	);
+}
+
 const styles = StyleSheet.create({
 	group: { gap: space.sm },
 	inset: { paddingHorizontal: space.lg },
 	rows: { gap: space.xxs, overflow: "hidden", borderRadius: radius.card },
+	listed: { marginBottom: space.xxs, overflow: "hidden" },
+	first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+	last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 });

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { size, space, themedStyles } from "@/theme";
+import { column, space, themedStyles } from "@/theme";
 import { Glow, type GlowStrength } from "./glow";
 import { Header } from "./header";
 
@@ -29,22 +29,35 @@ export function Screen({
 	children,
 }: ScreenProps): ReactElement {
 	const styles = useStyles();
-	const insets = useSafeAreaInsets();
-	const bottom = inTabs ? 0 : insets.bottom;
 	return (
 		<ScreenFrame glow={glow}>
 			{title ? <Header title={title} /> : header}
-			<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+			<AboveKeyboard inTabs={inTabs}>
 				<ScrollView
 					keyboardShouldPersistTaps="handled"
-					contentContainerStyle={[styles.column, styles.content]}
+					contentContainerStyle={[column, styles.content]}
 				>
 					{children}
 				</ScrollView>
-				{footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
-				<View style={{ height: bottom }} />
-			</KeyboardAvoidingView>
+				{footer ? <View style={[column, styles.footer]}>{footer}</View> : null}
+			</AboveKeyboard>
 		</ScreenFrame>
+	);
+}
+
+/** Fills the rest of a `ScreenFrame`, down to the home bar or the keyboard. */
+export function AboveKeyboard({
+	inTabs,
+	children,
+}: Pick<ScreenProps, "inTabs" | "children">): ReactElement {
+	const styles = useStyles();
+	const insets = useSafeAreaInsets();
+	const bottom = inTabs ? 0 : insets.bottom;
+	return (
+		<KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.fill}>
+			{children}
+			<View style={{ height: bottom }} />
+		</KeyboardAvoidingView>
 	);
 }
 
@@ -66,7 +79,6 @@ export function ScreenFrame({
 const useStyles = themedStyles((colors) => ({
 	ground: { flex: 1, backgroundColor: colors.ground },
 	fill: { flex: 1 },
-	column: { width: "100%", maxWidth: size.readable, alignSelf: "center", padding: space.lg },
-	content: { flexGrow: 1, gap: space.xl },
-	footer: { gap: space.sm, paddingTop: space.sm },
+	content: { flexGrow: 1, gap: space.xl, padding: space.lg },
+	footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 }));

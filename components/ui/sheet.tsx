@@ -7,18 +7,27 @@ import { Text } from "./text";
 
 interface SheetProps {
 	title: string;
+	/** What the sheet is about, cut short if it is long. */
+	subtitle?: string;
 	onClose: () => void;
 	children: ReactNode;
 }
 
 /** Open for as long as it is rendered. Close it before opening a dialog: iOS shows one at a time. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
 	return (
 		<Overlay label={title} placement="bottom" onClose={onClose}>
 			<View style={styles.top}>
-				<Text role="heading" variant="heading" style={styles.title}>
-					{title}
-				</Text>
+				<View style={styles.title}>
+					<Text role="heading" variant="heading">
+						{title}
+					</Text>
+					{subtitle ? (
+						<Text variant="detail" color="muted" numberOfLines={2}>
+							{subtitle}
+						</Text>
+					) : null}
+				</View>
 				<IconButton label="Close" icon="close" onPress={onClose} />
 			</View>
 			{children}

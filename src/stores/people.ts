@@ -16,7 +16,7 @@ export interface Person {
 
 export const people = savedTable<Person>("people");
 
-export function nameOf(person: Person | undefined): string {
+export function nameOf(person: Pick<Person, "profile"> | undefined): string {
 	return person?.profile?.displayName ?? "Deleted account";
 }
 

@@ -1,0 +1,51 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Tick } from "@/components/conversation/tick";
+import { Text } from "@/components/ui/text";
+import { useRow } from "@/hooks/useRow";
+import { useTick } from "@/hooks/useTick";
+import { wordingOf } from "@/src/content/wording";
+import { type Chat, typists } from "@/src/stores/chats";
+import { drafts } from "@/src/stores/drafts";
+import { type ColorName, space } from "@/theme";
+
+export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
+	const status = useTick(chat.last);
+	const isTyping = useRow(typists, chat.id) !== undefined;
+	const draft = useRow(drafts, chat.id);
+	const { last, unread } = chat;
+
+	if (isTyping) return <Line text="typing…" color="accent" />;
+	if (draft && unread === 0)
+		return <Line text={draft} lead={<Text variant="detailStrong">Draft:</Text>} />;
+	if (!last) return <Line text="Nothing here yet" />;
+	return (
+		<Line
+			text={wordingOf(last)}
+			color={unread > 0 ? "text" : "muted"}
+			lead={status && <Tick status={status} surface="card" />}
+		/>
+	);
+}
+
+interface LineProps {
+	text: string;
+	color?: ColorName;
+	lead?: ReactNode;
+}
+
+function Line({ text, color = "muted", lead }: LineProps): ReactElement {
+	return (
+		<View style={styles.line}>
+			{lead}
+			<Text variant="detail" color={color} numberOfLines={1} style={styles.text}>
+				{text.replace(/\s+/g, " ")}
+			</Text>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.xs },
+	text: { flexShrink: 1 },
+});

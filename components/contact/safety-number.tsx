@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { HoldBanner } from "@/components/people/hold-banner";
+import { Card } from "@/components/ui/card";
+import { RowGroup } from "@/components/ui/row-group";
+import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
+import { safetyNumberWith } from "@/src/actions/safety";
+import type { Person } from "@/src/stores/people";
+import { inChunks } from "@/src/support/lists";
+import { typography } from "@/theme";
+
+const GROUPS_PER_LINE = 4;
+const EN_SPACE = "\u2002";
+
+export function SafetyNumber({ person }: { person: Person }): ReactElement | null {
+	const client = useClient();
+	const groups = safetyNumberWith(client, person);
+	if (!groups) return null;
+	const lines = inChunks(groups, GROUPS_PER_LINE).map((line) => line.join(EN_SPACE));
+	return (
+		<>
+			<RowGroup
+				label="Safety number"
+				note="Compare it with the one on their phone, in person if you can. If they match, nobody is between you."
+			>
+				<Card>
+					<Text variant="code" centered selectable style={styles.digits}>
+						{lines.join("\n")}
+					</Text>
+				</Card>
+			</RowGroup>
+			{person.changedKey ? <HoldBanner person={person} /> : null}
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	digits: { fontSize: typography.body.fontSize, letterSpacing: 0.3 },
+});

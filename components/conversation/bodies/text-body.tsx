@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { Text as Span, StyleSheet } from "react-native";
+import { Text } from "@/components/ui/text";
+import { useOpenLink } from "@/hooks/useOpenLink";
+import { wordingOf } from "@/src/content/wording";
+import { directionOf } from "@/src/text/direction";
+import { splitLinks } from "@/src/text/links";
+import type { BodyProps } from "./body-props";
+
+export function TextBody({ message, isOwn, onLongPress }: BodyProps): ReactElement {
+	const openLink = useOpenLink();
+	const words = wordingOf(message);
+	return (
+		<Text color={isOwn ? "onInk" : "text"} style={styles[directionOf(words)]}>
+			{splitLinks(words).map(({ start, text, url }) =>
+				url ? (
+					<Span
+						key={start}
+						role="link"
+						onPress={() => openLink(url)}
+						onLongPress={onLongPress}
+						style={styles.link}
+					>
+						{text}
+					</Span>
+				) : (
+					text
+				),
+			)}
+		</Text>
+	);
+}
+
+const styles = StyleSheet.create({
+	ltr: { writingDirection: "ltr", textAlign: "left" },
+	rtl: { writingDirection: "rtl", textAlign: "right" },
+	link: { textDecorationLine: "underline" },
+});

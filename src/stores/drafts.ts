@@ -1,0 +1,4 @@
+import { savedTable } from "./engine/definitions";
+
+/** Text typed but not yet sent, by conversation. */
+export const drafts = savedTable<string>("drafts");
