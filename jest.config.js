@@ -1,4 +1,17 @@
 const ESM_ONLY = "uuid|tinybase|@noble";
+const PHONE_SOURCES = "@?react-native|@?expo|standard-navigation";
+
+const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
+
+const screens = (platform) => ({
+	displayName: platform,
+	preset: `jest-expo/${platform}`,
+	testMatch: ["<rootDir>/**/*.test.tsx"],
+	setupFilesAfterEnv: ["<rootDir>/test/screens/support/setup.ts"],
+	transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES}|${ESM_ONLY})`],
+	// A phone's XMLHttpRequest doesn't exist here, so requests go out through Node's.
+	moduleNameMapper: { ...ALIAS, "^axios$": require.resolve("axios") },
+});
 
 module.exports = {
 	testTimeout: 60_000,
@@ -9,7 +22,9 @@ module.exports = {
 			testMatch: ["<rootDir>/**/*.test.ts"],
 			transform: { "\\.[jt]s$": "@swc/jest" },
 			transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
-			moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+			moduleNameMapper: ALIAS,
 		},
+		screens("ios"),
+		screens("android"),
 	],
 };

@@ -13,6 +13,8 @@ import { createSecrets } from "./stand-ins/secrets";
 import { sharing } from "./stand-ins/sharing";
 import { tabSetting } from "./tab-setting";
 
+const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000;
+
 /** The phone's own adapters where they work in a browser, and stand-ins for the rest. */
 export async function createBrowserDevice(): Promise<Device> {
 	await sodium.ready;
@@ -22,8 +24,7 @@ export async function createBrowserDevice(): Promise<Device> {
 
 	return {
 		platform,
-		serverUrl:
-			tabSetting("server") ?? process.env.EXPO_PUBLIC_SERVER_URL ?? "http://127.0.0.1:4000",
+		serverUrl: tabSetting("server") ?? `http://${location.hostname}:${SERVER_PORT}`,
 		sodium,
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),

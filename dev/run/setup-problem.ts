@@ -1,0 +1,2 @@
+/** Something for the developer to put right. Its message is one sentence, with the fix. */
+export class SetupProblem extends Error {}
