@@ -2,9 +2,7 @@ import { v4 as randomUuid } from "uuid";
 import type { ActionContext } from "./actions/context";
 import { createLink } from "./api/link";
 import { type Credentials, createRest } from "./api/rest";
-import { AppError } from "./errors";
 import { scopedLogger } from "./logger";
-import { account } from "./stores/account";
 import { clockSkew, sessionStatus } from "./stores/connection";
 import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
 import { writeSecrets } from "./stores/secrets";
@@ -31,7 +29,6 @@ export async function createClient(
 	const { serverUrl, sodium, clock } = ports;
 	let secrets = await requireSecrets(ports);
 	const store = await openStore(ports, secrets);
-	if (store.value(account).id !== secrets.userId) throw new AppError("store_damaged");
 
 	const log = scopedLogger(ports.log, "client");
 	const tasks = new Tasks(log, timing);

@@ -29,11 +29,15 @@ export class Store extends Tables {
 
 	static async open({ storage, sodium, key, migrations }: StoreOptions): Promise<Store> {
 		const currentFormat = migrations.length + 1;
-		const storedFormat = (await readFormat(storage)) ?? currentFormat;
+		const writtenFormat = await readFormat(storage);
+		const storedFormat = writtenFormat ?? currentFormat;
 		if (!(storedFormat <= currentFormat)) throw new AppError("store_too_new");
 
 		const store = new Store(new Vault(storage, sodium, key, currentFormat));
 		store.apply(await store.transact(loadRows));
+		// Under another key every name hashes elsewhere, and the store would look empty.
+		if (writtenFormat !== null && !(await store.#vault.isKeyRight()))
+			throw new AppError("store_damaged");
 		try {
 			await store.transact(async (tx) => {
 				for (const migrate of migrations.slice(storedFormat - 1)) await migrate(tx);

@@ -6,6 +6,7 @@ import type { KeyValueStorage } from "../../ports/storage";
 
 /** The one entry in the clear, so that any version can tell whether it may touch the rest. */
 const FORMAT_KEY = "format";
+const PROOF = "proof";
 const CACHED_ITEMS = 128;
 // Only `setMany` is atomic, so a deletion is written as an empty value and swept afterwards.
 const DELETED = "";
@@ -35,7 +36,14 @@ export class Vault {
 		this.#sodium = sodium;
 		this.#valueKey = sodium.crypto_kdf_derive_from_key(KEY_BYTES, 1, "storekey", key);
 		this.#nameKey = sodium.crypto_kdf_derive_from_key(KEY_BYTES, 2, "storekey", key);
-		this.#unwrittenFormat = { [FORMAT_KEY]: `${format}` };
+		this.#unwrittenFormat = {
+			[FORMAT_KEY]: `${format}`,
+			[this.#slotOf(PROOF)]: this.#seal(PROOF, true),
+		};
+	}
+
+	async isKeyRight(): Promise<boolean> {
+		return (await this.read([PROOF])).get(PROOF) === true;
 	}
 
 	async read(names: string[]): Promise<Map<string, unknown>> {
