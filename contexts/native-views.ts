@@ -1,0 +1,22 @@
+import { type ComponentType, createContext, use } from "react";
+import type { MediaTrack } from "@/src/ports/webrtc";
+
+export interface CallVideoProps {
+	track: MediaTrack;
+	isMirrored: boolean;
+	/** Drawn on top of another video, which Android has to be told. */
+	isInset: boolean;
+}
+
+/** The components with a native half, which an entry point hands in. Each fills its parent. */
+export interface NativeViews {
+	CallVideo: ComponentType<CallVideoProps>;
+}
+
+export const NativeViewsContext = createContext<NativeViews | null>(null);
+
+export function useNativeViews(): NativeViews {
+	const views = use(NativeViewsContext);
+	if (!views) throw new Error("useNativeViews needs a NativeViewsContext above it");
+	return views;
+}

@@ -1,0 +1,28 @@
+import { type ReactElement, useEffect, useRef } from "react";
+import type { CallVideoProps } from "@/contexts/native-views";
+
+export function CallVideo({ track, isMirrored }: CallVideoProps): ReactElement {
+	const video = useRef<HTMLVideoElement>(null);
+
+	useEffect(() => {
+		if (video.current && track instanceof MediaStreamTrack) {
+			video.current.srcObject = new MediaStream([track]);
+		}
+	}, [track]);
+
+	return (
+		<video
+			ref={video}
+			autoPlay
+			muted
+			playsInline
+			style={{
+				position: "absolute",
+				width: "100%",
+				height: "100%",
+				objectFit: "cover",
+				transform: isMirrored ? "scaleX(-1)" : undefined,
+			}}
+		/>
+	);
+}

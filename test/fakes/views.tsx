@@ -1,0 +1,6 @@
+import { View } from "react-native";
+import type { NativeViews } from "@/contexts/native-views";
+
+export const fakeViews: NativeViews = {
+	CallVideo: () => <View testID="call-video" />,
+};
