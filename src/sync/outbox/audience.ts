@@ -1,18 +1,11 @@
 import type { Peer } from "../../crypto/identity";
 import { AppError } from "../../errors";
-import { chats } from "../../stores/chats";
 import type { Reader } from "../../stores/engine/definitions";
-import { type Person, people } from "../../stores/people";
+import { othersIn } from "../../stores/participants";
 
 /** Whom a message is sealed for. It is sealed afresh if any of this changes before it is sent. */
 export interface Audience {
 	recipients: Peer[];
-}
-
-function othersIn(reader: Reader, conversationId: string): Person[] {
-	const peerId = reader.get(chats, conversationId)?.peerId;
-	const peer = peerId && reader.get(people, peerId);
-	return peer ? [peer] : [];
 }
 
 /** Whether sending waits for the user to accept someone's changed key. */
