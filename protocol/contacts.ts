@@ -25,9 +25,21 @@ export const dropBlock = {
 	...aboutUser,
 } satisfies Endpoint;
 
+/** "Only contacts can reach me". Everyone else gets `cannot_deliver`, as if blocked. */
+export const putReach = {
+	method: "PUT",
+	path: "/me/reach",
+	body: z.object({ contactsOnly: z.boolean() }),
+	response: nothing,
+} satisfies Endpoint;
+
 /** For a device that has kept its keys but lost its data. */
 export const listContacts = {
 	method: "GET",
 	path: "/contacts",
-	response: z.object({ contactIds: z.array(id), blockedIds: z.array(id) }),
+	response: z.object({
+		contactIds: z.array(id),
+		blockedIds: z.array(id),
+		contactsOnly: z.boolean(),
+	}),
 } satisfies Endpoint;

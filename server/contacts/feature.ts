@@ -4,11 +4,12 @@ import {
 	listContacts,
 	putBlock,
 	putContact,
+	putReach,
 } from "@alcove/protocol/contacts";
 import { sql } from "kysely";
 import { type Feature, type Route, route } from "../feature";
 import { Refusal } from "../refusal";
-import { type Change, changeContact, contactsOf } from "./queries";
+import { type Change, changeContact, contactsOf, setContactsOnly } from "./queries";
 
 function contactRoute(endpoint: typeof putContact | typeof dropContact, change: Change): Route {
 	return route(endpoint, async ({ database }, { userId, params }) => {
@@ -25,5 +26,9 @@ export const contacts: Feature = {
 		contactRoute(dropContact, { added_at: null }),
 		contactRoute(putBlock, { blocked: true }),
 		contactRoute(dropBlock, { blocked: false }),
+		route(putReach, async ({ database }, { userId, body }) => {
+			await setContactsOnly(database.db, userId, body.contactsOnly);
+			return {};
+		}),
 	],
 };

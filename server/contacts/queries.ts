@@ -3,6 +3,7 @@ import type { EndpointResponse } from "@alcove/protocol/contract";
 import type { RawBuilder } from "kysely";
 import { holdUser } from "../accounts/users";
 import type { Db } from "../db/tables";
+import { Refusal } from "../refusal";
 
 export type Change = { blocked: boolean } | { added_at: RawBuilder<Date> | null };
 
@@ -37,8 +38,18 @@ export async function contactsOf(
 		.selectAll()
 		.where("owner_id", "=", ownerId)
 		.execute();
+	const owner = await db
+		.selectFrom("users")
+		.select("contacts_only")
+		.where("id", "=", ownerId)
+		.executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
 	return {
+		contactsOnly: owner.contacts_only,
 		contactIds: rows.filter((row) => row.added_at).map((row) => row.contact_id),
 		blockedIds: rows.filter((row) => row.blocked).map((row) => row.contact_id),
 	};
+}
+
+export async function setContactsOnly(db: Db, userId: string, isOn: boolean): Promise<void> {
+	await db.updateTable("users").set({ contacts_only: isOn }).where("id", "=", userId).execute();
 }

@@ -1,0 +1,3 @@
+export const privacy = `
+	alter table users add contacts_only boolean not null default false;
+`;
