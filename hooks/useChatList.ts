@@ -18,7 +18,7 @@ export function useChatList(search: string): ChatListing[] {
 	const lookalikes = lookalikesAmong(everyone.map(nameOf));
 	const listings = everyChat
 		.map((chat) => {
-			const peer = peopleById.get(chat.peerId);
+			const peer = peopleById.get(chat.peerId ?? "");
 			return { chat, peer, needsSecureId: !peer?.isContact || lookalikes.has(nameOf(peer)) };
 		})
 		.sort((a, b) => b.chat.activeAt - a.chat.activeAt);
