@@ -1,3 +1,5 @@
+import type { IncomingMessage, OutgoingHttpHeaders } from "node:http";
+import type { Readable } from "node:stream";
 import type {
 	ClientEvent,
 	Endpoint,
@@ -10,9 +12,12 @@ import type { z } from "zod";
 import type { BlobStore } from "./blobs/blob-store";
 import type { Database } from "./db/database";
 import type { Transaction } from "./db/transaction";
+import type { Limits } from "./limits/limits";
+import type { RateName } from "./limits/table";
 import type { Commit } from "./mailbox/commit";
 import type { PostOffice } from "./mailbox/post-office";
 import type { Refusal } from "./refusal";
+import type { Settings } from "./settings";
 import { checked } from "./transport/checks";
 import type { Sockets } from "./transport/sockets";
 
@@ -21,6 +26,8 @@ export interface Services {
 	mail: PostOffice;
 	blobs: BlobStore;
 	sockets: Sockets;
+	limits: Limits;
+	settings: Settings;
 	log: Logger;
 	features: readonly Feature[];
 }
@@ -33,6 +40,14 @@ export interface Feature {
 	checkSend?(transaction: Transaction, senderId: string, message: SealedMessage): Promise<Verdict>;
 	/** Runs in the commit that deletes an account, while the account's rows are still there. */
 	eraseAccount?(services: Services, commit: Commit, userId: string): Promise<void>;
+	/** Runs about once a minute, on one node at a time. Do a bounded amount, found by an index. */
+	sweep?(services: Services): Promise<void>;
+	/** Starts something that runs on every node for as long as it is up, and returns its stop. */
+	start?(services: Services): () => Promise<void> | void;
+	/** A socket opened. Thousands can at once, so read with `database.lookUp`. */
+	onConnect?(services: Services, userId: string): Promise<void>;
+	/** A socket closed, though its user may have another. A node that stops or dies doesn't call it. */
+	onDisconnect?(services: Services, userId: string): Promise<void>;
 }
 
 export interface Verdict {
@@ -46,26 +61,41 @@ interface UncheckedRequest {
 	params: unknown;
 	query: unknown;
 	body: unknown;
+	raw: IncomingMessage;
 }
 
 export interface Route {
 	endpoint: Endpoint;
+	rate: RateName;
 	answer(services: Services, request: UncheckedRequest): Promise<unknown>;
 }
 
 type CheckedRequest<E extends Endpoint> = EndpointRequest<E> & {
 	userId: E extends { anonymous: true } ? undefined : string;
+	/** Has the headers. With `bytes: "request"` it is also the body, unread and of any length. */
+	raw: IncomingMessage;
 };
+
+/** What a route with `bytes: "response"` returns. */
+export interface ByteReply {
+	status: number;
+	headers: OutgoingHttpHeaders;
+	content: Readable;
+}
+
+type Reply<E extends Endpoint> = E extends { bytes: "response" } ? ByteReply : EndpointResponse<E>;
 
 export function route<E extends Endpoint>(
 	endpoint: E,
-	handle: (services: Services, request: CheckedRequest<E>) => Promise<EndpointResponse<E>>,
+	handle: (services: Services, request: CheckedRequest<E>) => Promise<Reply<E>>,
 ): Route {
 	return {
 		endpoint,
-		answer(services, { userId, params, query, body }) {
+		rate: "requests",
+		answer(services, { userId, params, query, body, raw }) {
 			const request: unknown = {
 				userId,
+				raw,
 				params: endpoint.params && checked(endpoint.params, params),
 				query: endpoint.query && checked(endpoint.query, query),
 				body: endpoint.body && checked(endpoint.body, body),
@@ -77,6 +107,7 @@ export function route<E extends Endpoint>(
 
 export interface EventRoute {
 	event: ClientEvent;
+	rate: RateName;
 	answer(services: Services, userId: string, payload: unknown): Promise<unknown>;
 }
 
@@ -90,7 +121,13 @@ export function onEvent<E extends ClientEvent>(
 ): EventRoute {
 	return {
 		event,
+		rate: "requests",
 		answer: (services, userId, payload) =>
 			handle(services, userId, checked<E["payload"]>(event.payload, payload)),
 	};
+}
+
+/** Counts each use of a route or an event against a rate of its own, in place of `requests`. */
+export function limited<R extends Route | EventRoute>(rate: RateName, unlimited: R): R {
+	return { ...unlimited, rate };
 }

@@ -17,3 +17,16 @@ export class Refusal extends Error {
 		return { error: { code: this.code, message: this.message } };
 	}
 }
+
+export class Throttled extends Refusal {
+	readonly retryAfterMs: number;
+
+	constructor(retryAfterMs: number) {
+		super("rate_limited");
+		this.retryAfterMs = Math.max(retryAfterMs, 0);
+	}
+
+	override get body(): RefusalBody {
+		return { error: { ...super.body.error, retryAfterMs: this.retryAfterMs } };
+	}
+}

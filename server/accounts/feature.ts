@@ -1,3 +1,4 @@
+import { aboutServer } from "@alcove/protocol/about";
 import {
 	dropPushToken,
 	eraseAccount,
@@ -6,27 +7,40 @@ import {
 	requestChallenge,
 	savePushToken,
 } from "@alcove/protocol/accounts";
-import { type Feature, route } from "../feature";
+import { WIRE_VERSION } from "@alcove/protocol/version";
+import { type Feature, limited, route } from "../feature";
 import { deleteAccount } from "./changes";
+import { checkJoinCode } from "./join-code";
 import { issueChallenge, redeemChallenge } from "./renewal";
 import { issueToken } from "./sessions";
 import { createUser } from "./users";
 
+const register = route(registerAccount, async ({ database, settings }, { body }) => {
+	checkJoinCode(settings.joinCode, body.joinCode);
+	return database.transact(async ({ db }) => {
+		const user = await createUser(db, body.publicKey);
+		return { ...user, token: await issueToken(db, user.userId) };
+	});
+});
+
+const challenge = route(requestChallenge, async ({ database }, { body }) => ({
+	challenge: await database.transact(({ db }) => issueChallenge(db, body.userId)),
+}));
+
+const renew = route(renewToken, async ({ database }, { body }) => ({
+	token: await database.transact(({ db }) => redeemChallenge(db, body)),
+}));
+
 export const accounts: Feature = {
 	routes: [
-		route(registerAccount, ({ database }, { body }) =>
-			database.transact(async ({ db }) => {
-				const user = await createUser(db, body.publicKey);
-				return { ...user, token: await issueToken(db, user.userId) };
-			}),
-		),
+		limited("registrations", register),
+		limited("signIns", challenge),
+		limited("signIns", renew),
 
-		route(requestChallenge, async ({ database }, { body }) => ({
-			challenge: await database.transact(({ db }) => issueChallenge(db, body.userId)),
-		})),
-
-		route(renewToken, async ({ database }, { body }) => ({
-			token: await database.transact(({ db }) => redeemChallenge(db, body)),
+		route(aboutServer, async ({ settings }) => ({
+			product: "alcove" as const,
+			version: WIRE_VERSION,
+			needsJoinCode: settings.joinCode !== undefined,
 		})),
 
 		route(eraseAccount, async (services, { userId }) => {

@@ -1,15 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { id } from "@alcove/protocol/fields";
-import type { BlobStore } from "./blob-store";
+import { type BlobStore, checkedKey } from "./blob-store";
 
 export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 	await mkdir(directory, { recursive: true, mode: 0o700 });
-	const pathOf = (key: string): string => join(directory, id.parse(key));
+	const pathOf = (key: string): string => join(directory, checkedKey(key));
 
 	return {
 		async put(key, content) {
-			const draft = `${pathOf(key)}.part`;
+			// A retry can overlap the upload that it replaces.
+			const draft = `${pathOf(key)}.${randomUUID()}.draft`;
 			try {
 				await writeFile(draft, content, { flush: true });
 				await rename(draft, pathOf(key));
@@ -17,9 +18,9 @@ export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 				await rm(draft, { force: true });
 			}
 		},
-		async get(key) {
+		async get(key, range) {
 			try {
-				return (await open(pathOf(key))).createReadStream();
+				return (await open(pathOf(key))).createReadStream(range);
 			} catch (error) {
 				if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined;
 				throw error;

@@ -6,7 +6,7 @@ import { Refusal } from "../refusal";
 import { asRefusal, checked, checkVersion } from "./checks";
 
 export function serveEvents(services: Services): void {
-	const { sockets, database, log, features } = services;
+	const { sockets, database, limits, log, features } = services;
 	const routes = new Map<unknown, EventRoute>(
 		features.flatMap(({ events = [] }) =>
 			events.map((route) => [route.event.name, route] as const),
@@ -17,9 +17,16 @@ export function serveEvents(services: Services): void {
 		const route = routes.get(name);
 		if (!route) return new Refusal("not_found", "There is no such event.").body;
 		try {
+			await limits.spend(route.rate, userId);
 			return { reply: await route.answer(services, userId, payload) };
 		} catch (error) {
 			return asRefusal(error, log, route.event.name).body;
+		}
+	}
+
+	function tellFeatures(hook: "onConnect" | "onDisconnect", userId: string): void {
+		for (const feature of features) {
+			feature[hook]?.(services, userId).catch((error) => asRefusal(error, log, hook));
 		}
 	}
 
@@ -33,6 +40,7 @@ export function serveEvents(services: Services): void {
 			checkVersion(socket.handshake.auth.version);
 			const { token } = checked(handshake.partial(), socket.handshake.auth);
 			socket.data.userId = await authenticate(database, token);
+			await limits.spend("connections", socket.data.userId);
 			next();
 		} catch (error) {
 			const { code, body } = asRefusal(error, log, "handshake");
@@ -48,5 +56,9 @@ export function serveEvents(services: Services): void {
 			const ack = await answer(userId, name, args[0]);
 			if (typeof acknowledge === "function") acknowledge(ack);
 		});
+		socket.on("disconnect", (reason) => {
+			if (reason !== "server shutting down") tellFeatures("onDisconnect", userId);
+		});
+		tellFeatures("onConnect", userId);
 	});
 }

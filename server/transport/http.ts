@@ -1,5 +1,6 @@
 import { STATUS_CODES } from "node:http";
 import type { Socket } from "node:net";
+import { aboutServer } from "@alcove/protocol/about";
 import { WIRE_VERSION_HEADER } from "@alcove/protocol/version";
 import cors from "@fastify/cors";
 import fastify, {
@@ -10,7 +11,7 @@ import fastify, {
 	type FastifyRequest,
 } from "fastify";
 import { authenticate } from "../accounts/sessions";
-import type { Route, Services } from "../feature";
+import type { ByteReply, Route, Services } from "../feature";
 import { Refusal } from "../refusal";
 import { asRefusal, checkVersion } from "./checks";
 
@@ -57,23 +58,34 @@ export function createHttpApp(services: Services, allowedOrigins: string[]): Fas
 			strictPreflight: false,
 		});
 	}
-	for (const route of features.flatMap(({ routes = [] }) => routes)) mount(app, services, route);
+	for (const route of features.flatMap(({ routes = [] }) => routes)) {
+		app.register(async (scope) => mount(scope, services, route));
+	}
 	return app;
 }
 
-function mount(app: FastifyInstance, services: Services, { endpoint, answer }: Route): void {
+function mount(app: FastifyInstance, services: Services, { endpoint, rate, answer }: Route): void {
+	if (endpoint.bytes === "request") {
+		app.removeAllContentTypeParsers();
+		app.addContentTypeParser("*", async () => undefined);
+	}
 	app.route({
 		method: endpoint.method,
 		url: endpoint.path,
 		async onRequest(request, reply) {
 			// A phone's HTTP cache would keep names and avatars outside the encrypted store.
 			reply.header("cache-control", "no-store");
-			checkVersion(request.headers[WIRE_VERSION_HEADER]);
-			if (endpoint.anonymous) return;
+			if (endpoint !== aboutServer) checkVersion(request.headers[WIRE_VERSION_HEADER]);
 			const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
-			request.userId = await authenticate(services.database, token);
+			if (!endpoint.anonymous) request.userId = await authenticate(services.database, token);
+			await services.limits.spend(rate, request.userId ?? request.ip);
 		},
-		handler: async (request) => answer(services, request),
+		async handler(request, reply) {
+			const answered = await answer(services, request);
+			if (endpoint.bytes !== "response") return answered;
+			const { status, headers, content } = answered as ByteReply;
+			return reply.code(status).type("application/octet-stream").headers(headers).send(content);
+		},
 	});
 }
 

@@ -18,6 +18,11 @@ export class Sockets {
 		if (userIds.length > 0) this.io.to(userIds).emit<string>(event.name, payload);
 	}
 
+	/** On any node. */
+	async isConnected(userId: string): Promise<boolean> {
+		return (await this.io.in(userId).fetchSockets()).length > 0;
+	}
+
 	disconnect(userId: string): void {
 		this.io.in(userId).disconnectSockets(true);
 	}

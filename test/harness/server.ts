@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { UNTHROTTLED } from "@alcove/server/limits/table";
 import { createLog } from "@alcove/server/log";
 import type { Settings } from "@alcove/server/settings";
 import { type RunningServer, startServer } from "@alcove/server/start";
@@ -11,6 +12,8 @@ export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
 	databaseUrl: string;
 	blobDirectory: string;
 	logText(): string;
+	/** Runs the periodic sweep now. */
+	sweep(): Promise<void>;
 	/** Stops the server, then starts it again on the same port with the same data. */
 	restart(whileDown?: () => Promise<void>): Promise<void>;
 	/** Starts one more server on the same data, and gives its address. */
@@ -21,7 +24,7 @@ export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
 
 type Options = Partial<Omit<Settings, "databaseUrl" | "blobDirectory" | "host">>;
 
-/** The real server, in this process, on loopback and a throw-away database. */
+/** The real server, in this process, on loopback and a throw-away database. It throttles only the rates that `limits` names. */
 export async function startTestServer(options: Options = {}): Promise<TestServer> {
 	const database = await createTestDatabase();
 	const blobDirectory = await mkdtemp(join(tmpdir(), "alcove-blobs-"));
@@ -34,6 +37,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 		port: 0,
 		allowedOrigins: ["*"],
 		...options,
+		limits: { ...UNTHROTTLED, ...options.limits },
 	};
 
 	async function discardData(): Promise<void> {
@@ -53,6 +57,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 		query: database.query,
 		dumpText: database.dumpText,
 		logText: () => lines.join(""),
+		sweep: () => server.sweep(),
 		async restart(whileDown) {
 			await server.stop();
 			try {

@@ -3,21 +3,21 @@ import { readSettings } from "@alcove/server/settings";
 const DATABASE_URL = "postgres://alcove:secret@localhost/alcove";
 
 test("only the database's address is needed, and a blank setting counts as unset", () => {
-	expect(readSettings({ DATABASE_URL, PORT: " " })).toEqual({
+	expect(readSettings({ DATABASE_URL, WITHOUT_TURN: "true", PORT: " " })).toEqual({
 		databaseUrl: DATABASE_URL,
 		host: "127.0.0.1",
 		port: 4000,
 		blobDirectory: ".data/blobs",
 		allowedOrigins: [],
+		limits: {},
 	});
 });
 
 test("origins are read as people write them", () => {
 	const ALLOWED_ORIGINS = "http://localhost:8081/, https://Chat.example,";
-	expect(readSettings({ DATABASE_URL, ALLOWED_ORIGINS }).allowedOrigins).toEqual([
-		"http://localhost:8081",
-		"https://chat.example",
-	]);
+	expect(
+		readSettings({ DATABASE_URL, WITHOUT_TURN: "true", ALLOWED_ORIGINS }).allowedOrigins,
+	).toEqual(["http://localhost:8081", "https://chat.example"]);
 });
 
 test.each([
@@ -27,5 +27,7 @@ test.each([
 	["PORT", "70000"],
 	["ALLOWED_ORIGINS", "localhost:8081"],
 ])("%s=%j is refused by name", (name, value) => {
-	expect(() => readSettings({ DATABASE_URL, [name]: value })).toThrow(`${name} must be`);
+	expect(() => readSettings({ DATABASE_URL, WITHOUT_TURN: "true", [name]: value })).toThrow(
+		`${name} must be`,
+	);
 });
