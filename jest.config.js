@@ -13,17 +13,22 @@ const screens = (platform) => ({
 	moduleNameMapper: { ...ALIAS, "^axios$": require.resolve("axios") },
 });
 
+const inNode = {
+	testEnvironment: "node",
+	transform: { "\\.[jt]s$": "@swc/jest" },
+	transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
+	moduleNameMapper: ALIAS,
+};
+
 module.exports = {
 	testTimeout: 60_000,
 	projects: [
 		{
+			...inNode,
 			displayName: "node",
-			testEnvironment: "node",
-			testMatch: ["<rootDir>/**/*.test.ts"],
-			transform: { "\\.[jt]s$": "@swc/jest" },
-			transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
-			moduleNameMapper: ALIAS,
+			testMatch: ["<rootDir>/**/*.test.ts", "!<rootDir>/test/services/**"],
 		},
+		{ ...inNode, displayName: "services", testMatch: ["<rootDir>/test/services/*.test.ts"] },
 		screens("ios"),
 		screens("android"),
 	],

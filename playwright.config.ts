@@ -11,7 +11,10 @@ if (!executablePath) {
 }
 
 export default defineConfig({
-	testDir: "test/browser",
+	projects: [
+		{ name: "app", testDir: "test/browser" },
+		{ name: "services", testDir: "test/services" },
+	],
 	testMatch: "*.spec.ts",
 	globalSetup: "./test/browser/support/serve-preview.ts",
 	tsconfig: "./tsconfig.json",
