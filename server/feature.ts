@@ -38,6 +38,11 @@ export interface Feature {
 	events?: EventRoute[];
 	/** Runs for every send, behind its locks. Read with `lookUp`, and a whole commit costs one query. */
 	checkSend?(transaction: Transaction, senderId: string, message: SealedMessage): Promise<Verdict>;
+	/**
+	 * Runs in the commit in which someone leaves a group or is removed from it, also by deleting
+	 * their account. Their mailbox and every other member's is locked.
+	 */
+	leaveGroup?(services: Services, commit: Commit, groupId: string, userId: string): Promise<void>;
 	/** Runs in the commit that deletes an account, while the account's rows are still there. */
 	eraseAccount?(services: Services, commit: Commit, userId: string): Promise<void>;
 	/** Runs about once a minute, on one node at a time. Do a bounded amount, found by an index. */
