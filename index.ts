@@ -14,10 +14,12 @@ import { secrets } from "@/device/secrets";
 import { serverUrlFor } from "@/device/server-url";
 import { sodium } from "@/device/sodium";
 import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
+import { views } from "@/device/views";
+import type { Device } from "@/src/ports/device";
 
 const isAndroid = Platform.OS === "android";
 
-mountApp({
+const device: Device = {
 	platform: isAndroid ? "android" : "ios",
 	serverUrl: serverUrlFor({
 		configuredUrl: process.env.EXPO_PUBLIC_SERVER_URL,
@@ -41,4 +43,6 @@ mountApp({
 	haptics,
 	launcher,
 	avatarPicker: createAvatarPicker(deletePhotoCopies),
-});
+};
+
+mountApp(device, views);

@@ -1,15 +1,18 @@
 import { registerRootComponent } from "expo";
 import type { ReactElement } from "react";
 import { DeviceContext } from "@/contexts/device";
+import { type NativeViews, NativeViewsContext } from "@/contexts/native-views";
 import type { Device } from "@/src/ports/device";
 import { Routes } from "./routes";
 
-/** Starts the app on the device that an entry point hands in. */
-export function mountApp(device: Device): void {
+/** Starts the app on the device and the views that an entry point hands in. */
+export function mountApp(device: Device, views: NativeViews): void {
 	registerRootComponent(function Root(): ReactElement {
 		return (
 			<DeviceContext value={device}>
-				<Routes />
+				<NativeViewsContext value={views}>
+					<Routes />
+				</NativeViewsContext>
 			</DeviceContext>
 		);
 	});

@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { mountApp } from "@/components/root";
 import { createBrowserDevice } from "./browser-device";
+import { views } from "./stand-ins/views";
 
-createBrowserDevice().then(mountApp);
+createBrowserDevice().then((device) => mountApp(device, views));
