@@ -9,11 +9,12 @@ import { Text } from "./text";
 export interface AvatarProps {
 	/** With no name and no picture, a figure stands in. */
 	name: string;
+	figure?: "person" | "people";
 	uri?: string | null;
 	size?: keyof typeof avatarSize;
 }
 
-export function Avatar({ name, uri, size = "md" }: AvatarProps): ReactElement {
+export function Avatar({ name, figure = "person", uri, size = "md" }: AvatarProps): ReactElement {
 	const styles = useStyles();
 	const side = avatarSize[size];
 	const initials = initialsOf(name);
@@ -28,7 +29,7 @@ export function Avatar({ name, uri, size = "md" }: AvatarProps): ReactElement {
 					{initials}
 				</Text>
 			) : (
-				<Icon name="person" size={size} color="muted" />
+				<Icon name={figure} size={size} color="muted" />
 			)}
 			{/* The default cache would leave the picture on disk unsealed. */}
 			{uri ? (

@@ -13,7 +13,8 @@ export interface Ticks {
 /** All that the chat list needs, so that start-up reads no history. */
 export interface Chat {
 	id: string;
-	peerId: string;
+	/** Null in a group, whose name and members are in `groups`. */
+	peerId: string | null;
 	/** Orders the list, in milliseconds. */
 	activeAt: number;
 	/** The newest message, with its text cut short. */
