@@ -1,11 +1,13 @@
 import { type Migration, Migrator, sql } from "kysely";
 import { accounts } from "./migrations/001-accounts";
 import { messaging } from "./migrations/002-messaging";
+import { privacy } from "./migrations/007-privacy";
 import type { Db } from "./tables";
 
 const MIGRATIONS = {
 	"001-accounts": fromSql(accounts),
 	"002-messaging": fromSql(messaging),
+	"007-privacy": fromSql(privacy),
 };
 
 function fromSql(statements: string): Migration {

@@ -10,6 +10,7 @@ export interface Tables {
 		display_name: string | null;
 		avatar_key: string | null;
 		public_key: string;
+		contacts_only: Generated<boolean>;
 		created_at: Generated<Date>;
 	};
 	sessions: { user_id: string; token_hash: string };
