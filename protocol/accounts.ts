@@ -6,11 +6,12 @@ import { secureId } from "./secure-id";
 const token = z.string().min(1).max(200);
 const challenge = z.string().min(1).max(200);
 
+/** A server that has a join code refuses any other, or none, with `wrong_join_code`. */
 export const registerAccount = {
 	method: "POST",
 	path: "/auth/anonymous",
 	anonymous: true,
-	body: z.object({ publicKey }),
+	body: z.object({ publicKey, joinCode: z.string().max(200).optional() }),
 	response: z.object({ userId: id, secureId, token }),
 } satisfies Endpoint;
 

@@ -7,6 +7,8 @@ export interface Endpoint {
 	path: string;
 	/** Every other endpoint needs a bearer token. */
 	anonymous?: true;
+	/** The side whose body is a stream of bytes, not JSON. */
+	bytes?: "request" | "response";
 	params?: z.ZodObject;
 	query?: z.ZodObject;
 	body?: z.ZodType;

@@ -6,6 +6,7 @@ export const REFUSALS = {
 	unauthorized: { status: 401, message: "Your session has ended." },
 	cannot_deliver: { status: 403, message: "Cannot deliver" },
 	not_a_member: { status: 403, message: "You aren't in this conversation." },
+	wrong_join_code: { status: 403, message: "That join code isn't right. Ask your team for it." },
 	not_found: { status: 404, message: "That no longer exists." },
 	unknown_user: { status: 404, message: "No user with this ID" },
 	conflict: { status: 409, message: "That ID is already in use." },
@@ -23,6 +24,8 @@ export const refusalSchema = z.object({
 	error: z.object({
 		code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
 		message: z.string(),
+		/** With `rate_limited`: how long until the same request can succeed. */
+		retryAfterMs: z.int().nonnegative().optional(),
 	}),
 });
 

@@ -29,6 +29,7 @@ async function main(): Promise<void> {
 	runAlongside("server", watchServer, {
 		DATABASE_URL: databaseUrl,
 		HOST: host,
+		WITHOUT_TURN: "true",
 		PORT: String(port),
 		ALLOWED_ORIGINS: `http://localhost:${appPort},http://${host}:${appPort}`,
 	});

@@ -12,7 +12,8 @@ async function isInUse({ database }: Services, key: string): Promise<boolean> {
 
 export async function storeAvatar({ blobs }: Services, jpeg: string): Promise<string> {
 	const key = randomUUID();
-	await blobs.put(key, Readable.from(Buffer.from(jpeg, "base64")));
+	const content = Buffer.from(jpeg, "base64");
+	await blobs.put(key, Readable.from(content), content.length);
 	return key;
 }
 
