@@ -1,0 +1,6 @@
+import { shareAsync } from "expo-sharing";
+import type { OtherApps } from "@/src/ports/media";
+
+export const otherApps: OtherApps = {
+	share: (uri, { mime }) => shareAsync(uri, { mimeType: mime }),
+};
