@@ -29,6 +29,7 @@ const config: ExpoConfig = {
 			"android.permission.ACCESS_WIFI_STATE",
 			"android.permission.READ_EXTERNAL_STORAGE",
 			"android.permission.READ_MEDIA_IMAGES",
+			"android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
 			"android.permission.RECEIVE_BOOT_COMPLETED",
 			"android.permission.SYSTEM_ALERT_WINDOW",
 			"android.permission.WRITE_EXTERNAL_STORAGE",
@@ -51,10 +52,24 @@ const config: ExpoConfig = {
 		],
 		[
 			"expo-image-picker",
+			{ photosPermission: "Alcove uses only the photos that you choose, to send or as a picture." },
+		],
+		[
+			"expo-camera",
+			{ cameraPermission: "Alcove uses the camera for photos, video calls and QR codes." },
+		],
+		[
+			"expo-audio",
 			{
-				photosPermission: "Alcove uses the photo you choose as your profile picture.",
-				cameraPermission: false,
-				microphonePermission: false,
+				microphonePermission: "Alcove uses the microphone for calls and voice notes.",
+				enableBackgroundPlayback: false,
+			},
+		],
+		[
+			"expo-media-library",
+			{
+				savePhotosPermission: "Alcove uses your gallery to keep the photos that you save.",
+				granularPermissions: [],
 			},
 		],
 		[

@@ -6,6 +6,7 @@ import { createAvatarPicker } from "@/device/avatar-picker";
 import { backgroundConnection } from "@/device/background-connection";
 import { biometrics } from "@/device/biometrics";
 import { clipboard, haptics, launcher, sharing } from "@/device/interaction";
+import { mediaPorts } from "@/device/media";
 import { createNotifier } from "@/device/notifier";
 import { deletePhotoCopies } from "@/device/photo-copies";
 import { openPushGateway } from "@/device/push-gateway";
@@ -42,6 +43,7 @@ const device: Device = {
 	sharing,
 	haptics,
 	launcher,
+	...mediaPorts,
 	avatarPicker: createAvatarPicker(deletePhotoCopies),
 };
 

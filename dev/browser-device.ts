@@ -6,6 +6,7 @@ import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
 import type { Device } from "@/src/ports/device";
 import { biometrics } from "./stand-ins/biometrics";
 import { backgroundConnection, screenGuard } from "./stand-ins/indicators";
+import { createBrowserMedia } from "./stand-ins/media";
 import { createNotificationPermission } from "./stand-ins/notification-permission";
 import { createNotifier } from "./stand-ins/notifier";
 import { openFakePushGateway } from "./stand-ins/push-gateway";
@@ -34,7 +35,7 @@ export async function createBrowserDevice(): Promise<Device> {
 		lifecycle,
 		clipboard,
 		avatarPicker: createAvatarPicker(() => {}),
-		launcher: { ...launcher, openSettings: permission.openSettings },
+		...createBrowserMedia({ ...launcher, openSettings: permission.openSettings }),
 		secrets: createSecrets(name),
 		biometrics,
 		screenGuard,

@@ -12,9 +12,12 @@ describe("Android", () => {
 			.filter(({ $ }) => $["tools:node"] !== "remove")
 			.map(({ $ }) => $["android:name"]?.replace("android.permission.", ""));
 		expect(asked.sort()).toEqual([
+			"CAMERA",
 			"FOREGROUND_SERVICE",
 			"FOREGROUND_SERVICE_REMOTE_MESSAGING",
 			"INTERNET",
+			"MODIFY_AUDIO_SETTINGS",
+			"RECORD_AUDIO",
 			"USE_BIOMETRIC",
 			"USE_FINGERPRINT",
 			"VIBRATE",
@@ -43,6 +46,9 @@ describe("iOS", () => {
 		);
 		expect(Object.fromEntries(reasons)).toEqual({
 			NSFaceIDUsageDescription: expect.stringMatching(/^Alcove uses/),
+			NSCameraUsageDescription: expect.stringMatching(/^Alcove uses/),
+			NSMicrophoneUsageDescription: expect.stringMatching(/^Alcove uses/),
+			NSPhotoLibraryAddUsageDescription: expect.stringMatching(/^Alcove uses/),
 			NSPhotoLibraryUsageDescription: expect.stringMatching(/^Alcove uses/),
 			// The development client strips its own entry from a release build.
 			NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/),

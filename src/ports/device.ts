@@ -1,4 +1,5 @@
 import type { AvatarPicker, Clipboard, Haptics, Launcher, Sharing } from "./interaction";
+import type { MediaPorts } from "./media";
 import type { BackgroundConnection, Notifier, PushGateway, WakeSource } from "./notifications";
 import type { Biometrics, ScreenGuard } from "./protection";
 import type { Sodium } from "./sodium";
@@ -19,7 +20,7 @@ export interface ClientPorts {
 }
 
 /** All that an entry point hands to the app. */
-export interface Device extends ClientPorts {
+export interface Device extends ClientPorts, MediaPorts {
 	platform: "ios" | "android";
 	lifecycle: Lifecycle;
 	biometrics: Biometrics;

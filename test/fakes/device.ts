@@ -2,6 +2,7 @@ import { headlessPorts } from "@/dev/headless/ports";
 import { openPushGateway } from "@/device/push-gateway";
 import type { Device } from "@/src/ports/device";
 import type { HapticKind } from "@/src/ports/interaction";
+import { type FakeMedia, fakeMedia } from "./media";
 import { type FakeNotifier, fakeNotifier } from "./notifier";
 import {
 	type FakeBiometrics,
@@ -29,7 +30,7 @@ interface PhoneState {
 }
 
 /** A phone that a test controls. Its storage and secrets outlive any app that is started on it. */
-export interface FakeDevice extends Device {
+export interface FakeDevice extends Omit<Device, keyof FakeMedia>, FakeMedia {
 	clock: FakeClock;
 	lifecycle: FakeLifecycle;
 	secrets: FakeSecrets;
@@ -66,6 +67,7 @@ export async function createFakeDevice({
 
 	return {
 		...ports,
+		...fakeMedia(),
 		platform,
 		state,
 		clock: fakeClock(),

@@ -8,6 +8,8 @@ import { watchForProblems } from "./watchdog";
 interface PhoneOptions extends BrowserContextOptions {
 	platform?: "ios" | "android";
 	notifications?: "granted" | "denied";
+	microphone?: "granted" | "denied";
+	camera?: "granted" | "denied";
 	/** Lets the test move the phone's time with `page.clock`. */
 	hasFakeClock?: boolean;
 }
@@ -47,6 +49,8 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 			const {
 				platform = "android",
 				notifications = "granted",
+				microphone = "granted",
+				camera = "granted",
 				hasFakeClock,
 				...contextOptions
 			} = options;
@@ -58,7 +62,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
 			const phone = await createPhone(context, cable);
 			await phone.restart(
-				`/?${new URLSearchParams({ server: cable.url, platform, notifications })}`,
+				`/?${new URLSearchParams({ server: cable.url, platform, notifications, microphone, camera })}`,
 			);
 			return phone;
 		});
