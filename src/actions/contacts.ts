@@ -1,6 +1,7 @@
 import { dropBlock, dropContact, putBlock, putContact } from "@alcove/protocol/contacts";
 import { type Profile, profileBySecureId } from "@alcove/protocol/profiles";
 import { typedSecureId } from "@alcove/protocol/secure-id";
+import { displayName, hasVisibleText } from "@alcove/protocol/text";
 import { AppError, checkInput } from "../errors";
 import { account } from "../stores/account";
 import { people } from "../stores/people";
@@ -43,6 +44,19 @@ export async function setBlocked(
 ): Promise<void> {
 	await rest(isBlocked ? putBlock : dropBlock, { params: { userId } });
 	await store.transact((tx) => tx.patch(people, userId, { isBlocked }));
+}
+
+/** A blank nickname brings back the name that they chose. */
+export async function setNickname(
+	{ store }: ActionContext,
+	userId: string,
+	typed: string,
+): Promise<void> {
+	const nickname = hasVisibleText(typed) ? checkInput(displayName, typed) : undefined;
+	await store.transact((tx) => {
+		const profile = tx.get(people, userId)?.profile;
+		if (profile) replaceProfile(tx, userId, { ...profile, nickname });
+	});
 }
 
 /** Asks the server for someone's present name, picture and key. */

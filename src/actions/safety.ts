@@ -1,4 +1,6 @@
+import type { Peer } from "../crypto/identity";
 import { computeSafetyNumber } from "../crypto/safety-number";
+import { AppError } from "../errors";
 import { account } from "../stores/account";
 import { latestKeyOf, type Person, people } from "../stores/people";
 import type { ActionContext } from "./context";
@@ -25,4 +27,20 @@ export function acceptChangedKey(
 		if (!changedKey || tx.get(people, id)?.changedKey !== changedKey) return;
 		tx.patch(people, id, { publicKey: changedKey, changedKey: null });
 	});
+}
+
+/** Pins the key that the user compared, which also ends a hold. Refuses if it has changed since. */
+export function markVerified({ store }: ActionContext, { id, publicKey }: Peer): Promise<void> {
+	return store.transact((tx) => {
+		const person = tx.get(people, id);
+		if (!person || latestKeyOf(person) !== publicKey) {
+			const message = "The safety number has just changed. Compare it again.";
+			throw new AppError("invalid_input", { message });
+		}
+		tx.patch(people, id, { publicKey, changedKey: null, isVerified: true });
+	});
+}
+
+export function clearVerified({ store }: ActionContext, userId: string): Promise<void> {
+	return store.transact((tx) => tx.patch(people, userId, { isVerified: false }));
 }

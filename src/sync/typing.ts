@@ -2,6 +2,7 @@ import { typingReport, typingSeen } from "@alcove/protocol/messages";
 import type { Unsubscribe } from "../ports/system";
 import { chats, typists } from "../stores/chats";
 import { people } from "../stores/people";
+import { privacy } from "../stores/privacy";
 import { distinct } from "../support/lists";
 import type { SyncContext } from "./context";
 
@@ -31,17 +32,18 @@ function showTypists({ store, link, tasks }: SyncContext): void {
 	link.on(typingSeen, ({ conversationId, userId, isTyping }) => {
 		const isWelcome =
 			store.get(chats, conversationId) && store.get(people, userId)?.isBlocked === false;
-		if (isWelcome) mark(conversationId, userId, isTyping);
+		if (isWelcome && store.value(privacy).typingIndicators) mark(conversationId, userId, isTyping);
 	});
 }
 
 export function startTyping(context: SyncContext): Typing {
-	const { link, clock } = context;
+	const { store, link, clock } = context;
 	const reportedAt = new Map<string, number>();
 	showTypists(context);
 
 	return {
 		report(conversationId, isTyping) {
+			if (!store.value(privacy).typingIndicators) return;
 			const last = reportedAt.get(conversationId);
 			const isFresh = last !== undefined && clock.monotonic() - last < REPEAT_EVERY_MS;
 			if (isTyping ? isFresh : last === undefined) return;
