@@ -1,9 +1,10 @@
+import { accepts } from "../contacts/acceptance";
 import type { Bulk } from "../db/bulk";
 
 interface Audience {
 	type: "direct" | "group";
 	hasMessages: boolean;
-	/** The other members, without one who blocks the speaker in their direct chat. */
+	/** The other members, without one who refuses the speaker in their direct chat. */
 	listenerIds: string[];
 }
 
@@ -17,9 +18,7 @@ export const audienceOf: Bulk<[conversationId: string, speakerId: string], Audie
 		select call, type, has_messages as "hasMessages", to_json(array(
 			select other.user_id from memberships other
 			where other.conversation_id = asked.conversation_id and other.user_id <> asked.user_id
-				and (type <> 'direct' or (
-					select blocked from contacts where owner_id = other.user_id and contact_id = asked.user_id
-				) is not true)
+				and (type <> 'direct' or ${accepts("other.user_id", "asked.user_id")})
 		)) as "listenerIds"
 		from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (conversation_id, user_id, call)
 		join memberships using (conversation_id, user_id)
