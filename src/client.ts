@@ -66,6 +66,7 @@ export async function createClient(
 
 	return {
 		...context,
+		serverUrl,
 		connection,
 		inbox: startInbox(context, connection, (tx) => requeueUndelivered(context, tx)),
 		typing: startTyping(context),

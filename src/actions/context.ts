@@ -5,6 +5,7 @@ import type { Typing } from "../sync/typing";
 
 /** The first argument of every action. */
 export interface ActionContext extends SyncContext {
+	serverUrl: string;
 	connection: Connection;
 	inbox: Inbox;
 	typing: Typing;

@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import type { ErrorCode } from "../errors";
+import { resurface } from "../stores/chat-marks";
 import type { Transaction } from "../stores/engine/transaction";
 import { addMessage } from "../stores/history";
 import type { MessageOrigin, NoticeBody, PostBody } from "../stores/messages";
@@ -23,5 +24,7 @@ export interface ContentType<Content> {
 
 /** Adds a bubble to the chat, unless its author is blocked. */
 export async function post(tx: Transaction, origin: MessageOrigin, body: PostBody): Promise<void> {
-	if (!tx.get(people, origin.authorId)?.isBlocked) await addMessage(tx, { ...origin, body });
+	if (tx.get(people, origin.authorId)?.isBlocked) return;
+	resurface(tx, origin.conversationId, origin.time);
+	await addMessage(tx, { ...origin, body });
 }

@@ -5,11 +5,19 @@ import { savedTable } from "./engine/definitions";
 export interface Person {
 	id: string;
 	/** Null once the account is deleted. */
-	profile: { secureId: string; displayName: string; avatarKey: string | null } | null;
+	profile: {
+		secureId: string;
+		displayName: string;
+		avatarKey: string | null;
+		/** The user's own name for them, which never leaves this device. */
+		nickname?: string;
+	} | null;
 	/** Pinned on first sight. */
 	publicKey: string;
 	/** A different key seen since. Nothing is sent to this person until the user accepts it. */
 	changedKey: string | null;
+	/** The user has compared the pinned key with its owner. */
+	isVerified?: boolean;
 	isContact: boolean;
 	isBlocked: boolean;
 }
@@ -17,7 +25,7 @@ export interface Person {
 export const people = savedTable<Person>("people");
 
 export function nameOf(person: Pick<Person, "profile"> | undefined): string {
-	return person?.profile?.displayName ?? "Deleted account";
+	return person?.profile?.nickname ?? person?.profile?.displayName ?? "Deleted account";
 }
 
 export function latestKeyOf(person: Person): string {

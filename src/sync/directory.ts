@@ -25,7 +25,7 @@ export async function witnessKey(context: SyncContext, tx: Transaction, peer: Pe
 	if (!known) return tx.put(people, peer.id, strangerWith(peer));
 	if (latestKeyOf(known) === peer.publicKey) return;
 
-	tx.patch(people, peer.id, { changedKey: peer.publicKey });
+	tx.patch(people, peer.id, { changedKey: peer.publicKey, isVerified: false });
 	const chat = ensureDirectChat(tx, peer.id, context.clock.serverNow());
 	const place = { conversationId: chat.id, authorId: peer.id };
 	await addNotice(context, tx, place, { type: "notice", event: "key_changed" });
@@ -47,7 +47,7 @@ export async function rememberProfiles(
 		if (id === context.identity.id) continue;
 		await witnessKey(context, tx, { id, publicKey });
 		// A Secure ID never changes, so it is pinned like the key.
-		const secureId = tx.get(people, id)?.profile?.secureId ?? shown.secureId;
-		replaceProfile(tx, id, { ...shown, secureId });
+		const known = tx.get(people, id)?.profile;
+		replaceProfile(tx, id, { ...known, ...shown, secureId: known?.secureId ?? shown.secureId });
 	}
 }

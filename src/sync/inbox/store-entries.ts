@@ -5,6 +5,7 @@ import type { Reader } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
 import { whichAreKnown } from "../../stores/history";
 import { people } from "../../stores/people";
+import { privacy } from "../../stores/privacy";
 import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
 import { applyReceipt } from "../receipts";
@@ -26,7 +27,10 @@ async function applyNews(
 		case "message":
 			return receiveMessage(context, tx, news);
 		case "receipt":
-			return applyReceipt(tx, news);
+			return applyReceipt(
+				tx,
+				tx.value(privacy).readReceipts ? news : { ...news, status: "delivered" },
+			);
 		case "account_deleted":
 			return replaceProfile(tx, news.userId, null);
 		case "profile_changed":
