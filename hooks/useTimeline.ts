@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from "react";
 import { useClient } from "@/contexts/client";
-import { closeChat, openChat } from "@/src/actions/chats";
+import { closeChat, openChat } from "@/src/actions/timeline";
 import { type Timeline, timelines } from "@/src/stores/timeline";
 import { useAction } from "./useAction";
 import { useRow } from "./useRow";

@@ -18,7 +18,7 @@ import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
 import { useRow } from "@/hooks/useRow";
 import { useTimeline } from "@/hooks/useTimeline";
-import { showOlderMessages } from "@/src/actions/chats";
+import { showOlderMessages } from "@/src/actions/timeline";
 import { shownMessages, type TimelineItem } from "@/src/stores/timeline";
 import { column, space } from "@/theme";
 import { DayMark } from "./day-mark";

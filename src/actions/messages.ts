@@ -1,10 +1,12 @@
 import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { messageText } from "@alcove/protocol/text";
+import { reaction } from "../content/reaction";
+import type { ChosenTraits } from "../content/traits";
 import { AppError, checkInput } from "../errors";
 import { findMessage, removeMessage } from "../stores/history";
-import type { Message, MessageRef } from "../stores/messages";
+import { isStandingPost, type Message, type MessageRef } from "../stores/messages";
 import { discardParcel } from "../stores/outbox";
-import { enqueue, requeue } from "../sync/outbox/enqueue";
+import { enqueue, pack, requeue } from "../sync/outbox/enqueue";
 import type { ActionContext } from "./context";
 
 /** Resolves once the message is on disk, which is when the composer may clear. */
@@ -12,11 +14,12 @@ export async function sendText(
 	context: ActionContext,
 	conversationId: string,
 	typed: string,
+	traits: ChosenTraits = {},
 ): Promise<MessageRef> {
 	const text = checkInput(messageText, typed);
 	context.typing.report(conversationId, false);
 	return context.store.transact((tx) =>
-		enqueue(context, tx, conversationId, { type: "text", text }),
+		enqueue(context, tx, conversationId, { type: "text", text, ...traits }),
 	);
 }
 
@@ -26,27 +29,72 @@ export function retrySending({ store }: ActionContext, ref: MessageRef): Promise
 	});
 }
 
+/** Whether the others have the message or will get it, so that it can be quoted or reacted to. */
+export function canAnswer(message: Message): boolean {
+	return isStandingPost(message) && (!message.unsent || message.unsent.state === "queued");
+}
+
+/** Null takes the user's reaction back. */
+export async function react(
+	context: ActionContext,
+	{ conversationId, id }: MessageRef,
+	emoji: string | null,
+): Promise<void> {
+	const content = checkInput(reaction.schema, { type: "reaction", messageId: id, emoji });
+	await context.store.transact((tx) => enqueue(context, tx, conversationId, content));
+}
+
 /** Also stops a message that hasn't gone out yet. */
 export function deleteForMe({ store }: ActionContext, ref: MessageRef): Promise<void> {
 	return store.transact(async (tx) => {
 		const message = await findMessage(tx, ref);
-		if (message?.unsent) discardParcel(tx, message.id);
+		if (message?.unsent) for (const id of withEdits(message)) discardParcel(tx, id);
 		if (message) await removeMessage(tx, message);
 	});
 }
 
 export function canDeleteForEveryone(
 	{ identity, clock }: ActionContext,
-	{ authorId, body, unsent, stamp }: Message,
+	message: Message,
 ): boolean {
-	if (authorId !== identity.id || body.type === "notice" || body.type === "retracted") return false;
+	const { authorId, unsent, stamp } = message;
+	if (authorId !== identity.id || !isStandingPost(message)) return false;
 	// One that looks unsent may have arrived all the same, with only its acknowledgement lost.
 	return unsent ? unsent.state !== "refused" : isWithinAmendWindow(stamp, clock.serverNow());
 }
 
+/** Each edit travelled as a message of its own, and holds the words too. */
+function withEdits({ id, ownEditIds = [] }: Message): string[] {
+	return [id, ...ownEditIds];
+}
+
 export async function deleteForEveryone(context: ActionContext, message: Message): Promise<void> {
 	if (!canDeleteForEveryone(context, message)) throw new AppError("too_late");
-	await context.store.transact((tx) =>
-		enqueue(context, tx, message.conversationId, { type: "retract", messageId: message.id }),
-	);
+	await context.store.transact(async (tx) => {
+		for (const messageId of withEdits(message)) {
+			discardParcel(tx, messageId);
+			await enqueue(context, tx, message.conversationId, { type: "retract", messageId });
+		}
+	});
+}
+
+export function canEdit(context: ActionContext, message: Message): boolean {
+	return message.body.type === "text" && canDeleteForEveryone(context, message);
+}
+
+export async function editMessage(
+	context: ActionContext,
+	ref: MessageRef,
+	typed: string,
+): Promise<void> {
+	const text = checkInput(messageText, typed);
+	await context.store.transact(async (tx) => {
+		const message = await findMessage(tx, ref);
+		if (message?.body.type !== "text" || !canEdit(context, message))
+			throw new AppError("too_late", { message: "This message can no longer be edited." });
+		if (message.body.text === text) return;
+		// If it fails and is retried, it will arrive after its edit.
+		if (message.unsent) pack(tx, message, { ...message.body, text });
+		await enqueue(context, tx, ref.conversationId, { type: "edit", messageId: ref.id, text });
+	});
 }

@@ -2,7 +2,6 @@ import { id } from "@alcove/protocol/fields";
 import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { z } from "zod";
 import { findMessage, removeMessage, updateMessage } from "../stores/history";
-import { discardParcel } from "../stores/outbox";
 import type { ContentType } from "./content-type";
 
 const schema = z.object({ type: z.literal("retract"), messageId: id });
@@ -15,13 +14,15 @@ export const retract: ContentType<z.infer<typeof schema>> = {
 	async apply(tx, { conversationId, authorId, time }, { messageId }) {
 		const target = await findMessage(tx, { conversationId, id: messageId });
 		if (target?.authorId !== authorId || target.body.type === "notice") return;
-		if (target.unsent) {
-			discardParcel(tx, target.id);
-			return removeMessage(tx, target);
-		}
+		if (target.unsent) return removeMessage(tx, target);
 		// The server holds the hour too, but only against a sender who names the target to it.
 		if (!isWithinAmendWindow(target.stamp, time)) return;
-		await updateMessage(tx, target, { body: { type: "retracted" } });
+		await updateMessage(tx, target, {
+			body: { type: "retracted", expiresAfter: target.body.expiresAfter },
+			reactions: undefined,
+			editStamp: undefined,
+			ownEditIds: undefined,
+		});
 	},
 	refusalNotice: (reason) => ({ type: "notice", event: "retract_refused", reason }),
 };

@@ -39,17 +39,74 @@ export async function pageAt(
 	return (await tx.read(olderPages, pageId(conversationId, from))) ?? { from, messages: [] };
 }
 
-/** Walks from the newest message towards the oldest until `visit` returns false. */
+/** Walks towards the oldest message, from the newest before a stamp, until `visit` returns false. */
 export async function walkBack(
 	tx: Transaction,
 	conversationId: string,
 	visit: (message: Message) => boolean,
+	before = Number.POSITIVE_INFINITY,
 ): Promise<void> {
-	for (let stamp = Number.POSITIVE_INFINITY; stamp >= 0;) {
+	for (let stamp = before - 1; stamp >= 0;) {
 		const page = await pageAt(tx, conversationId, stamp);
-		if (![...page.messages].reverse().every(visit)) return;
+		const earlier = page.messages.filter((message) => message.stamp < before);
+		if (!earlier.reverse().every(visit)) return;
 		stamp = page.from - 1;
 	}
+}
+
+/** Walks towards the newest message, from the first at or after a stamp, until `visit` returns false. */
+export async function walkForward(
+	tx: Transaction,
+	conversationId: string,
+	from: number,
+	visit: (message: Message) => boolean,
+): Promise<void> {
+	const latest = await latestPage(tx, conversationId);
+	for (let stamp = from; ;) {
+		const page = await pageAt(tx, conversationId, stamp);
+		const later = page.messages.filter((message) => message.stamp >= from);
+		if (!later.every(visit) || page.from === latest.from) return;
+		stamp = (await startsOf(tx, conversationId)).find((start) => start > page.from) ?? latest.from;
+	}
+}
+
+/** How many messages to take before the stamp `pivot`, and how many from it on. */
+export interface Reach {
+	pivot: number;
+	before: number;
+	from: number;
+}
+
+/** Oldest first. Messages with one stamp are taken together, so a stamp can say where to go on. */
+export async function messagesAround(
+	tx: Transaction,
+	conversationId: string,
+	{ pivot, before, from }: Reach,
+): Promise<{ messages: Message[]; hasOlder: boolean; hasNewer: boolean }> {
+	const [older, newer] = [collector(before), collector(from)];
+	await walkBack(tx, conversationId, older.visit, pivot);
+	await walkForward(tx, conversationId, pivot, newer.visit);
+	const messages = [...older.taken.reverse(), ...newer.taken];
+	return { messages, hasOlder: older.hasMore, hasNewer: newer.hasMore };
+}
+
+interface Collector {
+	taken: Message[];
+	hasMore: boolean;
+	visit(message: Message): boolean;
+}
+
+function collector(count: number): Collector {
+	const self: Collector = {
+		taken: [],
+		hasMore: false,
+		visit(message) {
+			self.hasMore = self.taken.length >= count && self.taken.at(-1)?.stamp !== message.stamp;
+			if (!self.hasMore) self.taken.push(message);
+			return !self.hasMore;
+		},
+	};
+	return self;
 }
 
 function isOverfull({ messages }: Page): boolean {

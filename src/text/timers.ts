@@ -1,0 +1,14 @@
+import { secondsInDay, secondsInHour, secondsInMinute, secondsInWeek } from "date-fns/constants";
+
+const UNITS = [
+	["week", secondsInWeek],
+	["day", secondsInDay],
+	["hour", secondsInHour],
+	["minute", secondsInMinute],
+] as const;
+
+/** A length of time in the largest unit that gives a whole number, such as "8 hours". */
+export function timerName(seconds: number): string {
+	const [unit, length] = UNITS.find(([, length]) => seconds % length === 0) ?? ["second", 1];
+	return `${seconds / length} ${unit}${seconds === length ? "" : "s"}`;
+}
