@@ -16,3 +16,27 @@ export type Seat = z.infer<typeof seat>;
 export function seatOf<S extends Seat>(seats: readonly S[], userId: string): S | undefined {
 	return seats.find((each) => each.id === userId);
 }
+
+export const isAdmin = (seats: readonly Seat[], userId: string): boolean =>
+	seatOf(seats, userId)?.role === "admin";
+
+/** Those in `seats` who have no seat among `others`. */
+export function absentFrom<S extends Seat>(others: readonly Seat[], seats: readonly S[]): S[] {
+	return seats.filter((each) => !seatOf(others, each.id));
+}
+
+export function listOfSeats<S extends Seat>(one: z.ZodType<S, S>): z.ZodType<S[], S[]> {
+	return z
+		.array(one)
+		.max(MAX_GROUP_MEMBERS)
+		.refine((all) => new Set(all.map(({ id }) => id)).size === all.length, "Expected no one twice")
+		.refine((all) => all.some(({ role }) => role === "admin"), "Expected an admin");
+}
+
+/** If the last admin goes, the longest-standing member takes over. */
+export function afterDeparture<S extends Seat>(seats: readonly S[], userId: string): S[] {
+	const staying = seats.filter((each) => each.id !== userId);
+	const [eldest, ...rest] = staying;
+	if (!eldest || staying.some(({ role }) => role === "admin")) return staying;
+	return [{ ...eldest, role: "admin" }, ...rest];
+}

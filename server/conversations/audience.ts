@@ -1,8 +1,9 @@
 import { accepts } from "../contacts/acceptance";
 import type { Bulk } from "../db/bulk";
 
-interface Audience {
+export interface Audience {
 	type: "direct" | "group";
+	epoch: number;
 	hasMessages: boolean;
 	/** The other members, without one who refuses the speaker in their direct chat. */
 	listenerIds: string[];
@@ -15,7 +16,7 @@ interface Audience {
 export const audienceOf: Bulk<[conversationId: string, speakerId: string], Audience> = {
 	name: "audience_of",
 	text: `
-		select call, type, has_messages as "hasMessages", to_json(array(
+		select call, type, epoch, has_messages as "hasMessages", to_json(array(
 			select other.user_id from memberships other
 			where other.conversation_id = asked.conversation_id and other.user_id <> asked.user_id
 				and (type <> 'direct' or ${accepts("other.user_id", "asked.user_id")})

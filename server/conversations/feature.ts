@@ -1,30 +1,10 @@
 import { openDirectConversation } from "@alcove/protocol/conversations";
-import { type SealedMessage, typingReport, typingSeen } from "@alcove/protocol/messages";
-import type { Transaction } from "../db/transaction";
-import { type Feature, onEvent, route, type Verdict } from "../feature";
+import { typingReport, typingSeen } from "@alcove/protocol/messages";
+import { type Feature, onEvent, route } from "../feature";
 import { Refusal } from "../refusal";
 import { audienceOf } from "./audience";
-import { deleteWhereLastMember, noteFirstMessage, openDirect } from "./queries";
-
-async function checkAudience(
-	transaction: Transaction,
-	senderId: string,
-	{ conversationId, envelopes }: SealedMessage,
-): Promise<Verdict> {
-	const audience = await transaction.lookUp(audienceOf, conversationId, senderId);
-	if (!audience) return { refusal: new Refusal("not_a_member") };
-	const { type, listenerIds, hasMessages } = audience;
-	if (type === "direct" && listenerIds.length === 0) {
-		return { refusal: new Refusal("cannot_deliver") };
-	}
-	const addressed = new Set(envelopes.map((envelope) => envelope.recipientId));
-	if (envelopes.length !== listenerIds.length || !listenerIds.every((id) => addressed.has(id))) {
-		const cause = "envelopes: Expected exactly one for each other member";
-		return { refusal: new Refusal("invalid_request", cause) };
-	}
-	if (hasMessages) return {};
-	return { onAccept: () => transaction.defer(noteFirstMessage, conversationId) };
-}
+import { checkAudience } from "./check-audience";
+import { deleteWhereLastMember, openDirect } from "./queries";
 
 export const conversations: Feature = {
 	routes: [

@@ -20,6 +20,13 @@ export async function openDirect(db: Db, userId: string, otherId: string): Promi
 	return id;
 }
 
+export const epochOf: Bulk<[conversationId: string], { epoch: number }> = {
+	name: "epoch_of",
+	text: `
+		select call, epoch from unnest($1::uuid[]) with ordinality as asked (id, call)
+		join conversations using (id)`,
+};
+
 export const noteFirstMessage: Bulk<[conversationId: string]> = {
 	name: "note_first_message",
 	text: "update conversations set has_messages = true where id = any($1::uuid[])",
