@@ -10,6 +10,7 @@ import { Tasks } from "./support/tasks";
 import { DEFAULT_TIMING, type Timing } from "./support/timing";
 import { startConnection } from "./sync/connection";
 import type { SyncContext } from "./sync/context";
+import { startExpiry } from "./sync/expiry";
 import { startInbox } from "./sync/inbox";
 import { startOutbox } from "./sync/outbox";
 import { requeueUndelivered } from "./sync/outbox/enqueue";
@@ -56,6 +57,7 @@ export async function createClient(
 		log,
 	};
 
+	await startExpiry(context);
 	const connection = startConnection(context, ports.network);
 	startSessionRenewal(context, async (token) => {
 		await writeSecrets(ports.secrets, ports.profileId, { ...secrets, token });

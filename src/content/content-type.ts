@@ -3,7 +3,7 @@ import type { ErrorCode } from "../errors";
 import { resurface } from "../stores/chat-marks";
 import type { Transaction } from "../stores/engine/transaction";
 import { addMessage } from "../stores/history";
-import type { MessageOrigin, NoticeBody, PostBody } from "../stores/messages";
+import type { MessageOrigin, MessageRef, NoticeBody, PostBody } from "../stores/messages";
 import type { Parcel } from "../stores/outbox";
 import { people } from "../stores/people";
 
@@ -18,6 +18,12 @@ export interface ContentType<Content> {
 	 */
 	role: "post" | "instruction";
 	apply(tx: Transaction, origin: MessageOrigin, content: Content): Promise<void>;
+	/** Runs for an instruction's sender once the server has stamped it, and may have news for them. */
+	onSent?(
+		tx: Transaction,
+		sent: MessageRef & { stamp: number },
+		content: Content,
+	): Promise<NoticeBody | undefined>;
 	/** What to tell the sender of a refused instruction. */
 	refusalNotice?(reason: ErrorCode): NoticeBody;
 }

@@ -1,14 +1,27 @@
 import { AppError } from "../errors";
 import type { Message, NoticeBody } from "../stores/messages";
+import { timerName } from "../text/timers";
+
+const UNSHARED = {
+	retract_refused: "A message was deleted",
+	edit_refused: "A message was edited",
+	reaction_refused: "A reaction shows",
+};
 
 function noticeWording(notice: NoticeBody): string {
 	switch (notice.event) {
 		case "key_changed":
 			return "Safety number changed";
+		case "timer_set":
+			return notice.seconds
+				? `Disappearing messages set to ${timerName(notice.seconds)}`
+				: "Disappearing messages turned off";
 		case "retract_refused":
-			return notice.reason === "too_late"
-				? "A message was deleted only on this phone, because its hour had passed."
-				: "A message was deleted only on this phone, because the request couldn't be delivered.";
+		case "edit_refused":
+		case "reaction_refused":
+			return `${UNSHARED[notice.event]} only on this phone, because ${
+				notice.reason === "too_late" ? "its hour had passed" : "the request couldn't be delivered"
+			}.`;
 	}
 }
 

@@ -2,16 +2,16 @@ import { firstCharacters } from "@alcove/protocol/text";
 import { distinct } from "../support/lists";
 import { account } from "./account";
 import { chats } from "./chats";
-import { shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
+import { trackExpiry } from "./expiries";
 import { type Message, type MessageRef, messageKey } from "./messages";
 import { pageAt, savePage, walkBack } from "./pages";
+import { findMessage, places } from "./places";
 import { refreshTimeline } from "./timeline";
 
 const PREVIEW_CHARACTERS = 120;
 
-/** Each message's stamp. Null for one that is gone or was never shown, so a replay is still known. */
-const places = shelf<number | null>("place");
+export { findMessage };
 
 export async function whichAreKnown(tx: Transaction, refs: MessageRef[]): Promise<boolean[]> {
 	return (await tx.readMany(places, refs.map(messageKey))).map((place) => place !== undefined);
@@ -19,12 +19,6 @@ export async function whichAreKnown(tx: Transaction, refs: MessageRef[]): Promis
 
 export function markKnown(tx: Transaction, ref: MessageRef): void {
 	tx.write(places, messageKey(ref), null);
-}
-
-export async function findMessage(tx: Transaction, ref: MessageRef): Promise<Message | undefined> {
-	const stamp = await tx.read(places, messageKey(ref));
-	if (typeof stamp !== "number") return undefined;
-	return (await pageAt(tx, ref.conversationId, stamp)).messages.find(({ id }) => id === ref.id);
 }
 
 export async function newestMessage(
@@ -102,6 +96,7 @@ async function editPage(
 export async function addMessage(tx: Transaction, message: Message): Promise<void> {
 	tx.write(places, messageKey(message), message.stamp);
 	countUnread(tx, message, 1);
+	trackExpiry(tx, message);
 	await editPage(tx, message, (messages) => {
 		const index = messages.findLastIndex(({ stamp }) => stamp <= message.stamp) + 1;
 		return [...messages.slice(0, index), message, ...messages.slice(index)];

@@ -10,9 +10,19 @@ export type PostBody =
 /** A line from the app itself, about the message's author. */
 export type NoticeBody =
 	| { type: "notice"; event: "key_changed" }
-	| { type: "notice"; event: "retract_refused"; reason: ErrorCode };
+	| { type: "notice"; event: "timer_set"; seconds: number | null }
+	| { type: "notice"; event: `${"retract" | "edit" | "reaction"}_refused`; reason: ErrorCode };
 
-export type MessageBody = PostBody | NoticeBody;
+/** What any post can carry beside its own fields. */
+export interface PostTraits {
+	/** The id of the message that it quotes. */
+	replyTo?: string;
+	isForwarded?: boolean;
+	/** Seconds from its stamp until every device erases it. */
+	expiresAfter?: number;
+}
+
+export type MessageBody = (PostBody | NoticeBody) & PostTraits;
 
 export interface MessageRef {
 	conversationId: string;
@@ -31,6 +41,21 @@ export interface MessageOrigin extends MessageRef {
 
 export interface Message extends MessageOrigin {
 	body: MessageBody;
+	/** Each person's latest reaction, by their id. The stamp keeps a late, older one from winning. */
+	reactions?: Record<string, { emoji: string | null; stamp: number }>;
+	/** The stamp of its latest edit. */
+	editStamp?: number;
+	/** The messages that carried the user's edits of it. */
+	ownEditIds?: string[];
+}
+
+/** Whether someone wrote it and hasn't deleted it. */
+export function isStandingPost({ body }: Message): boolean {
+	return body.type !== "notice" && body.type !== "retracted";
+}
+
+export function quoteOf({ conversationId, body }: Message): MessageRef | undefined {
+	return body.replyTo ? { conversationId, id: body.replyTo } : undefined;
 }
 
 export function messageKey({ conversationId, id }: MessageRef): string {

@@ -1,4 +1,4 @@
-import { openChat, showOlderMessages } from "@/src/actions/chats";
+import { openChat, showOlderMessages } from "@/src/actions/timeline";
 import { timelines } from "@/src/stores/timeline";
 import { eventually } from "../harness/eventually";
 import { expectTicks, setUpWorld } from "../harness/world";

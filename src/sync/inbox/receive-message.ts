@@ -13,6 +13,7 @@ import type { MessageOrigin } from "../../stores/messages";
 import { people } from "../../stores/people";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
+import { hasExpired } from "../expiry";
 
 const messageHeading = messageNews.pick({
 	type: true,
@@ -70,6 +71,7 @@ export async function receiveMessage(
 	const plain = decryptMessage(context, message);
 	const content = plain ? decodeContent(fromUtf8(plain)) : "unreadable";
 	if (typeof content === "string") return post(tx, origin, { type: content });
+	if (hasExpired(context, origin, content)) return;
 
 	const type = typeOf(content);
 	const isUnderPinnedKey = tx.get(people, message.senderId)?.publicKey === message.senderKey;

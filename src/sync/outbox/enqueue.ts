@@ -5,9 +5,10 @@ import { updateMessage } from "../../stores/history";
 import type { Message, MessageOrigin, MessageRef } from "../../stores/messages";
 import { joinQueue, parcels, queueOf } from "../../stores/outbox";
 import { walkBack } from "../../stores/pages";
+import { withTimer } from "../../stores/timers";
 import type { SyncContext } from "../context";
 
-function pack(tx: Transaction, { id, conversationId }: MessageRef, content: Content): void {
+export function pack(tx: Transaction, { id, conversationId }: MessageRef, content: Content): void {
 	const label = { id, conversationId, ...typeOf(content).label(content) };
 	tx.write(parcels, id, { label, plain: encodeContent(content) });
 }
@@ -27,8 +28,10 @@ export async function enqueue(
 		time: clock.serverNow(),
 		unsent: { state: "queued" },
 	};
-	pack(tx, ref, content);
-	await typeOf(content).apply(tx, origin, content);
+	const type = typeOf(content);
+	const timed = type.role === "post" ? withTimer(tx, conversationId, content) : content;
+	pack(tx, ref, timed);
+	await type.apply(tx, origin, timed);
 	return ref;
 }
 

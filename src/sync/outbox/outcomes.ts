@@ -9,9 +9,20 @@ import type { SyncContext } from "../context";
 import { addNotice } from "../notices";
 
 /** Safe to repeat, and right even for a message that had already been given up on. */
-export async function markSent(tx: Transaction, ref: MessageRef, stamp: number): Promise<void> {
-	discardParcel(tx, ref.id);
-	await updateMessage(tx, ref, { stamp, time: stampToTime(stamp), unsent: undefined });
+export async function markSent(
+	context: SyncContext,
+	tx: Transaction,
+	{ id, conversationId }: MessageRef,
+	stamp: number,
+): Promise<void> {
+	const sent = { id, conversationId, stamp, authorId: context.identity.id };
+	const parcel = await tx.read(parcels, id);
+	discardParcel(tx, id);
+	await updateMessage(tx, sent, { stamp, time: stampToTime(stamp), unsent: undefined });
+
+	const content = parcel?.label.kind === "system" ? decodeContent(parcel.plain) : undefined;
+	const notice = typeof content === "object" && (await typeOf(content).onSent?.(tx, sent, content));
+	if (notice) await addNotice(context, tx, sent, notice);
 }
 
 /** Takes a message out of the queue and shows why. Rethrows for one that has to keep trying. */
