@@ -1,12 +1,14 @@
 import { z } from "zod";
 import type { ClientEvent, Endpoint, ServerEvent } from "./contract";
 import { id, nothing } from "./fields";
+import { groupNews } from "./groups";
 import { messageNews, receiptNews } from "./messages";
 
 /** Everything a mailbox entry can say. None of it holds a name or a Secure ID. */
 export const news = z.discriminatedUnion("type", [
 	messageNews,
 	receiptNews,
+	...groupNews,
 	z.object({ type: z.literal("profile_changed"), userId: id }),
 	z.object({ type: z.literal("account_deleted"), userId: id }),
 	// Keeps the place of a message that was erased before this mailbox's owner fetched it.

@@ -19,6 +19,9 @@ export type MessageKind = z.infer<typeof messageKind>;
 
 const envelope = bytesUpTo(MAX_ENVELOPE_BYTES);
 
+/** Counts a group's changes. */
+export const epoch = z.int32().nonnegative();
+
 const sealedContent = {
 	conversationId: id,
 	kind: messageKind,
@@ -29,7 +32,9 @@ const sealedContent = {
 export const sealedMessage = z.object({
 	id,
 	...sealedContent,
-	/** Exactly one for each of the conversation's other members. */
+	/** In a group: the epoch whose roster it was sealed for. An older one is refused. */
+	epoch: epoch.optional(),
+	/** One for the other person, or at most one for each of a group's other members. */
 	envelopes: z.array(z.object({ recipientId: id, envelope })).max(MAX_RECIPIENTS),
 	/** The sender's own message that this one deletes for everyone. */
 	retracts: id.optional(),

@@ -2,6 +2,7 @@ import { accounts } from "./accounts/feature";
 import { contacts } from "./contacts/feature";
 import { conversations } from "./conversations/feature";
 import type { Feature } from "./feature";
+import { groups } from "./groups/feature";
 import { mailbox } from "./mailbox/feature";
 import { messages } from "./messages/feature";
 import { profiles } from "./profiles/feature";
@@ -13,6 +14,7 @@ export const FEATURES: readonly Feature[] = [
 	accounts,
 	profiles,
 	contacts,
+	groups,
 	conversations,
 	messages,
 	receipts,

@@ -22,6 +22,7 @@ const RETRYABLE: ReadonlySet<ErrorCode> = new Set([
 	"bad_response",
 	"storage_failed",
 	"rate_limited",
+	"unknown_epoch",
 	"internal",
 ]);
 

@@ -1,12 +1,14 @@
 import { type Migration, Migrator, sql } from "kysely";
 import { accounts } from "./migrations/001-accounts";
 import { messaging } from "./migrations/002-messaging";
+import { groups } from "./migrations/003-groups";
 import { privacy } from "./migrations/007-privacy";
 import type { Db } from "./tables";
 
 const MIGRATIONS = {
 	"001-accounts": fromSql(accounts),
 	"002-messaging": fromSql(messaging),
+	"003-groups": fromSql(groups),
 	"007-privacy": fromSql(privacy),
 };
 

@@ -53,6 +53,8 @@ interface ConversationsTable {
 	created_by: string | null;
 	created_at: Generated<Date>;
 	has_messages: Generated<boolean>;
+	/** Raised by every change to a group. */
+	epoch: Generated<number>;
 }
 
 interface MembershipsTable {
@@ -60,6 +62,7 @@ interface MembershipsTable {
 	user_id: string;
 	role: Generated<"admin" | "member">;
 	joined_at: Generated<Date>;
+	seat: number | null;
 	last_read_at: Date | null;
 }
 
