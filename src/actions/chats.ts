@@ -1,7 +1,6 @@
 import { chatMarks, markChat } from "../stores/chat-marks";
 import { chats, ensureDirectChat } from "../stores/chats";
 import { privacy } from "../stores/privacy";
-import { closeTimeline, extendTimeline, openTimeline } from "../stores/timeline";
 import { oweReadReceipt } from "../sync/receipts";
 import type { ActionContext } from "./context";
 
@@ -15,22 +14,6 @@ export function startChat({ store, clock }: ActionContext, userId: string): Prom
 		}
 		return id;
 	});
-}
-
-/** Brings a chat's newest messages into `timelines`, which follows it until `closeChat`. */
-export function openChat({ store }: ActionContext, conversationId: string): Promise<void> {
-	return store.transact((tx) => openTimeline(tx, conversationId));
-}
-
-export function showOlderMessages({ store }: ActionContext, conversationId: string): Promise<void> {
-	return store.transact((tx) => extendTimeline(tx, conversationId));
-}
-
-export function closeChat({ store, tasks }: ActionContext, conversationId: string): void {
-	tasks.detach(
-		"closing a chat",
-		store.transact((tx) => closeTimeline(tx, conversationId)),
-	);
 }
 
 /** Only for a chat that is on screen in the unlocked app. */
