@@ -1,5 +1,5 @@
 import type { RosterMessage } from "@alcove/protocol/groups";
-import { absentFrom, isAdmin, seatOf } from "@alcove/protocol/roster";
+import { absentFrom, afterDeparture, isAdmin, seatOf } from "@alcove/protocol/roster";
 import { reachableAmong } from "../contacts/acceptance";
 import type { Db } from "../db/tables";
 import type { Services } from "../feature";
