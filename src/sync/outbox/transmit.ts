@@ -29,11 +29,12 @@ async function sealOnce(
 	return message;
 }
 
-function emit({ link, store, timing }: SyncContext, message: SealedMessage): Promise<void> {
+function emit(context: SyncContext, message: SealedMessage): Promise<void> {
+	const { link, store, timing } = context;
 	// An acknowledgement that comes after the timeout still counts, and corrects the tick.
 	const acknowledged = link
 		.requestPatiently(messageSend, message)
-		.then(({ stamp }) => store.transact((tx) => markSent(tx, message, stamp)));
+		.then(({ stamp }) => store.transact((tx) => markSent(context, tx, message, stamp)));
 	return withTimeout(acknowledged, timing.timeout);
 }
 
