@@ -1,6 +1,7 @@
 import { type Chat, chats } from "@/src/stores/chats";
 import { nameOf, type Person, people } from "@/src/stores/people";
-import { fold, lookalikesAmong } from "@/src/text/names";
+import { fold } from "@/src/text/fold";
+import { lookalikesAmong } from "@/src/text/names";
 import { useRows } from "./useRows";
 
 export interface ChatListing {

@@ -3,12 +3,12 @@ import { chats } from "../stores/chats";
 import { drafts } from "../stores/drafts";
 import type { Transaction } from "../stores/engine/transaction";
 import { groups } from "../stores/groups";
-import { removeMessage, stampAtEnd } from "../stores/history";
+import { stampAtEnd } from "../stores/history";
 import type { Message } from "../stores/messages";
-import { discardParcel } from "../stores/outbox";
 import { walkBack } from "../stores/pages";
 import { hasLeft } from "../stores/participants";
 import type { ActionContext } from "./context";
+import { discardMessage } from "./messages";
 
 // Few enough that deleting a long history holds up neither the screen nor incoming mail.
 const ERASED_PER_WRITE = 250;
@@ -60,10 +60,7 @@ async function eraseSome(tx: Transaction, conversationId: string, end: number): 
 		else hasNews = true;
 		return doomed.length < ERASED_PER_WRITE;
 	});
-	for (const message of doomed) {
-		if (message.unsent) discardParcel(tx, message.id);
-		await removeMessage(tx, message);
-	}
+	for (const message of doomed) await discardMessage(tx, message);
 	if (doomed.length === ERASED_PER_WRITE) return false;
 	if (!hasNews) dropFromList(tx, conversationId);
 	return true;
