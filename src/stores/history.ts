@@ -2,6 +2,7 @@ import { firstCharacters } from "@alcove/protocol/text";
 import { distinct } from "../support/lists";
 import { account } from "./account";
 import { chats } from "./chats";
+import { channel } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import { trackExpiry } from "./expiries";
 import { type Message, type MessageRef, messageKey } from "./messages";
@@ -10,6 +11,9 @@ import { findMessage, places } from "./places";
 import { refreshTimeline } from "./timeline";
 
 const PREVIEW_CHARACTERS = 120;
+
+/** Each message that is added, changed or removed. */
+export const changedMessages = channel<MessageRef>("changedMessages");
 
 export { findMessage };
 
@@ -85,11 +89,12 @@ function countUnread(tx: Transaction, message: Message, change: 1 | -1): void {
 
 async function editPage(
 	tx: Transaction,
-	{ conversationId, stamp }: Message,
+	{ conversationId, id, stamp }: Message,
 	edit: (messages: Message[]) => Message[],
 ): Promise<void> {
 	const page = await pageAt(tx, conversationId, stamp);
 	await savePage(tx, conversationId, { ...page, messages: edit(page.messages) });
+	tx.announce(changedMessages, { conversationId, id });
 	tx.finishWith(`summarise/${conversationId}`, () => summarise(tx, conversationId));
 }
 

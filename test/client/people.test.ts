@@ -1,40 +1,15 @@
 import { saveProfile } from "@/src/actions/account";
 import { loadAvatar } from "@/src/actions/avatars";
-import { lookUp, refreshPerson, setBlocked, setContact } from "@/src/actions/contacts";
+import { lookUp, refreshPerson, setBlocked, setContact, setNickname } from "@/src/actions/contacts";
 import { acceptChangedKey, safetyNumberWith } from "@/src/actions/safety";
 import { failureWordingOf } from "@/src/content/wording";
-import { toBase64 } from "@/src/crypto/bytes";
 import { avatarUris } from "@/src/stores/avatars";
-import { nameOf, people } from "@/src/stores/people";
-import { requireSecrets } from "@/src/stores/profile-data";
-import { writeSecrets } from "@/src/stores/secrets";
+import { nameOf } from "@/src/stores/people";
 import { eventually } from "../harness/eventually";
-import type { Member } from "../harness/member";
+import { asSeenBy, replaceKey } from "../harness/people";
 import { expectTexts, expectTicks, setUpWorld } from "../harness/world";
 
 const world = setUpWorld();
-
-function asSeenBy(viewer: Member, other: Member) {
-	const person = viewer.client.store.get(people, other.id);
-	if (!person) throw new Error("Unknown on this device");
-	return person;
-}
-
-async function replaceKey(member: Member) {
-	const { ports } = member.phone;
-	const identitySeed = toBase64(ports.sodium, ports.sodium.randombytes_buf(32));
-	await writeSecrets(ports.secrets, ports.profileId, {
-		...(await requireSecrets(ports)),
-		identitySeed,
-	});
-	await member.goOffline();
-	await member.restart();
-	await world.server.query("update users set public_key = $1 where id = $2", [
-		member.client.identity.publicKey,
-		member.id,
-	]);
-	await member.goOnline();
-}
 
 test("a look-up names what is wrong", async () => {
 	const ava = await world.join("Ava");
@@ -109,7 +84,7 @@ test("a changed key is announced, changes the safety number and holds messages u
 	expect(before?.join("")).toMatch(/^\d{60}$/);
 	expect(safetyNumberWith(ben.client, asSeenBy(ben, ava))).toEqual(before);
 
-	await replaceKey(ben);
+	await replaceKey(world.server, ben);
 	await refreshPerson(ava.client, ben.id);
 	await ava.say(chat, "held");
 	await ben.say(chat, "new key");
@@ -121,4 +96,18 @@ test("a changed key is announced, changes the safety number and holds messages u
 
 	await acceptChangedKey(ava.client, asSeenBy(ava, ben));
 	await expectTexts(ben, chat, ["before", "new key", "held"]);
+});
+
+test("a nickname outlasts their renaming and a restart, and never reaches the server", async () => {
+	const { ava, ben } = await world.pair();
+	await setNickname(ava.client, ben.id, "  The   plumber ");
+	await saveProfile(ben.client, { displayName: "Benjamin" });
+	await eventually(() => expect(asSeenBy(ava, ben).profile?.displayName).toBe("Benjamin"));
+	await ava.restart();
+	expect(nameOf(asSeenBy(ava, ben))).toBe("The plumber");
+	expect(await world.server.dumpText()).not.toContain("plumber");
+
+	await expect(setNickname(ava.client, ben.id, "x".repeat(41))).rejects.toThrow("up to 40");
+	await setNickname(ava.client, ben.id, " ");
+	expect(nameOf(asSeenBy(ava, ben))).toBe("Benjamin");
 });

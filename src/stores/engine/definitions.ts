@@ -24,6 +24,15 @@ export interface Shelf<Item> {
 	[holds]?: Item;
 }
 
+/** News of a committed change that no table shows. */
+export interface Channel<Detail> {
+	name: string;
+	kept: "never";
+	[holds]?: Detail;
+}
+
+export const channel = <Detail>(name: string): Channel<Detail> => ({ name, kept: "never" });
+
 export const savedTable = <Row>(name: string): Table<Row, "saved"> => ({ name, kept: "saved" });
 
 export const liveTable = <Row>(name: string): Table<Row, "live"> => ({ name, kept: "live" });

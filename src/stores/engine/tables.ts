@@ -1,6 +1,7 @@
 import { type Cell, createStore, type Store as TinyBase } from "tinybase/store";
 import type { Unsubscribe } from "../../ports/system";
-import type { Lifetime, Reader, Table, Value } from "./definitions";
+import { createSignal } from "../../support/signal";
+import type { Channel, Lifetime, Reader, Table, Value } from "./definitions";
 
 /**
  * A row is one cell, wrapped in an array. TinyBase silently drops a string cell that begins with
@@ -22,6 +23,7 @@ export interface RowChange {
 /** Typed access to the two TinyBase stores: the lasting one and the throw-away one. */
 export class Tables implements Reader {
 	readonly tinyBase: Record<Lifetime, TinyBase> = { saved: createStore(), live: createStore() };
+	readonly announcements = createSignal<{ name: string; detail: unknown }>();
 
 	get<Row>(table: Table<Row>, id: string): Row | undefined {
 		return rowInCell(table, this.tinyBase[table.kept].getCell(table.name, id, ROW_CELL));
@@ -61,6 +63,12 @@ export class Tables implements Reader {
 
 	watchValue<Content>(value: Value<Content>, listener: (content: Content) => void): Unsubscribe {
 		return this.watch(value.table, (id) => id === value.id && listener(this.value(value)));
+	}
+
+	listen<Detail>(channel: Channel<Detail>, listener: (detail: Detail) => void): Unsubscribe {
+		return this.announcements.subscribe(
+			({ name, detail }) => name === channel.name && listener(detail as Detail),
+		);
 	}
 
 	protected apply(changes: RowChange[]): void {

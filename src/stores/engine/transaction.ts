@@ -1,5 +1,5 @@
 import { distinct } from "../../support/lists";
-import type { Reader, Shelf, Table, Value } from "./definitions";
+import type { Channel, Reader, Shelf, Table, Value } from "./definitions";
 import type { RowChange, Tables } from "./tables";
 import type { Vault } from "./vault";
 
@@ -81,6 +81,10 @@ export class Transaction implements Reader {
 
 	afterCommit(effect: () => void): void {
 		this.staged.effects.push(effect);
+	}
+
+	announce<Detail>({ name }: Channel<Detail>, detail: NoInfer<Detail>): void {
+		this.afterCommit(() => this.#tables.announcements.emit({ name, detail }));
 	}
 
 	/** If `work` throws, what it changed is undone and the rest of the transaction stands. */
