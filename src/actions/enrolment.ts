@@ -8,6 +8,7 @@ import { hasCode } from "../errors";
 import { account } from "../stores/account";
 import { readFormat } from "../stores/engine/vault";
 import { people, strangerWith } from "../stores/people";
+import { privacy } from "../stores/privacy";
 import {
 	identityFrom,
 	openStore,
@@ -83,11 +84,12 @@ export async function recoverAccount(ports: ProfilePorts): Promise<void> {
 	const secrets = await requireSecrets(ports);
 	const { userId, secureId } = secrets;
 	const rest = await signIn(ports, secrets);
-	const { contactIds, blockedIds } = await rest(listContacts, {});
+	const { contactIds, blockedIds, contactsOnly } = await rest(listContacts, {});
 	const profiles = await fetchProfiles({ rest }, [userId, ...contactIds, ...blockedIds]);
 
 	await (await openStore(ports, secrets)).transact((tx) => {
 		tx.set(account, { ...account.initial, id: userId, secureId });
+		tx.set(privacy, { ...privacy.initial, contactsOnly });
 		for (const { id, publicKey, ...profile } of profiles) {
 			const standing = { isContact: contactIds.includes(id), isBlocked: blockedIds.includes(id) };
 			if (id === userId) tx.set(account, { ...profile, id, secureId });
