@@ -1,17 +1,39 @@
 import type { Seat } from "@alcove/protocol/roster";
+import type { FileSecret } from "../crypto/file";
 import { savedTable } from "./engine/definitions";
 
 export interface GroupMember extends Seat {
 	publicKey: string;
 }
 
-/** A group as this device last saw it. Someone who is no longer in it is missing from `members`. */
-export interface Group {
-	id: string;
+/** All that a group's members agree on. */
+export interface Roster {
+	epoch: number;
 	name: string;
-	avatar: { id: string } | null;
+	avatar: FileSecret | null;
 	members: GroupMember[];
+}
+
+/** A group as this device last saw it. A user who is no longer in it is missing from `members`. */
+export interface Group extends Roster {
+	id: string;
+	/** The stamp of its latest change. */
+	stamp: number;
+	/** The user asked to leave, or an admin removed them. The server's word alone never sets it. */
+	isReleased: boolean;
 }
 
 /** Under the ids of their chats, but apart from them, so that a new message rewrites no roster. */
 export const groups = savedTable<Group>("groups");
+
+/** One line of a group's history. */
+export type GroupChange =
+	| { kind: "created" | "renamed"; name: string }
+	| { kind: "added" | "removed" | "promoted" | "demoted"; userIds: string[] }
+	| { kind: "invited" | "avatar_set" | "avatar_removed" }
+	| { kind: "left" | "succeeded" | "dropped" | "recovered" };
+
+/** Names the group too, so that no roster can put a picture under someone else's key. */
+export function avatarKeyOf({ id, avatar }: Group): string | null {
+	return avatar && `${id}/${avatar.digest}`;
+}

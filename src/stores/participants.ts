@@ -1,7 +1,9 @@
+import { directConversationId } from "@alcove/protocol/conversations";
 import { seatOf } from "@alcove/protocol/roster";
 import { account } from "./account";
-import { chats } from "./chats";
+import { chats, ensureDirectChat } from "./chats";
 import type { Reader } from "./engine/definitions";
+import type { Transaction } from "./engine/transaction";
 import { groups } from "./groups";
 import { nameOf, type Person, people } from "./people";
 
@@ -21,4 +23,15 @@ export function hasLeft(reader: Reader, conversationId: string): boolean {
 
 export function titleOf(reader: Reader, conversationId: string): string {
 	return reader.get(groups, conversationId)?.name ?? nameOf(othersIn(reader, conversationId)[0]);
+}
+
+/** Every chat that the user shares with someone. If there is none, their direct chat is opened. */
+export function chatsToWarnIn(tx: Transaction, userId: string, now: number): string[] {
+	const groupIds = tx
+		.all(groups)
+		.filter(({ id, members }) => seatOf(members, userId) && !hasLeft(tx, id))
+		.map(({ id }) => id);
+	const hasDirectChat = tx.get(chats, directConversationId(tx.value(account).id, userId));
+	if (groupIds.length > 0 && !hasDirectChat) return groupIds;
+	return [ensureDirectChat(tx, userId, now).id, ...groupIds];
 }

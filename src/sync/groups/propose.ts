@@ -1,0 +1,67 @@
+import type { RosterLabel } from "@alcove/protocol/groups";
+import { rosterContent } from "../../content/roster";
+import { AppError } from "../../errors";
+import type { Transaction } from "../../stores/engine/transaction";
+import type { Roster } from "../../stores/groups";
+import { discardParcel, parcels } from "../../stores/outbox";
+import { type ProposalOutcome, proposalOutcomes, proposals } from "../../stores/proposals";
+import type { SyncContext } from "../context";
+import { enqueue } from "../outbox/enqueue";
+
+/** Queues a roster, together with what the server has to know of it. Returns the message's id. */
+export async function propose(
+	context: SyncContext,
+	tx: Transaction,
+	groupId: string,
+	roster: Roster,
+	avatar?: RosterLabel["avatar"],
+): Promise<string> {
+	const ref = await enqueue(context, tx, groupId, rosterContent(roster));
+	const parcel = await tx.read(parcels, ref.id);
+	const seats = roster.members.map(({ id, role }) => ({ id, role }));
+	const labelled = parcel && { ...parcel, label: { ...parcel.label, roster: { seats, avatar } } };
+	tx.write(parcels, ref.id, labelled);
+	tx.put(proposals, ref.id, { ...ref, roster });
+	return ref.id;
+}
+
+function outcomeOf({ store, tasks, timing }: SyncContext, id: string): Promise<ProposalOutcome> {
+	return new Promise((resolve) => {
+		function finish(outcome: ProposalOutcome | undefined): void {
+			if (!outcome) return;
+			stopWatching();
+			cancelTimeout();
+			resolve(outcome);
+		}
+		const check = (): void => finish(store.get(proposalOutcomes, id));
+		const stopWatching = store.watch(proposalOutcomes, check);
+		const cancelTimeout = tasks.after(timing.timeout, () => finish("timeout"));
+		check();
+	});
+}
+
+/**
+ * Proposes the roster that `plan` makes of the group as it stands, and plans again whenever another
+ * change comes first. `plan` returns nothing if there is nothing left to do.
+ */
+export async function changeRoster(
+	context: SyncContext,
+	groupId: string,
+	plan: (tx: Transaction) => Roster | undefined,
+	avatar?: RosterLabel["avatar"],
+): Promise<void> {
+	const { store, link } = context;
+	const id = await store.transact((tx) => {
+		const roster = plan(tx);
+		if (roster && !link.isUp()) throw new AppError("offline");
+		return roster && propose(context, tx, groupId, roster, avatar);
+	});
+	if (!id) return;
+	const outcome = await outcomeOf(context, id);
+	store.put(proposalOutcomes, id, undefined);
+	if (outcome === "stored") return;
+	if (outcome === "overtaken") return changeRoster(context, groupId, plan, avatar);
+	// It isn't tried again behind the user's back. The proposal stays, in case it did get through.
+	await store.transact((tx) => discardParcel(tx, id));
+	throw new AppError(outcome);
+}

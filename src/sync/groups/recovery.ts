@@ -1,0 +1,49 @@
+import { requestRoster } from "@alcove/protocol/groups";
+import { isAdmin, seatOf } from "@alcove/protocol/roster";
+import { rosterContent } from "../../content/roster";
+import type { Transaction } from "../../stores/engine/transaction";
+import { groups } from "../../stores/groups";
+import { missedRosters } from "../../stores/missed-rosters";
+import { hasLeft } from "../../stores/participants";
+import { proposals } from "../../stores/proposals";
+import type { SyncContext } from "../context";
+import { enqueue } from "../outbox/enqueue";
+import { propose } from "./propose";
+
+/** Asks for each missed roster: once on every connection, and again if the group changes meanwhile. */
+export function startRosterRequests({ store, link, rest, tasks }: SyncContext): void {
+	const askedAtEpoch = new Map<string, number>();
+	const ask = tasks.chore("asking for a roster", async () => {
+		for (const { groupId, epoch } of link.isUp() ? store.all(missedRosters) : []) {
+			if (askedAtEpoch.get(groupId) === epoch) continue;
+			await rest(requestRoster, { params: { groupId } });
+			askedAtEpoch.set(groupId, epoch);
+		}
+	});
+	store.watch(missedRosters, ask);
+	link.onUp(() => {
+		askedAtEpoch.clear();
+		ask();
+	});
+}
+
+/** The copy is an ordinary message, which changes nothing for those who are up to date. */
+export async function sendRosterCopy(
+	context: SyncContext,
+	tx: Transaction,
+	groupId: string,
+	askerId: string,
+): Promise<void> {
+	const group = tx.get(groups, groupId);
+	if (!group || hasLeft(tx, groupId) || !seatOf(group.members, askerId)) return;
+	await enqueue(context, tx, groupId, rosterContent(group));
+}
+
+/** Brings a server that was restored from a backup up to date with the groups that the user runs. */
+export async function republishRosters(context: SyncContext, tx: Transaction): Promise<void> {
+	for (const group of tx.all(groups)) {
+		if (!isAdmin(group.members, context.identity.id)) continue;
+		const id = await propose(context, tx, group.id, { ...group, epoch: group.epoch + 1 });
+		tx.patch(proposals, id, { isRepair: true });
+	}
+}
