@@ -11,6 +11,7 @@ import { DEFAULT_TIMING, type Timing } from "./support/timing";
 import { startConnection } from "./sync/connection";
 import type { SyncContext } from "./sync/context";
 import { startExpiry } from "./sync/expiry";
+import { republishRosters, startRosterRequests } from "./sync/groups/recovery";
 import { startInbox } from "./sync/inbox";
 import { startOutbox } from "./sync/outbox";
 import { requeueUndelivered } from "./sync/outbox/enqueue";
@@ -65,12 +66,16 @@ export async function createClient(
 	});
 	startOutbox(context);
 	startReadReceipts(context);
+	startRosterRequests(context);
 
 	return {
 		...context,
 		serverUrl,
 		connection,
-		inbox: startInbox(context, connection, (tx) => requeueUndelivered(context, tx)),
+		inbox: startInbox(context, connection, async (tx) => {
+			await requeueUndelivered(context, tx);
+			await republishRosters(context, tx);
+		}),
 		typing: startTyping(context),
 		close() {
 			tasks.stop();

@@ -4,6 +4,7 @@ import type { z } from "zod";
 /** What can go wrong on the device, in the words a person sees. */
 const FAILURES = {
 	invalid_input: "That can't be used.",
+	group_full: "A group can have up to 50 members.",
 	offline: "Can't reach the server. Check your connection and try again.",
 	timeout: "The server is taking too long. Try again.",
 	bad_response: "The server's answer wasn't understood. Try again.",

@@ -24,6 +24,8 @@ export interface ContentType<Content> {
 		sent: MessageRef & { stamp: number },
 		content: Content,
 	): Promise<NoticeBody | undefined>;
+	/** Runs for an instruction's sender when the server has refused it. */
+	onRefused?(tx: Transaction, refused: MessageRef, reason: ErrorCode): void;
 	/** What to tell the sender of a refused instruction. */
 	refusalNotice?(reason: ErrorCode): NoticeBody;
 }

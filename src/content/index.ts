@@ -3,11 +3,12 @@ import type { ContentType } from "./content-type";
 import { edit } from "./edit";
 import { reaction } from "./reaction";
 import { retract } from "./retract";
+import { roster } from "./roster";
 import { text } from "./text";
 import { timer } from "./timer";
 
 /** Every kind of sealed content, under its `type`. A new one is a file beside these and a name here. */
-const CONTENT_TYPES = { text, edit, reaction, timer, retract };
+const CONTENT_TYPES = { text, edit, reaction, timer, roster, retract };
 
 const CONTENT_VERSION = 1;
 

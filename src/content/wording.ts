@@ -1,6 +1,8 @@
 import { AppError } from "../errors";
+import type { Reader } from "../stores/engine/definitions";
 import type { Message, NoticeBody } from "../stores/messages";
 import { timerName } from "../text/timers";
+import { groupChangeWording } from "./group-wording";
 
 const UNSHARED = {
 	retract_refused: "A message was deleted",
@@ -8,10 +10,12 @@ const UNSHARED = {
 	reaction_refused: "A reaction shows",
 };
 
-function noticeWording(notice: NoticeBody): string {
+function noticeWording(notice: NoticeBody, reader?: Reader): string {
 	switch (notice.event) {
 		case "key_changed":
 			return "Safety number changed";
+		case "group_changed":
+			return groupChangeWording(reader, notice.actorId, notice.change);
 		case "timer_set":
 			return notice.seconds
 				? `Disappearing messages set to ${timerName(notice.seconds)}`
@@ -25,8 +29,8 @@ function noticeWording(notice: NoticeBody): string {
 	}
 }
 
-/** A message in words, for its bubble, the chat list and a notification. */
-export function wordingOf({ body }: Message): string {
+/** A message in words, for its bubble, the chat list and a notification. `reader` supplies names. */
+export function wordingOf({ body }: Message, reader?: Reader): string {
 	switch (body.type) {
 		case "text":
 			return body.text;
@@ -37,7 +41,7 @@ export function wordingOf({ body }: Message): string {
 		case "unsupported":
 			return "Update Alcove to see this message";
 		case "notice":
-			return noticeWording(body);
+			return noticeWording(body, reader);
 	}
 }
 

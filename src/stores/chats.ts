@@ -34,7 +34,14 @@ export const chats = savedTable<Chat>("chats");
 export const typists = liveTable<string[]>("typists");
 
 export function ensureDirectChat(tx: Transaction, peerId: string, now: number): Chat {
-	const id = directConversationId(tx.value(account).id, peerId);
+	return ensureChat(tx, { id: directConversationId(tx.value(account).id, peerId), peerId }, now);
+}
+
+export function ensureChat(
+	tx: Transaction,
+	{ id, peerId }: Pick<Chat, "id" | "peerId">,
+	now: number,
+): Chat {
 	const existing = tx.get(chats, id);
 	if (existing) return existing;
 	const chat: Chat = {

@@ -1,4 +1,5 @@
 import type { ErrorCode } from "../errors";
+import type { GroupChange } from "./groups";
 
 /** What someone wrote, or what stands in its place. A person's own words are always in `text`. */
 export type PostBody =
@@ -10,6 +11,7 @@ export type PostBody =
 /** A line from the app itself, about the message's author. */
 export type NoticeBody =
 	| { type: "notice"; event: "key_changed" }
+	| { type: "notice"; event: "group_changed"; actorId: string | null; change: GroupChange }
 	| { type: "notice"; event: "timer_set"; seconds: number | null }
 	| { type: "notice"; event: `${"retract" | "edit" | "reaction"}_refused`; reason: ErrorCode };
 

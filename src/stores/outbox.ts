@@ -1,3 +1,4 @@
+import type { RosterLabel } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import { type Reader, savedTable, savedValue, shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
@@ -6,7 +7,7 @@ import type { MessageRef } from "./messages";
 /** A message that the server hasn't acknowledged. It stays here when it fails, for a retry. */
 export interface Parcel {
 	/** What the server sees. */
-	label: Omit<SealedMessage, "nonce" | "ciphertext" | "envelopes">;
+	label: Omit<SealedMessage, "nonce" | "ciphertext" | "envelopes"> & { roster?: RosterLabel };
 	/** The encoded content. */
 	plain: string;
 	/** Stored before the first try, so that every try sends the same bytes to the same audience. */

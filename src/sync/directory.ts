@@ -1,8 +1,8 @@
 import { MAX_PROFILES_PER_REQUEST, type Profile, profilesById } from "@alcove/protocol/profiles";
 import type { Peer } from "../crypto/identity";
 import { forgetAvatar } from "../stores/avatars";
-import { ensureDirectChat } from "../stores/chats";
 import type { Transaction } from "../stores/engine/transaction";
+import { chatsToWarnIn } from "../stores/participants";
 import { latestKeyOf, type Person, people, strangerWith } from "../stores/people";
 import { distinct, inChunks } from "../support/lists";
 import type { SyncContext } from "./context";
@@ -26,9 +26,10 @@ export async function witnessKey(context: SyncContext, tx: Transaction, peer: Pe
 	if (latestKeyOf(known) === peer.publicKey) return;
 
 	tx.patch(people, peer.id, { changedKey: peer.publicKey, isVerified: false });
-	const chat = ensureDirectChat(tx, peer.id, context.clock.serverNow());
-	const place = { conversationId: chat.id, authorId: peer.id };
-	await addNotice(context, tx, place, { type: "notice", event: "key_changed" });
+	for (const conversationId of chatsToWarnIn(tx, peer.id, context.clock.serverNow())) {
+		const place = { conversationId, authorId: peer.id };
+		await addNotice(context, tx, place, { type: "notice", event: "key_changed" });
+	}
 }
 
 /** Null marks the account as deleted. */

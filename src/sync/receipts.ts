@@ -4,6 +4,7 @@ import { isFinal } from "../errors";
 import { type Chat, chats, type Ticks } from "../stores/chats";
 import { savedTable } from "../stores/engine/definitions";
 import type { Transaction } from "../stores/engine/transaction";
+import { memberTicks, saveMemberTicks } from "../stores/member-ticks";
 import { distinct } from "../support/lists";
 import type { SyncContext } from "./context";
 
@@ -46,4 +47,10 @@ export function applyReceipt(tx: Transaction, receipt: Receipt): void {
 	const chat = tx.get(chats, receipt.conversationId);
 	if (chat?.peerId === receipt.userId)
 		tx.patch(chats, chat.id, { ticks: advance(chat.ticks, receipt) });
+
+	const byMember = tx.get(memberTicks, receipt.conversationId);
+	const before = byMember?.[receipt.userId];
+	if (!before) return;
+	const after = { ...before, ...advance(before, receipt) };
+	saveMemberTicks(tx, receipt.conversationId, { ...byMember, [receipt.userId]: after });
 }

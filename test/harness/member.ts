@@ -107,7 +107,9 @@ export class Member {
 	}
 
 	async texts(conversationId: string): Promise<string[]> {
-		return (await this.history(conversationId)).map((message) => wordingOf(message));
+		return (await this.history(conversationId)).map((message) =>
+			wordingOf(message, this.client.store),
+		);
 	}
 
 	/** The ticks of this member's own messages. */

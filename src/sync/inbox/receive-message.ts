@@ -1,5 +1,6 @@
 import { directConversationId } from "@alcove/protocol/conversations";
 import { stampToTime } from "@alcove/protocol/fields";
+import { isGroupId } from "@alcove/protocol/groups";
 import { type IncomingMessage, messageNews } from "@alcove/protocol/messages";
 import type { z } from "zod";
 import { decodeContent, typeOf } from "../../content";
@@ -14,6 +15,7 @@ import { people } from "../../stores/people";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
 import { hasExpired } from "../expiry";
+import { admitToGroup, isFromMember, type OpenedMessage } from "../groups/admission";
 
 const messageHeading = messageNews.pick({
 	type: true,
@@ -38,6 +40,8 @@ function admit(
 	tx: Transaction,
 	{ conversationId, authorId, time }: MessageOrigin,
 ): boolean {
+	// A group decides once the message is open, since it may be the roster that lets its author in.
+	if (isGroupId(conversationId)) return true;
 	const author = tx.get(people, authorId);
 	const chat = tx.get(chats, conversationId);
 	if (chat) return chat.peerId === authorId;
@@ -70,11 +74,21 @@ export async function receiveMessage(
 
 	const plain = decryptMessage(context, message);
 	const content = plain ? decodeContent(fromUtf8(plain)) : "unreadable";
+	const opened: OpenedMessage = { origin, senderKey: message.senderKey, content };
+	const due = isGroupId(origin.conversationId) ? await admitToGroup(context, tx, opened) : [opened];
+	for (const each of due) await deliver(context, tx, each);
+}
+
+async function deliver(
+	context: SyncContext,
+	tx: Transaction,
+	{ origin, senderKey, content }: OpenedMessage,
+): Promise<void> {
 	if (typeof content === "string") return post(tx, origin, { type: content });
 	if (hasExpired(context, origin, content)) return;
 
 	const type = typeOf(content);
-	const isUnderPinnedKey = tx.get(people, message.senderId)?.publicKey === message.senderKey;
+	const isUnderPinnedKey = tx.get(people, origin.authorId)?.publicKey === senderKey;
 	if (type.role === "post" || isUnderPinnedKey) await type.apply(tx, origin, content);
 }
 
@@ -86,5 +100,6 @@ export async function markUnreadable(
 ): Promise<void> {
 	const heading = messageHeading.safeParse(entry).data;
 	const origin = heading && originOf(heading);
-	if (origin && (await claim(context, tx, origin))) await post(tx, origin, { type: "unreadable" });
+	if (!origin || (isGroupId(origin.conversationId) && !isFromMember(tx, origin))) return;
+	if (await claim(context, tx, origin)) await post(tx, origin, { type: "unreadable" });
 }

@@ -8,12 +8,15 @@ import { people } from "../../stores/people";
 import { privacy } from "../../stores/privacy";
 import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
+import { applyGroupNews } from "../groups/news";
 import { applyReceipt } from "../receipts";
 import { markUnreadable, originOf, receiveMessage } from "./receive-message";
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
 	if (news.type === "message") return reader.get(people, news.senderId) ? [] : [news.senderId];
 	if (news.type === "profile_changed") return reader.get(people, news.userId) ? [news.userId] : [];
+	if (news.type === "epoch_reached")
+		return news.newcomerIds.filter((id) => !reader.get(people, id)?.profile);
 	return [];
 }
 
@@ -31,6 +34,11 @@ async function applyNews(
 				tx,
 				tx.value(privacy).readReceipts ? news : { ...news, status: "delivered" },
 			);
+		case "epoch_reached":
+		case "roster_stored":
+		case "member_left":
+		case "roster_wanted":
+			return applyGroupNews(context, tx, news);
 		case "account_deleted":
 			return replaceProfile(tx, news.userId, null);
 		case "profile_changed":

@@ -1,9 +1,10 @@
 import { hasCode, isFinal } from "../../errors";
-import { type QueueEntry, queue, queueOf } from "../../stores/outbox";
+import { groups } from "../../stores/groups";
+import { type QueueEntry, queue } from "../../stores/outbox";
 import { people } from "../../stores/people";
 import { distinct } from "../../support/lists";
 import type { SyncContext } from "../context";
-import { isHeld } from "./audience";
+import { inSendingOrder, isHeld } from "./audience";
 import { giveUp } from "./outcomes";
 import { transmit } from "./transmit";
 
@@ -21,8 +22,8 @@ export function startOutbox(context: SyncContext): void {
 			try {
 				await transmit(context, entry);
 			} catch (error) {
-				// Time without a link or a session uses no retries.
-				if (!link.isUp() || hasCode(error, "offline", "unauthorized")) throw error;
+				// Time without a link, a session or the latest roster uses no retries.
+				if (!link.isUp() || hasCode(error, "offline", "unauthorized", "stale_epoch")) throw error;
 				failed = { stamp: entry.stamp, times: failed.stamp === entry.stamp ? failed.times + 1 : 1 };
 				if (!isFinal(error) && failed.times <= MAX_RETRIES) throw error;
 				await store.transact((tx) => giveUp(context, tx, entry, error));
@@ -30,8 +31,8 @@ export function startOutbox(context: SyncContext): void {
 		}
 
 		return tasks.chore("sending", async () => {
-			for (const entry of queueOf(store, conversationId)) {
-				if (!link.isUp() || isHeld(store, conversationId)) return;
+			for (const entry of inSendingOrder(store, conversationId)) {
+				if (!link.isUp() || isHeld(store, entry)) return;
 				if (store.get(queue, entry.id)?.stamp === entry.stamp) await send(entry);
 			}
 		});
@@ -53,5 +54,6 @@ export function startOutbox(context: SyncContext): void {
 	});
 	// Accepting a changed key ends a hold.
 	store.watch(people, wakeAll);
+	store.watch(groups, wakeAll);
 	link.onUp(wakeAll);
 }

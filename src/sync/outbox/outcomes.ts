@@ -45,6 +45,7 @@ export async function giveUp(
 	const stamp = await stampAtEnd(tx, ref.conversationId);
 	await updateMessage(tx, ref, { stamp, unsent: { state, reason } });
 
+	type?.onRefused?.(tx, ref, reason);
 	const notice = type?.refusalNotice?.(reason);
 	if (notice) await addNotice(context, tx, { ...ref, authorId: context.identity.id }, notice);
 }
