@@ -3,6 +3,7 @@ import { messageText } from "@alcove/protocol/text";
 import { reaction } from "../content/reaction";
 import type { ChosenTraits } from "../content/traits";
 import { AppError, checkInput } from "../errors";
+import type { Transaction } from "../stores/engine/transaction";
 import { findMessage, removeMessage } from "../stores/history";
 import { isStandingPost, type Message, type MessageRef } from "../stores/messages";
 import { discardParcel } from "../stores/outbox";
@@ -45,11 +46,15 @@ export async function react(
 }
 
 /** Also stops a message that hasn't gone out yet. */
+export function discardMessage(tx: Transaction, message: Message): Promise<void> {
+	if (message.unsent) for (const id of withEdits(message)) discardParcel(tx, id);
+	return removeMessage(tx, message);
+}
+
 export function deleteForMe({ store }: ActionContext, ref: MessageRef): Promise<void> {
 	return store.transact(async (tx) => {
 		const message = await findMessage(tx, ref);
-		if (message?.unsent) for (const id of withEdits(message)) discardParcel(tx, id);
-		if (message) await removeMessage(tx, message);
+		if (message) await discardMessage(tx, message);
 	});
 }
 

@@ -39,6 +39,21 @@ export async function pageAt(
 	return (await tx.read(olderPages, pageId(conversationId, from))) ?? { from, messages: [] };
 }
 
+/** The page at a stamp and those before it, newest first. The older ones take one trip to the disk. */
+export async function pagesBackFrom(
+	tx: Transaction,
+	conversationId: string,
+	stamp: number,
+	count: number,
+): Promise<Page[]> {
+	const first = await pageAt(tx, conversationId, stamp);
+	if (count === 1 || first.from === 0) return [first];
+	const starts = (await startsOf(tx, conversationId)).filter((start) => start < first.from);
+	const ids = starts.slice(1 - count).map((start) => pageId(conversationId, start));
+	const earlier = await tx.readMany(olderPages, ids.reverse());
+	return [first, ...earlier.filter((page) => page !== undefined)];
+}
+
 /** Walks towards the oldest message, from the newest before a stamp, until `visit` returns false. */
 export async function walkBack(
 	tx: Transaction,
