@@ -1,21 +1,30 @@
 import { useIsFocused } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { useClient } from "@/contexts/client";
 import { markRead } from "@/src/actions/chats";
-import type { Chat } from "@/src/stores/chats";
-import { timelines } from "@/src/stores/timeline";
+import { chats } from "@/src/stores/chats";
 import { useAppPhase } from "./useAppPhase";
-import { useRow } from "./useRow";
+import { useDerived } from "./useDerived";
 
-/** Marks messages read while they can be seen. A locked app has no chat mounted at all. */
-export function useMarkRead({ id, readUpTo, receivedUpTo }: Chat): void {
+const TABLES = [chats];
+
+/**
+ * Marks a chat read when it is first seen, and after that whenever the reader is at its end.
+ * A locked app has no chat mounted at all.
+ */
+export function useMarkRead(conversationId: string, isAtEnd: boolean): void {
 	const client = useClient();
 	const isFocused = useIsFocused();
-	const isActive = useAppPhase() === "active";
-	const isLoaded = useRow(timelines, id) !== undefined;
-	const isSeen = isFocused && isActive && isLoaded;
+	const isSeen = useAppPhase() === "active" && isFocused;
+	const wasSeen = useRef(false);
+	const unreadUpTo = useDerived(TABLES, (reader) => {
+		const chat = reader.get(chats, conversationId);
+		return chat && chat.readUpTo !== chat.receivedUpTo ? chat.receivedUpTo : null;
+	});
 	useEffect(() => {
-		if (isSeen && readUpTo !== receivedUpTo)
-			client.tasks.detach("marking a chat read", markRead(client, id));
-	}, [client, id, isSeen, readUpTo, receivedUpTo]);
+		if (!isSeen) return;
+		if (unreadUpTo !== null && (isAtEnd || !wasSeen.current))
+			client.tasks.detach("marking a chat read", markRead(client, conversationId));
+		wasSeen.current = true;
+	}, [client, conversationId, isSeen, isAtEnd, unreadUpTo]);
 }

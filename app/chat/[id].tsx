@@ -7,9 +7,9 @@ import { useRow } from "@/hooks/useRow";
 import { chats } from "@/src/stores/chats";
 
 export default function ConversationRoute(): ReactElement {
-	const { id } = useLocalSearchParams<{ id: string }>();
+	const { id, message } = useLocalSearchParams<{ id: string; message?: string }>();
 	const chat = useRow(chats, id);
-	if (chat) return <Conversation key={chat.id} chat={chat} />;
+	if (chat) return <Conversation key={chat.id} chat={chat} messageId={message} />;
 	return (
 		<Screen title="Chat">
 			<EmptyState

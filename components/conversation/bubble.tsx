@@ -1,24 +1,19 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useRow } from "@/hooks/useRow";
 import { useSpokenActions } from "@/hooks/useSpokenActions";
 import type { DeliveryStatus } from "@/src/stores/chats";
-import type { Message } from "@/src/stores/messages";
-import { nameOf, people } from "@/src/stores/people";
-import { clockTime } from "@/src/text/times";
 import { radius, size, space, themedStyles } from "@/theme";
-import { Tick } from "./tick";
+import type { BodyProps } from "./bodies/body-props";
+import { BubbleHeading } from "./bubble-heading";
+import { BubbleStamp } from "./bubble-stamp";
+import { useAuthorName } from "./useAuthorName";
 
-interface BubbleProps {
-	message: Message;
-	isOwn: boolean;
+interface BubbleProps extends BodyProps {
 	/** Follows closely on another from the same person. */
 	continuesRun: boolean;
 	status: DeliveryStatus | null;
 	onPress?: () => void;
-	onLongPress: () => void;
 	children: ReactNode;
 }
 
@@ -32,12 +27,13 @@ export function Bubble({
 	children,
 }: BubbleProps): ReactElement {
 	const styles = useStyles();
-	const author = useRow(people, message.authorId);
+	const author = useAuthorName(message.authorId);
 	const spokenActions = useSpokenActions(message, onLongPress);
+	const hasHeading = message.body.isForwarded || message.body.replyTo !== undefined;
 	return (
 		<Touchable
 			role="article"
-			accessibilityHint={`From ${isOwn ? "you" : nameOf(author)}`}
+			accessibilityHint={`From ${author}`}
 			{...spokenActions}
 			onPress={onPress}
 			onLongPress={onLongPress}
@@ -47,25 +43,19 @@ export function Bubble({
 				continuesRun && (isOwn ? styles.ownInRun : styles.otherInRun),
 			]}
 		>
-			<View style={styles.body}>{children}</View>
-			<View style={styles.stamp}>
-				<Text variant="caption" color={isOwn ? "mutedOnInk" : "muted"}>
-					{clockTime(message.time)}
-				</Text>
-				{status && <Tick status={status} surface="ink" />}
+			{hasHeading && <BubbleHeading message={message} isOwn={isOwn} onLongPress={onLongPress} />}
+			<View style={styles.lines}>
+				<View style={styles.body}>{children}</View>
+				<BubbleStamp message={message} isOwn={isOwn} status={status} />
 			</View>
 		</Touchable>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
-	// The time shares a short message's line, and wraps under a longer one.
 	bubble: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "flex-end",
-		alignContent: "center",
-		columnGap: space.sm,
+		justifyContent: "center",
+		gap: space.xs,
 		maxWidth: "84%",
 		minHeight: size.target,
 		paddingHorizontal: space.md + space.xxs,
@@ -76,13 +66,7 @@ const useStyles = themedStyles((colors) => ({
 	other: { borderBottomStartRadius: radius.sm, backgroundColor: colors.card },
 	ownInRun: { borderTopEndRadius: radius.sm },
 	otherInRun: { borderTopStartRadius: radius.sm },
+	// The time shares a short message's line, and wraps under a longer one.
+	lines: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: space.sm },
 	body: { maxWidth: "100%" },
-	stamp: {
-		flexGrow: 1,
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "flex-end",
-		gap: space.xs,
-		paddingVertical: 1,
-	},
 }));

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { TextInput, type TextInputKeyPressEvent } from "react-native";
+import type { ReactElement, ReactNode, Ref } from "react";
+import { TextInput, type TextInputKeyPressEvent, View } from "react-native";
 import { inputText, size, space, themedStyles, useTheme } from "@/theme";
 
 const TALLEST = 148;
@@ -13,9 +13,18 @@ interface ComposerInputProps {
 	value: string;
 	onChangeText: (text: string) => void;
 	onSubmit?: () => void;
+	ref: Ref<TextInput>;
+	/** Stands at the end of the pill. */
+	children: ReactNode;
 }
 
-export function ComposerInput({ value, onChangeText, onSubmit }: ComposerInputProps): ReactElement {
+export function ComposerInput({
+	value,
+	onChangeText,
+	onSubmit,
+	ref,
+	children,
+}: ComposerInputProps): ReactElement {
 	const styles = useStyles();
 	const { colors, scheme } = useTheme();
 
@@ -26,23 +35,34 @@ export function ComposerInput({ value, onChangeText, onSubmit }: ComposerInputPr
 	}
 
 	return (
-		<TextInput
-			multiline
-			aria-label="Message"
-			placeholder="Message"
-			placeholderTextColor={colors.muted}
-			keyboardAppearance={scheme}
-			maxFontSizeMultiplier={2}
-			value={value}
-			onChangeText={onChangeText}
-			onKeyPress={submitOnEnter}
-			style={styles.pill}
-		/>
+		<View style={styles.pill}>
+			<TextInput
+				ref={ref}
+				multiline
+				aria-label="Message"
+				placeholder="Message"
+				placeholderTextColor={colors.muted}
+				keyboardAppearance={scheme}
+				maxFontSizeMultiplier={2}
+				value={value}
+				onChangeText={onChangeText}
+				onKeyPress={submitOnEnter}
+				style={styles.input}
+			/>
+			{children}
+		</View>
 	);
 }
 
 const useStyles = themedStyles((colors) => ({
 	pill: {
+		flex: 1,
+		flexDirection: "row",
+		alignItems: "flex-end",
+		borderRadius: size.control / 2,
+		backgroundColor: colors.card,
+	},
+	input: {
 		...inputText,
 		flex: 1,
 		minWidth: 0,
@@ -50,8 +70,6 @@ const useStyles = themedStyles((colors) => ({
 		maxHeight: TALLEST,
 		paddingHorizontal: space.lg,
 		paddingVertical: space.md + 1,
-		borderRadius: size.control / 2,
-		backgroundColor: colors.card,
 		color: colors.text,
 	},
 }));

@@ -1,50 +1,64 @@
 import { MAX_TEXT_LENGTH, textLength } from "@alcove/protocol/text";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
+import { TimerBadge } from "@/components/disappearing/timer-badge";
 import { IconButton } from "@/components/ui/icon-button";
-import { useClient } from "@/contexts/client";
-import { useAction } from "@/hooks/useAction";
-import { useDraft } from "@/hooks/useDraft";
-import { sendText } from "@/src/actions/messages";
 import { space } from "@/theme";
 import { ComposerInput } from "./composer-input";
+import { ComposerSubject } from "./composer-subject";
 import { LengthNote } from "./length-note";
+import type { MessageControls } from "./message-controls";
+import { useComposition } from "./useComposition";
+
+export type ComposerHandle = Pick<MessageControls, "reply" | "edit">;
 
 interface ComposerProps {
 	conversationId: string;
 	onSent: () => void;
+	ref: Ref<ComposerHandle>;
 }
 
-export function Composer({ conversationId, onSent }: ComposerProps): ReactElement {
-	const client = useClient();
-	const [text, setText] = useDraft(conversationId);
+export function Composer({ conversationId, onSent, ref }: ComposerProps): ReactElement {
+	const inputRef = useRef<TextInput>(null);
+	const composition = useComposition(conversationId, onSent);
+	const { text, subject, type, submit } = composition;
+	const isEditing = subject?.intent === "edit";
 	const length = textLength(text.trim());
-	const canSend = length > 0 && length <= MAX_TEXT_LENGTH;
+	const canSubmit = length > 0 && length <= MAX_TEXT_LENGTH;
 
-	const send = useAction(async () => {
-		await sendText(client, conversationId, text);
-		// What was typed while the message was being stored stays.
-		setText((current) => (current.startsWith(text) ? current.slice(text.length) : current));
-		onSent();
-	});
-
-	function edit(typed: string): void {
-		setText(typed);
-		client.typing.report(conversationId, typed !== "");
-	}
+	// A frame later, because a menu that is closing still holds the focus.
+	const focus = (): void => void requestAnimationFrame(() => inputRef.current?.focus());
+	useImperativeHandle(ref, () => ({
+		reply(message) {
+			composition.reply(message);
+			focus();
+		},
+		edit(message) {
+			composition.edit(message);
+			focus();
+		},
+	}));
 
 	return (
 		<View style={styles.composer}>
+			{subject && <ComposerSubject {...subject} onCancel={composition.dropSubject} />}
 			<LengthNote length={length} />
 			<View style={styles.controls}>
-				<ComposerInput value={text} onChangeText={edit} onSubmit={canSend ? send.run : undefined} />
+				<ComposerInput
+					ref={inputRef}
+					value={text}
+					onChangeText={type}
+					onSubmit={canSubmit ? submit : undefined}
+				>
+					{!isEditing && <TimerBadge conversationId={conversationId} />}
+				</ComposerInput>
 				<IconButton
-					label="Send"
-					icon="arrow-up"
+					label={isEditing ? "Save" : "Send"}
+					icon={isEditing ? "checkmark" : "arrow-up"}
 					variant="primary"
 					size="md"
-					disabled={!canSend}
-					onPress={send.run}
+					disabled={!canSubmit}
+					onPress={submit}
 				/>
 			</View>
 		</View>
@@ -52,6 +66,6 @@ export function Composer({ conversationId, onSent }: ComposerProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-	composer: { gap: space.xs },
+	composer: { gap: space.sm },
 	controls: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
 });

@@ -1,22 +1,38 @@
 import { useRouter } from "expo-router";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { AboveKeyboard, ScreenFrame } from "@/components/ui/screen";
 import { useFreshPerson } from "@/hooks/useFreshPerson";
-import { useMarkRead } from "@/hooks/useMarkRead";
+import { useIsWritable } from "@/hooks/useIsWritable";
 import type { Chat } from "@/src/stores/chats";
 import { column, space } from "@/theme";
-import { Composer } from "./composer";
+import { Composer, type ComposerHandle } from "./composer";
 import { ConversationHeader } from "./conversation-header";
+import { type MessageControls, MessageControlsContext } from "./message-controls";
 import { MessageList, type MessageListHandle } from "./message-list";
+import { MessageSheet, type OpenSheet } from "./message-sheet";
 import { PeerStanding } from "./peer-standing";
 
-export function Conversation({ chat }: { chat: Chat }): ReactElement {
+interface ConversationProps {
+	chat: Chat;
+	/** The message to open at. */
+	messageId?: string;
+}
+
+export function Conversation({ chat, messageId }: ConversationProps): ReactElement {
 	const router = useRouter();
 	const peer = useFreshPerson(chat.peerId);
 	const listRef = useRef<MessageListHandle>(null);
-	useMarkRead(chat);
+	const composerRef = useRef<ComposerHandle>(null);
+	const [sheet, setSheet] = useState<OpenSheet>();
+	const isWritable = useIsWritable(chat.id);
+	const controls: MessageControls = {
+		isWritable,
+		open: (name, subject) => setSheet({ name, subject }),
+		reply: (message) => composerRef.current?.reply(message),
+		edit: (message) => composerRef.current?.edit(message),
+	};
 
 	function showInfo(): void {
 		router.navigate(`/contact/${chat.peerId}`);
@@ -27,10 +43,17 @@ export function Conversation({ chat }: { chat: Chat }): ReactElement {
 			<ConversationHeader peer={peer} onShowInfo={showInfo} />
 			<ConnectionBanner />
 			<AboveKeyboard>
-				<MessageList ref={listRef} conversationId={chat.id} />
+				<MessageControlsContext value={controls}>
+					<MessageList ref={listRef} conversationId={chat.id} messageId={messageId} />
+					{sheet && <MessageSheet {...sheet} onClose={() => setSheet(undefined)} />}
+				</MessageControlsContext>
 				<View style={styles.footer}>
 					<PeerStanding peer={peer} onShowInfo={showInfo}>
-						<Composer conversationId={chat.id} onSent={() => listRef.current?.showNewest()} />
+						<Composer
+							ref={composerRef}
+							conversationId={chat.id}
+							onSent={() => listRef.current?.goToEnd()}
+						/>
 					</PeerStanding>
 				</View>
 			</AboveKeyboard>

@@ -1,109 +1,134 @@
-import {
-	type ReactElement,
-	type Ref,
-	type RefObject,
-	useImperativeHandle,
-	useRef,
-	useState,
-} from "react";
-import { StyleSheet } from "react-native";
+import { isSameDay } from "date-fns/isSameDay";
+import { type ReactElement, type Ref, type RefObject, useImperativeHandle } from "react";
+import { StyleSheet, View } from "react-native";
 import type { FlatList } from "react-native-gesture-handler";
-import {
-	disableMaintenanceNotice,
-	GiftedChat,
-	type IMessage,
-	utils,
-} from "react-native-gifted-chat";
-import { useClient } from "@/contexts/client";
-import { useAction } from "@/hooks/useAction";
+import { disableMaintenanceNotice, GiftedChat, type IMessage } from "react-native-gifted-chat";
+import { useMarkRead } from "@/hooks/useMarkRead";
 import { useRow } from "@/hooks/useRow";
 import { useTimeline } from "@/hooks/useTimeline";
-import { showOlderMessages } from "@/src/actions/timeline";
-import { shownMessages, type TimelineItem } from "@/src/stores/timeline";
+import { jumps, type Timeline, type TimelineItem, unreadMarks } from "@/src/stores/timeline";
 import { column, space } from "@/theme";
 import { DayMark } from "./day-mark";
 import { HistoryStart } from "./history-start";
-import { MessageMenu } from "./message-menu";
+import { JumpTarget } from "./jump-target";
+import { JumpToLatest } from "./jump-to-latest";
 import { MessageRow } from "./message-row";
 import { TypingDots } from "./typing-dots";
+import { UnreadDivider } from "./unread-divider";
+import { END_ZONE, useScrolling } from "./useScrolling";
 
 disableMaintenanceNotice();
 
 const RUN_GAP_MS = 5 * 60_000;
-// A new message moves the list only for a reader who is already at its end.
-const HOLD_POSITION = { minIndexForVisible: 0, autoscrollToTopThreshold: 120 };
+const ROWS_ON_A_SCREEN = 16;
 
 /** The list only places messages. Each row reads its own, so a change redraws one bubble. */
 function toEntry({ key, authorId, time, isNotice }: TimelineItem): IMessage {
 	return { _id: key, text: "", createdAt: time, user: { _id: authorId }, system: isNotice };
 }
 
-function continuesRun(entry: IMessage, previous: IMessage | undefined): boolean {
-	if (!previous || previous.system || !utils.isSameUser(entry, previous)) return false;
-	return (
-		Number(entry.createdAt) - Number(previous.createdAt) < RUN_GAP_MS &&
-		utils.isSameDay(entry, previous)
-	);
+/** The library gives an empty object for the neighbour of the oldest. */
+function continuesRun(entry: IMessage, previous: Partial<IMessage> = {}): boolean {
+	if (previous.system || previous.user?._id !== entry.user._id) return false;
+	const [time, before] = [Number(entry.createdAt), Number(previous.createdAt)];
+	return time - before < RUN_GAP_MS && isSameDay(time, before);
 }
 
 export interface MessageListHandle {
-	showNewest(): void;
+	goToEnd(): void;
 }
 
 interface MessageListProps {
 	conversationId: string;
+	/** The message to open at. */
+	messageId?: string;
 	ref: Ref<MessageListHandle>;
 }
 
-export function MessageList({ conversationId, ref }: MessageListProps): ReactElement {
-	const client = useClient();
-	const timeline = useTimeline(conversationId);
-	const showOlder = useAction(() => showOlderMessages(client, conversationId));
-	const [menuKey, setMenuKey] = useState<string>();
-	const menuMessage = useRow(shownMessages, menuKey);
-	const listRef = useRef<FlatList<IMessage>>(null);
-	useImperativeHandle(ref, () => ({
-		showNewest: () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
-	}));
-
+export function MessageList({ conversationId, messageId, ref }: MessageListProps): ReactElement {
+	const timeline = useTimeline(conversationId, messageId);
 	return (
-		<>
-			<GiftedChat
-				messages={timeline?.items.map(toEntry)}
-				// The library's type predates refs that start as null.
-				messagesContainerRef={listRef as RefObject<FlatList<IMessage>>}
-				renderMessage={({ currentMessage, previousMessage }) => (
-					<MessageRow
-						messageKey={String(currentMessage._id)}
-						continuesRun={continuesRun(currentMessage, previousMessage)}
-						onOpenMenu={setMenuKey}
+		<View style={styles.fill}>
+			{timeline && <Messages ref={ref} conversationId={conversationId} timeline={timeline} />}
+		</View>
+	);
+}
+
+function Messages({
+	conversationId,
+	timeline,
+	ref,
+}: MessageListProps & { timeline: Timeline }): ReactElement {
+	const jump = useRow(jumps, conversationId);
+	const unread = useRow(unreadMarks, conversationId);
+	const { listRef, endRef, listProps, isAtEnd, isHidden, pendingJump, land, goToEnd } =
+		useScrolling(conversationId, timeline, jump);
+	useMarkRead(conversationId, isAtEnd);
+	useImperativeHandle(ref, () => ({ goToEnd }));
+
+	function renderRow(entry: IMessage, previous: IMessage | undefined): ReactElement {
+		const key = String(entry._id);
+		const startsUnread = unread?.key === key;
+		return (
+			<View>
+				{jump?.key === key && (
+					<JumpTarget
+						key={jump.serial}
+						isHighlighted={jump.isHighlighted}
+						onPlaced={pendingJump && land}
 					/>
 				)}
+				{startsUnread && <UnreadDivider count={unread.count} />}
+				<MessageRow
+					messageKey={key}
+					continuesRun={!startsUnread && continuesRun(entry, previous)}
+				/>
+			</View>
+		);
+	}
+
+	return (
+		<View style={[styles.fill, isHidden && styles.hidden]}>
+			<GiftedChat
+				messages={timeline.items.map(toEntry)}
+				// The library's type predates refs that start as null.
+				messagesContainerRef={listRef as RefObject<FlatList<IMessage>>}
+				renderMessage={({ currentMessage, previousMessage }) =>
+					renderRow(currentMessage, previousMessage)
+				}
 				renderDay={({ createdAt }) => <DayMark time={Number(createdAt)} />}
 				isDayAnimationEnabled={false}
-				renderTypingIndicator={() => <TypingDots conversationId={conversationId} />}
+				renderTypingIndicator={() => (
+					<View ref={endRef} collapsable={false}>
+						{!timeline.hasNewer && <TypingDots conversationId={conversationId} />}
+					</View>
+				)}
 				// The composer and the keyboard belong to the screen, so typing never reaches the list.
 				renderInputToolbar={() => null}
 				disableKeyboardProvider
 				keyboardAvoidingViewProps={{ enabled: false }}
 				listProps={{
+					...listProps,
 					contentContainerStyle: styles.content,
-					initialNumToRender: 16,
-					windowSize: 9,
-					maintainVisibleContentPosition: HOLD_POSITION,
-					onEndReached: () => timeline?.hasOlder && showOlder.run(),
-					onEndReachedThreshold: 0.6,
+					// The timeline is already a window. Holding a place needs all of its rows laid out.
+					initialNumToRender: timeline.heldFrom === null ? ROWS_ON_A_SCREEN : timeline.items.length,
+					maintainVisibleContentPosition: {
+						minIndexForVisible: 0,
+						autoscrollToTopThreshold: isAtEnd ? END_ZONE : null,
+					},
 					ListEmptyComponent: null,
-					ListFooterComponent: timeline && <HistoryStart timeline={timeline} />,
+					ListFooterComponent: <HistoryStart timeline={timeline} />,
 					ListFooterComponentStyle: styles.start,
 				}}
 			/>
-			{menuMessage && <MessageMenu message={menuMessage} onClose={() => setMenuKey(undefined)} />}
-		</>
+			{!isAtEnd && <JumpToLatest conversationId={conversationId} onPress={goToEnd} />}
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	content: { ...column, flexGrow: 1, paddingHorizontal: space.md, paddingVertical: space.xs },
-	start: { flexGrow: 1 },
+	fill: { flex: 1 },
+	hidden: { opacity: 0 },
+	content: { ...column, flexGrow: 1, paddingVertical: space.xs },
+	start: { flexGrow: 1, paddingHorizontal: space.md },
 });

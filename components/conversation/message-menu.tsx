@@ -1,76 +1,109 @@
-import { type ReactElement, useState } from "react";
-import { Dialog } from "@/components/ui/dialog";
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { QuickReactions } from "@/components/reactions/quick-reactions";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useClient } from "@/contexts/client";
 import { useCopy } from "@/hooks/useCopy";
-import { canDeleteForEveryone, deleteForEveryone, deleteForMe } from "@/src/actions/messages";
+import { canForward } from "@/src/actions/forward";
+import { canAnswer, canDeleteForEveryone, canEdit } from "@/src/actions/messages";
 import { wordingOf } from "@/src/content/wording";
 import type { Message } from "@/src/stores/messages";
-
-const FOR_ME = {
-	label: "Delete for me",
-	icon: "trash",
-	outcome: "It will be gone from this phone. Anyone else who has it keeps their copy.",
-	perform: deleteForMe,
-} as const;
-
-const FOR_EVERYONE = {
-	label: "Delete for everyone",
-	icon: "people",
-	outcome: "It will be gone for everyone in this chat, with a note in its place.",
-	perform: deleteForEveryone,
-} as const;
+import { radius, space, themedStyles } from "@/theme";
+import { useMessageControls } from "./message-controls";
+import { useAuthorName } from "./useAuthorName";
 
 interface MessageMenuProps {
 	message: Message;
+	onReact: (emoji: string | null) => void;
 	onClose: () => void;
 }
 
-export function MessageMenu({ message, onClose }: MessageMenuProps): ReactElement {
+export function MessageMenu({ message, onReact, onClose }: MessageMenuProps): ReactElement {
+	const styles = useStyles();
 	const client = useClient();
+	const router = useRouter();
 	const copy = useCopy();
-	const [chosen, setChosen] = useState<typeof FOR_ME | typeof FOR_EVERYONE>();
-	const deletions = canDeleteForEveryone(client, message) ? [FOR_ME, FOR_EVERYONE] : [FOR_ME];
-	const { body } = message;
+	const author = useAuthorName(message.authorId);
+	const { isWritable, open, reply, edit } = useMessageControls();
+	const { conversationId, id, body } = message;
+	const isAnswerable = isWritable && canAnswer(message);
+	const text = "text" in body ? body.text : "";
 
-	if (chosen) {
+	function tile(label: string, icon: IconName, run: () => void): ReactElement {
+		const onPress = (): void => {
+			onClose();
+			run();
+		};
 		return (
-			<Dialog
-				title={`${chosen.label}?`}
-				message={chosen.outcome}
-				confirm={{ label: "Delete", danger: true, run: () => chosen.perform(client, message) }}
-				onClose={onClose}
-			/>
+			<Touchable key={label} onPress={onPress} pressedScale={0.95} style={styles.tile}>
+				<Icon name={icon} />
+				<Text variant="note">{label}</Text>
+			</Touchable>
 		);
 	}
 
+	const tiles = [
+		isAnswerable && tile("Reply", "arrow-undo", () => reply(message)),
+		text && tile("Copy", "copy", () => copy(text)),
+		isWritable && canEdit(client, message) && tile("Edit", "create", () => edit(message)),
+		canForward(client, message) &&
+			tile("Forward", "arrow-redo", () =>
+				router.navigate(`/forward?chat=${conversationId}&message=${id}`),
+			),
+	].filter(Boolean);
+
 	return (
-		<Sheet title="Options" subtitle={wordingOf(message)} onClose={onClose}>
-			{"text" in body && (
-				<RowGroup>
-					<Row
-						label="Copy"
-						icon="copy"
-						onPress={() => {
-							onClose();
-							copy(body.text);
-						}}
-					/>
-				</RowGroup>
+		<Sheet title={author} subtitle={wordingOf(message)} onClose={onClose}>
+			{isAnswerable && (
+				<QuickReactions
+					chosen={message.reactions?.[client.identity.id]?.emoji}
+					onReact={onReact}
+					onMore={() => open("emoji", message)}
+				/>
 			)}
+			{tiles.length > 0 && <View style={styles.tiles}>{tiles}</View>}
 			<RowGroup>
-				{deletions.map((deletion) => (
+				<Row
+					label="Delete for me"
+					icon="trash"
+					danger
+					onPress={() => open("deleteForMe", message)}
+				/>
+				{isWritable && canDeleteForEveryone(client, message) && (
 					<Row
-						key={deletion.label}
-						label={deletion.label}
-						icon={deletion.icon}
+						label="Delete for everyone"
+						icon="people"
 						danger
-						onPress={() => setChosen(deletion)}
+						onPress={() => open("deleteForEveryone", message)}
 					/>
-				))}
+				)}
 			</RowGroup>
 		</Sheet>
 	);
 }
+
+const useStyles = themedStyles((colors) => ({
+	tiles: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: space.xxs,
+		overflow: "hidden",
+		borderRadius: radius.card,
+	},
+	tile: {
+		flexGrow: 1,
+		minWidth: "23%",
+		alignItems: "center",
+		gap: space.xs,
+		paddingHorizontal: space.xs,
+		paddingVertical: space.md,
+		borderRadius: radius.sm,
+		backgroundColor: colors.card,
+	},
+}));

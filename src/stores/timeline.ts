@@ -1,3 +1,4 @@
+import { replyDrafts } from "./drafts";
 import { liveTable } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import { type Message, messageKey, quoteOf } from "./messages";
@@ -24,7 +25,7 @@ export interface Timeline {
 	hasNewer: boolean;
 	/** The stamp that it starts at while the reader is away from the end. Null follows the newest. */
 	heldFrom: number | null;
-	/** The keys of the messages that these quote, which are in `shownMessages` too. */
+	/** The keys of the messages that these or the draft quote, which are in `shownMessages` too. */
 	quotedKeys: string[];
 }
 
@@ -36,8 +37,15 @@ export const shownMessages = liveTable<Message>("shownMessages");
 /** Where a chat's unread messages began when it was opened. */
 export const unreadMarks = liveTable<{ key: string; count: number }>("unreadMarks");
 
-/** The message that a chat was last asked to show. `serial` tells two jumps to one message apart. */
-export const jumps = liveTable<{ key: string; serial: number; isHighlighted: boolean }>("jumps");
+export interface Jump {
+	key: string;
+	/** Tells two jumps to one message apart. */
+	serial: number;
+	isHighlighted: boolean;
+}
+
+/** The message that each open chat was last asked to show. */
+export const jumps = liveTable<Jump>("jumps");
 
 export function closeTimeline(tx: Transaction, conversationId: string): void {
 	const { items = [], quotedKeys = [] } = tx.get(timelines, conversationId) ?? {};
@@ -54,6 +62,8 @@ async function show(tx: Transaction, conversationId: string, reach: Reach): Prom
 
 	closeTimeline(tx, conversationId);
 	const quotes = messages.flatMap((message) => quoteOf(message) ?? []);
+	const draftedId = tx.get(replyDrafts, conversationId);
+	if (draftedId) quotes.push({ conversationId, id: draftedId });
 	const quotedKeys = quotes.map(messageKey);
 	// One read for all, in place of one for each quote below.
 	await tx.readMany(places, quotedKeys);

@@ -12,3 +12,8 @@ export function timerName(seconds: number): string {
 	const [unit, length] = UNITS.find(([, length]) => seconds % length === 0) ?? ["second", 1];
 	return `${seconds / length} ${unit}${seconds === length ? "" : "s"}`;
 }
+
+/** Such as "8h". */
+export function shortTimerName(seconds: number): string {
+	return timerName(seconds).replace(/ (\w)\w+/, "$1");
+}

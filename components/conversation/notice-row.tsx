@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { IconName } from "@/components/ui/icon";
+import { failureWordingOf, wordingOf } from "@/src/content/wording";
+import type { Message, NoticeBody } from "@/src/stores/messages";
+import { Notice } from "./notice";
+import { SendFailure } from "./send-failure";
+import { useAuthorName } from "./useAuthorName";
+
+const ICONS: Partial<Record<NoticeBody["event"], IconName>> = {
+	key_changed: "shield",
+	timer_set: "timer",
+};
+
+interface NoticeRowProps {
+	message: Message;
+	notice: NoticeBody;
+}
+
+export function NoticeRow({ message, notice }: NoticeRowProps): ReactElement {
+	const author = useAuthorName(message.authorId);
+	const failure = failureWordingOf(message);
+	const text =
+		notice.event === "timer_set" ? `${wordingOf(message)} by ${author}` : wordingOf(message);
+	return (
+		<View style={styles.row}>
+			<Notice icon={ICONS[notice.event] ?? "information-circle"} text={text} />
+			{failure ? <SendFailure wording={failure} /> : null}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({ row: { alignItems: "center" } });

@@ -1,0 +1,41 @@
+import { formatSecureId } from "@alcove/protocol/secure-id";
+import type { ReactElement } from "react";
+import { ChatAvatar } from "@/components/groups/chat-avatar";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
+import { Touchable } from "@/components/ui/touchable";
+import { useRow } from "@/hooks/useRow";
+import { chats } from "@/src/stores/chats";
+import { people } from "@/src/stores/people";
+
+interface DestinationRowProps {
+	id: string;
+	title: string;
+	isPicked: boolean;
+	onPress: () => void;
+}
+
+export function DestinationRow({
+	id,
+	title,
+	isPicked,
+	onPress,
+}: DestinationRowProps): ReactElement {
+	const profile = useRow(people, useRow(chats, id)?.peerId)?.profile;
+	return (
+		<Touchable role="checkbox" aria-checked={isPicked} onPress={onPress}>
+			<Row
+				label={title}
+				detail={profile ? formatSecureId(profile.secureId) : "Group"}
+				leading={<ChatAvatar conversationId={id} size="md" />}
+				trailing={
+					<Icon
+						name={isPicked ? "checkmark-circle" : "ellipse"}
+						size="lg"
+						color={isPicked ? "accent" : "outline"}
+					/>
+				}
+			/>
+		</Touchable>
+	);
+}

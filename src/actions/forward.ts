@@ -1,0 +1,21 @@
+import { AppError } from "../errors";
+import { findMessage } from "../stores/history";
+import type { Message, MessageRef } from "../stores/messages";
+import type { ActionContext } from "./context";
+import { sendText } from "./messages";
+
+export function canForward(_context: ActionContext, { body }: Message): boolean {
+	return body.type === "text";
+}
+
+/** Sends a copy that names neither the author nor the chat that it came from. */
+export async function forwardMessage(
+	context: ActionContext,
+	ref: MessageRef,
+	conversationId: string,
+): Promise<void> {
+	const message = await context.store.transact((tx) => findMessage(tx, ref));
+	if (message?.body.type !== "text")
+		throw new AppError("invalid_input", { message: "This message is no longer here to forward." });
+	await sendText(context, conversationId, message.body.text, { isForwarded: true });
+}
