@@ -1,0 +1,132 @@
+import type { Capture, Encoding, MediaTrack, Route, Sender } from "../ports/webrtc";
+import type { CallPeer } from "../stores/calls";
+import { takeTurns } from "../support/turns";
+import type { CallContext } from "./context";
+import { watchHealth } from "./health";
+import { negotiate } from "./negotiation";
+import { audioEncoding, videoEncoding } from "./quality";
+import { openSignalling, type Pairing } from "./signalling";
+import { watchSpeaking } from "./speaking";
+
+/** What the user sends to everyone. */
+export interface Outgoing {
+	microphone: Capture;
+	video: MediaTrack | null;
+	peerCount: number;
+}
+
+interface PeerLinkOptions extends Pairing {
+	outgoing: Readonly<Outgoing>;
+	route(): Route;
+	report(fields: Partial<CallPeer>): void;
+}
+
+/** The media connection to one other participant. */
+export interface PeerLink {
+	receive(box: string): void;
+	/** Brings what is sent into line with `outgoing`. */
+	adjust(): Promise<void>;
+	announceMute(): void;
+	restart(): void;
+}
+
+async function limit(sender: Sender, encoding: Encoding): Promise<void> {
+	const parameters = sender.getParameters();
+	// A phone's sender has no encodings until it has been negotiated.
+	if (parameters.encodings.length === 0) return;
+	for (const each of parameters.encodings) Object.assign(each, encoding);
+	await sender.setParameters(parameters);
+}
+
+/** It lasts until the context's tasks are stopped. */
+export function openPeerLink(context: CallContext, options: PeerLinkOptions): PeerLink {
+	const { tasks, webrtc, videos, newId, log } = context;
+	const { outgoing, route, report } = options;
+	const { microphone } = outgoing;
+	// The newcomer offers, so that the first offer follows Accept without another round trip.
+	const isOfferer = options.ownSeat > options.peerSeat;
+
+	const connection = webrtc.connect(route());
+	tasks.onStop(() => connection.close());
+	const signalling = openSignalling(context, options, () => !microphone.track.enabled);
+	const negotiation = negotiate(connection, isOfferer, signalling.send);
+	const audioSender = connection.addTrack(microphone.track, microphone.stream);
+	let videoSender: Sender | undefined;
+	let sentVideo: MediaTrack | null = null;
+
+	const inTurn = takeTurns();
+	/** Never rejects. It also ends when the link does, since a closed connection answers nothing. */
+	const step = (work: () => Promise<void>): Promise<void> => {
+		const done = inTurn(async () => (tasks.isStopped ? undefined : work()));
+		tasks.detach("connecting a call", done);
+		return Promise.race([done.catch(() => undefined), closed]);
+	};
+	const closed = new Promise<void>((resolve) => tasks.onStop(resolve));
+
+	async function applyLimits(): Promise<void> {
+		await limit(audioSender, audioEncoding(outgoing.peerCount));
+		if (!videoSender || !sentVideo) return;
+		const { width = 0, height = 0 } = sentVideo.getSettings();
+		await limit(videoSender, videoEncoding(outgoing.peerCount, Math.min(width, height)));
+	}
+
+	/** Returns whether the peer has yet to be told of the track. */
+	async function attachVideo(): Promise<boolean> {
+		if (sentVideo === outgoing.video) return false;
+		sentVideo = outgoing.video;
+		if (!videoSender && sentVideo) {
+			videoSender = connection.addTrack(sentVideo, microphone.stream);
+			return true;
+		}
+		await videoSender?.replaceTrack(sentVideo);
+		return false;
+	}
+
+	function restart(): void {
+		void step(() => {
+			connection.setConfiguration(route());
+			return negotiation.renew(true);
+		});
+	}
+
+	connection.addEventListener("track", ({ track }) => {
+		if (track?.kind === "audio") {
+			watchSpeaking(tasks, connection, track, (isSpeaking) => report({ isSpeaking }));
+		} else if (track) {
+			const videoId = newId();
+			videos.set(videoId, track);
+			tasks.onStop(() => videos.delete(videoId));
+			report({ videoId });
+		}
+	});
+	watchHealth(context, connection, (link) => report({ link }), restart);
+	void step(async () => {
+		if (isOfferer) connection.addTransceiver("video", { direction: "recvonly" });
+		await attachVideo();
+		await negotiation.renew(false);
+	});
+
+	return {
+		receive(box) {
+			const packet = signalling.open(box);
+			if (!packet) return log.warn("a call signal was refused");
+			report({ isMuted: packet.isMuted });
+			for (const signal of packet.signals) {
+				void step(async () => {
+					// Either may restart ICE, which needs relay credentials that are still good.
+					const mayRestart = signal.type === "offer" || signal.type === "renew";
+					if (mayRestart) connection.setConfiguration(route());
+					await negotiation.receive(signal);
+					if ("sdp" in signal) await applyLimits();
+				});
+			}
+		},
+		adjust: () =>
+			step(async () => {
+				if (await attachVideo()) await negotiation.renew(false);
+				await applyLimits();
+			}),
+		announceMute: () => signalling.send(),
+		restart,
+	};
+}

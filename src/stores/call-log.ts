@@ -1,0 +1,74 @@
+import type { CallResult } from "@alcove/protocol/calls";
+import { liveValue, savedValue, shelf } from "./engine/definitions";
+import type { Transaction } from "./engine/transaction";
+
+const CALLS_PER_PAGE = 50;
+
+export type LoggedCall = Omit<CallResult, "type">;
+
+/** Numbered from 0, oldest first, so that a new call rewrites one page. */
+const pages = shelf<LoggedCall[]>("call-log");
+
+export const loggedCallCount = savedValue("loggedCallCount", 0);
+
+/** The missed calls since the history was last looked at. */
+export const unseenMissedIds = savedValue<string[]>("unseenMissedIds", []);
+
+/** The newest part of the history, newest first. Null until a screen asks for it. */
+export const shownCalls = liveValue<LoggedCall[] | null>("shownCalls", null);
+
+/** The pages that hold the newest `count` calls, newest first. */
+function pageIdsFor(tx: Transaction, count: number): string[] {
+	const total = tx.value(loggedCallCount);
+	const first = Math.floor(Math.max(total - count, 0) / CALLS_PER_PAGE);
+	const end = Math.ceil(total / CALLS_PER_PAGE);
+	return Array.from({ length: end - first }, (_, index) => `${end - 1 - index}`);
+}
+
+async function showNewest(tx: Transaction, count: number): Promise<void> {
+	const loaded = await tx.readMany(pages, pageIdsFor(tx, count));
+	tx.set(
+		shownCalls,
+		loaded.flatMap((page = []) => [...page].reverse()),
+	);
+}
+
+export function showMoreCalls(tx: Transaction): Promise<void> {
+	return showNewest(tx, (tx.value(shownCalls)?.length ?? 0) + CALLS_PER_PAGE);
+}
+
+async function replaceRecent(tx: Transaction, call: LoggedCall): Promise<boolean> {
+	for (const pageId of pageIdsFor(tx, CALLS_PER_PAGE)) {
+		const page = (await tx.read(pages, pageId)) ?? [];
+		if (!page.some(({ callId }) => callId === call.callId)) continue;
+		tx.write(
+			pages,
+			pageId,
+			page.map((each) => (each.callId === call.callId ? call : each)),
+		);
+		return true;
+	}
+	return false;
+}
+
+/** A group call that was missed and then joined keeps its one line. */
+export async function logCall(tx: Transaction, call: LoggedCall): Promise<void> {
+	if (!(await replaceRecent(tx, call))) {
+		const total = tx.value(loggedCallCount);
+		const pageId = `${Math.floor(total / CALLS_PER_PAGE)}`;
+		tx.write(pages, pageId, [...((await tx.read(pages, pageId)) ?? []), call]);
+		tx.set(loggedCallCount, total + 1);
+	}
+	const others = tx.value(unseenMissedIds).filter((id) => id !== call.callId);
+	tx.set(unseenMissedIds, call.outcome === "missed" ? [...others, call.callId] : others);
+
+	const shown = tx.value(shownCalls);
+	if (shown) await showNewest(tx, shown.length + 1);
+}
+
+export function clearCallLog(tx: Transaction): void {
+	for (const pageId of pageIdsFor(tx, Number.POSITIVE_INFINITY)) tx.write(pages, pageId, undefined);
+	tx.set(loggedCallCount, 0);
+	tx.set(unseenMissedIds, []);
+	tx.set(shownCalls, []);
+}
