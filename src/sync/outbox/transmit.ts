@@ -1,5 +1,5 @@
 import { openDirectConversation } from "@alcove/protocol/conversations";
-import { messageSend, type SealedMessage } from "@alcove/protocol/messages";
+import type { SealedMessage } from "@alcove/protocol/messages";
 import { toUtf8 } from "../../crypto/bytes";
 import { encryptMessage } from "../../crypto/message";
 import { hasCode } from "../../errors";
@@ -10,6 +10,7 @@ import { parcels } from "../../stores/outbox";
 import { withTimeout } from "../../support/timing";
 import type { SyncContext } from "../context";
 import { audienceOf } from "./audience";
+import { handOver } from "./hand-over";
 import { markSent } from "./outcomes";
 
 async function sealOnce(
@@ -19,7 +20,7 @@ async function sealOnce(
 ): Promise<SealedMessage | undefined> {
 	const parcel = await tx.read(parcels, ref.id);
 	if (!parcel) return undefined;
-	const current = audienceOf(tx, ref.conversationId);
+	const current = audienceOf(tx, ref);
 	const audience = JSON.stringify(current);
 	if (parcel.sealed?.audience === audience) return parcel.sealed.message;
 
@@ -30,11 +31,11 @@ async function sealOnce(
 }
 
 function emit(context: SyncContext, message: SealedMessage): Promise<void> {
-	const { link, store, timing } = context;
+	const { store, timing } = context;
 	// An acknowledgement that comes after the timeout still counts, and corrects the tick.
-	const acknowledged = link
-		.requestPatiently(messageSend, message)
-		.then(({ stamp }) => store.transact((tx) => markSent(context, tx, message, stamp)));
+	const acknowledged = handOver(context, message).then(({ stamp }) =>
+		store.transact((tx) => markSent(context, tx, message, stamp)),
+	);
 	return withTimeout(acknowledged, timing.timeout);
 }
 
