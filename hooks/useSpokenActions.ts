@@ -1,20 +1,30 @@
 import type { AccessibilityProps } from "react-native";
-import { wordingOf } from "@/src/content/wording";
-import type { Message } from "@/src/stores/messages";
+import { useClient } from "@/contexts/client";
+import { showMessage } from "@/src/actions/timeline";
+import { type Message, quoteOf } from "@/src/stores/messages";
 import { splitLinks } from "@/src/text/links";
+import { useAction } from "./useAction";
 import { useOpenLink } from "./useOpenLink";
 
-const MENU = { name: "longpress", label: "Message options" };
-
-/** A screen reader takes a bubble as one element, so its menu and links are offered as actions. */
+/** A screen reader takes a bubble as one element, so its menu, quote and links are offered as actions. */
 export function useSpokenActions(message: Message, openMenu: () => void): AccessibilityProps {
+	const client = useClient();
 	const openLink = useOpenLink();
-	const links = splitLinks(wordingOf(message)).flatMap(({ text, url }) =>
-		url ? [{ name: url, label: `Open ${text}` }] : [],
-	);
+	const jump = useAction(showMessage);
+	const original = quoteOf(message);
+	const actions = [{ name: "longpress", label: "Message options", run: openMenu }];
+	if (original)
+		actions.push({
+			name: "original",
+			label: "Show the original",
+			run: () => jump.run(client, original),
+		});
+	for (const { text, url } of message.body.type === "text" ? splitLinks(message.body.text) : []) {
+		if (url) actions.push({ name: url, label: `Open ${text}`, run: () => openLink(url) });
+	}
 	return {
-		accessibilityActions: [MENU, ...links],
-		onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
-			actionName === MENU.name ? openMenu() : openLink(actionName),
+		accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+		onAccessibilityAction: ({ nativeEvent }) =>
+			actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
 	};
 }
