@@ -17,14 +17,22 @@ const config: ExpoConfig = {
 		infoPlist: {
 			// The local network is for development builds. A release accepts only an https server.
 			NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+			// A call goes on when the user leaves the app.
+			UIBackgroundModes: ["audio"],
 		},
 	},
 	android: {
 		package: APP_ID,
 		allowBackup: false,
 		adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: DEEP_GREEN },
-		// For the background connection. Libraries bring the rest; docs/phone.md gives each its reason.
-		permissions: ["FOREGROUND_SERVICE", "FOREGROUND_SERVICE_REMOTE_MESSAGING", "WAKE_LOCK"],
+		// For calls and the background connection. Libraries bring the rest; docs/phone.md has each.
+		permissions: [
+			"BLUETOOTH_CONNECT",
+			"FOREGROUND_SERVICE",
+			"FOREGROUND_SERVICE_MICROPHONE",
+			"FOREGROUND_SERVICE_REMOTE_MESSAGING",
+			"WAKE_LOCK",
+		],
 		blockedPermissions: [
 			"android.permission.ACCESS_WIFI_STATE",
 			"android.permission.READ_EXTERNAL_STORAGE",
@@ -43,6 +51,7 @@ const config: ExpoConfig = {
 		"./plugins/messaging-service.ts",
 		"expo-router",
 		"expo-secure-store",
+		"@config-plugins/react-native-webrtc",
 		["expo-dev-client", { addGeneratedScheme: false }],
 		["expo-build-properties", { android: { usesCleartextTraffic: false } }],
 		["expo-notifications", { icon: "./assets/notification-icon.png", color: DEEP_GREEN }],

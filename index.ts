@@ -5,6 +5,8 @@ import { mountApp } from "@/components/root";
 import { createAvatarPicker } from "@/device/avatar-picker";
 import { backgroundConnection } from "@/device/background-connection";
 import { biometrics } from "@/device/biometrics";
+import { telephony } from "@/device/calls/telephony";
+import { webrtc } from "@/device/calls/webrtc";
 import { clipboard, haptics, launcher, sharing } from "@/device/interaction";
 import { mediaPorts } from "@/device/media";
 import { createNotifier } from "@/device/notifier";
@@ -31,6 +33,8 @@ const device: Device = {
 	openStorage: createAsyncStorage,
 	secrets,
 	network,
+	webrtc,
+	telephony,
 	clock,
 	log,
 	lifecycle,

@@ -36,6 +36,10 @@ export default defineConfig({
 			args: [
 				"--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1",
 				"--no-proxy-server",
+				// A beeping microphone and a moving picture, which calls carry over loopback.
+				"--use-fake-device-for-media-stream",
+				"--use-fake-ui-for-media-stream",
+				"--allow-loopback-in-peer-connection",
 			],
 		},
 	},

@@ -5,6 +5,8 @@ import { clipboard, launcher } from "@/device/interaction";
 import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
 import type { Device } from "@/src/ports/device";
 import { biometrics } from "./stand-ins/biometrics";
+import { telephony } from "./stand-ins/calls/telephony";
+import { webrtc } from "./stand-ins/calls/webrtc";
 import { backgroundConnection, screenGuard } from "./stand-ins/indicators";
 import { createBrowserMedia } from "./stand-ins/media";
 import { createNotificationPermission } from "./stand-ins/notification-permission";
@@ -30,6 +32,8 @@ export async function createBrowserDevice(): Promise<Device> {
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),
 		network,
+		webrtc,
+		telephony,
 		clock,
 		log,
 		lifecycle,

@@ -12,8 +12,12 @@ describe("Android", () => {
 			.filter(({ $ }) => $["tools:node"] !== "remove")
 			.map(({ $ }) => $["android:name"]?.replace("android.permission.", ""));
 		expect(asked.sort()).toEqual([
+			"ACCESS_NETWORK_STATE",
+			"BLUETOOTH",
+			"BLUETOOTH_CONNECT",
 			"CAMERA",
 			"FOREGROUND_SERVICE",
+			"FOREGROUND_SERVICE_MICROPHONE",
 			"FOREGROUND_SERVICE_REMOTE_MESSAGING",
 			"INTERNET",
 			"MODIFY_AUDIO_SETTINGS",
@@ -32,9 +36,9 @@ describe("Android", () => {
 		});
 	});
 
-	test("declares the background connection as a messaging service", () => {
+	test("declares one foreground service, for the background connection and for calls", () => {
 		expect(application.service).toMatchObject([
-			{ $: { "android:foregroundServiceType": "remoteMessaging" } },
+			{ $: { "android:foregroundServiceType": "remoteMessaging|microphone" } },
 		]);
 	});
 });
@@ -53,6 +57,10 @@ describe("iOS", () => {
 			// The development client strips its own entry from a release build.
 			NSLocalNetworkUsageDescription: expect.stringMatching(/^Expo Dev Launcher/),
 		});
+	});
+
+	test("keeps a call's sound going in the background", () => {
+		expect(ios.infoPlist.UIBackgroundModes).toEqual(["audio"]);
 	});
 
 	test("has no entitlements, so no push service", () => {

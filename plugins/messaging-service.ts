@@ -9,7 +9,12 @@ const withMessagingService: ConfigPlugin = (config) =>
 		const others = application.service?.filter(({ $ }) => $["android:name"] !== SERVICE) ?? [];
 		application.service = [
 			...others,
-			{ $: { "android:name": SERVICE, "android:foregroundServiceType": "remoteMessaging" } },
+			{
+				$: {
+					"android:name": SERVICE,
+					"android:foregroundServiceType": "remoteMessaging|microphone",
+				},
+			},
 		];
 		return manifest;
 	});

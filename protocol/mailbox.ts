@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { callNews } from "./calls";
 import type { ClientEvent, Endpoint, ServerEvent } from "./contract";
 import { id, nothing } from "./fields";
 import { groupNews } from "./groups";
@@ -8,6 +9,7 @@ import { messageNews, receiptNews } from "./messages";
 export const news = z.discriminatedUnion("type", [
 	messageNews,
 	receiptNews,
+	callNews,
 	...groupNews,
 	z.object({ type: z.literal("profile_changed"), userId: id }),
 	z.object({ type: z.literal("account_deleted"), userId: id }),

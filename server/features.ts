@@ -1,4 +1,5 @@
 import { accounts } from "./accounts/feature";
+import { calls } from "./calls/feature";
 import { contacts } from "./contacts/feature";
 import { conversations } from "./conversations/feature";
 import type { Feature } from "./feature";
@@ -14,6 +15,7 @@ export const FEATURES: readonly Feature[] = [
 	accounts,
 	profiles,
 	contacts,
+	calls,
 	groups,
 	conversations,
 	messages,

@@ -2,6 +2,7 @@ import { v4 as randomUuid } from "uuid";
 import type { ActionContext } from "./actions/context";
 import { createLink } from "./api/link";
 import { type Credentials, createRest } from "./api/rest";
+import { startCalls } from "./calls";
 import { scopedLogger } from "./logger";
 import { clockSkew, sessionStatus } from "./stores/connection";
 import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
@@ -77,6 +78,7 @@ export async function createClient(
 			await republishRosters(context, tx);
 		}),
 		typing: startTyping(context),
+		calls: startCalls(context, ports),
 		close() {
 			tasks.stop();
 			return store.close();

@@ -12,6 +12,11 @@ const FAILURES = {
 	store_damaged: "The chats saved on this phone can't be read.",
 	store_too_new: "These chats were saved by a newer version of Alcove. Update to open them.",
 	migration_failed: "Your chats couldn't be updated for this version. Nothing was changed.",
+	call_blocked: "Unblock this person to call them.",
+	call_held: "A safety number changed. Accept it in the chat before you talk.",
+	no_relay:
+		"This server can't relay calls. To connect directly, turn off Always relay calls in Settings.",
+	microphone_unavailable: "The microphone couldn't be started. Another app may be using it.",
 	closed: "This account is no longer open.",
 } as const;
 

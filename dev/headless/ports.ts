@@ -3,6 +3,7 @@ import sodium from "libsodium-wrappers-sumo";
 import type { ClientPorts } from "@/src/ports/device";
 import type { KeyValueStorage } from "@/src/ports/storage";
 import { memoryStorage, secretsIn } from "./memory-storage";
+import { noWebRtc } from "./no-webrtc";
 
 /** A device without a screen, for a client that runs in Node. Each storage is opened once. */
 export async function headlessPorts(
@@ -22,6 +23,7 @@ export async function headlessPorts(
 		},
 		secrets: secretsIn(newStorage("secrets")),
 		network: { onChange: () => () => undefined },
+		webrtc: noWebRtc,
 		clock: { now: () => Date.now(), monotonic: () => performance.now() },
 		log: (level, line) => process.stderr.write(`${level} ${line}\n`),
 	};

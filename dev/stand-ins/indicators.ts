@@ -1,8 +1,8 @@
 import type { BackgroundConnection } from "@/src/ports/notifications";
 import type { ScreenGuard } from "@/src/ports/protection";
 
-// A browser can do neither of these. Each sets an attribute on <html>, where a test can see it.
-async function indicate(attribute: string, isOn: boolean): Promise<void> {
+/** For what a browser can't do: sets an attribute on <html>, where a test can see it. */
+export async function indicate(attribute: string, isOn: boolean): Promise<void> {
 	document.documentElement.toggleAttribute(attribute, isOn);
 }
 

@@ -2,6 +2,7 @@ import { type Migration, Migrator, sql } from "kysely";
 import { accounts } from "./migrations/001-accounts";
 import { messaging } from "./migrations/002-messaging";
 import { groups } from "./migrations/003-groups";
+import { calls } from "./migrations/005-calls";
 import { privacy } from "./migrations/007-privacy";
 import type { Db } from "./tables";
 
@@ -9,6 +10,7 @@ const MIGRATIONS = {
 	"001-accounts": fromSql(accounts),
 	"002-messaging": fromSql(messaging),
 	"003-groups": fromSql(groups),
+	"005-calls": fromSql(calls),
 	"007-privacy": fromSql(privacy),
 };
 

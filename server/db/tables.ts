@@ -1,6 +1,7 @@
 import type { News } from "@alcove/protocol/mailbox";
 import type { MessageKind } from "@alcove/protocol/messages";
 import type { Generated, GeneratedAlways, Kysely } from "kysely";
+import type { CallRow, Party } from "../calls/tables";
 
 /** The schema as the migrations leave it. */
 export interface Tables {
@@ -26,6 +27,8 @@ export interface Tables {
 	conversations: ConversationsTable;
 	memberships: MembershipsTable;
 	messages: MessagesTable;
+	calls: CallRow & { channel_name: GeneratedAlways<string> };
+	call_parties: Party;
 	mailboxes: {
 		user_id: string;
 		last_position: Generated<number>;

@@ -1,3 +1,4 @@
+import type { Calls } from "../calls";
 import type { Connection } from "../sync/connection";
 import type { SyncContext } from "../sync/context";
 import type { Inbox } from "../sync/inbox";
@@ -9,4 +10,5 @@ export interface ActionContext extends SyncContext {
 	connection: Connection;
 	inbox: Inbox;
 	typing: Typing;
+	calls: Calls;
 }

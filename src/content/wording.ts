@@ -16,6 +16,8 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 			return "Safety number changed";
 		case "group_changed":
 			return groupChangeWording(reader, notice.actorId, notice.change);
+		case "missed_call":
+			return `Missed ${notice.kind} call`;
 		case "timer_set":
 			return notice.seconds
 				? `Disappearing messages set to ${timerName(notice.seconds)}`

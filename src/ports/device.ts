@@ -5,6 +5,8 @@ import type { Biometrics, ScreenGuard } from "./protection";
 import type { Sodium } from "./sodium";
 import type { KeyValueStorage, SecretStorage } from "./storage";
 import type { Clock, Lifecycle, LogSink, NetworkMonitor } from "./system";
+import type { Telephony } from "./telephony";
+import type { WebRtc } from "./webrtc";
 
 /** What one profile's messenger needs, with or without a screen. */
 export interface ClientPorts {
@@ -15,6 +17,7 @@ export interface ClientPorts {
 	openStorage(name: string): KeyValueStorage;
 	secrets: SecretStorage;
 	network: NetworkMonitor;
+	webrtc: WebRtc;
 	clock: Clock;
 	log: LogSink;
 }
@@ -32,6 +35,7 @@ export interface Device extends ClientPorts, MediaPorts {
 	clipboard: Clipboard;
 	sharing: Sharing;
 	haptics: Haptics;
+	telephony: Telephony;
 	launcher: Launcher;
 	avatarPicker: AvatarPicker;
 }

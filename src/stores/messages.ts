@@ -1,3 +1,4 @@
+import type { CallKind } from "@alcove/protocol/calls";
 import type { ErrorCode } from "../errors";
 import type { GroupChange } from "./groups";
 
@@ -11,6 +12,7 @@ export type PostBody =
 /** A line from the app itself, about the message's author. */
 export type NoticeBody =
 	| { type: "notice"; event: "key_changed" }
+	| { type: "notice"; event: "missed_call"; kind: CallKind }
 	| { type: "notice"; event: "group_changed"; actorId: string | null; change: GroupChange }
 	| { type: "notice"; event: "timer_set"; seconds: number | null }
 	| { type: "notice"; event: `${"retract" | "edit" | "reaction"}_refused`; reason: ErrorCode };

@@ -15,6 +15,19 @@ export class Tasks {
 		this.#timing = timing;
 	}
 
+	get isStopped(): boolean {
+		return this.#isStopped;
+	}
+
+	/** For work with a shorter life, which can be stopped alone but also stops with this. */
+	branch(): Tasks {
+		const branch = new Tasks(this.#log, this.#timing);
+		const stopBranch = (): void => branch.stop();
+		this.onStop(stopBranch);
+		branch.onStop(() => this.#cleanups.delete(stopBranch));
+		return branch;
+	}
+
 	onStop(cleanup: () => void): void {
 		if (this.#isStopped) cleanup();
 		else this.#cleanups.add(cleanup);

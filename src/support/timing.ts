@@ -6,6 +6,9 @@ export const DEFAULT_TIMING = {
 	heartbeat: 30_000,
 	firstRetry: 500,
 	longestRetry: 15_000,
+	/** Between restarts of a call's connection that is down, and until it counts as failed. */
+	callRetry: 6000,
+	callPatience: 25_000,
 };
 
 export type Timing = typeof DEFAULT_TIMING;

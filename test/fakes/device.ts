@@ -14,6 +14,8 @@ import {
 	fakeLifecycle,
 	fakeSecrets,
 } from "./system";
+import { type FakeTelephony, fakeTelephony } from "./telephony";
+import { FakeWebRtc } from "./webrtc";
 
 /** What the app has done to the phone, and what the phone will hand it next. */
 interface PhoneState {
@@ -36,6 +38,8 @@ export interface FakeDevice extends Omit<Device, keyof FakeMedia>, FakeMedia {
 	secrets: FakeSecrets;
 	biometrics: FakeBiometrics;
 	notifier: FakeNotifier;
+	telephony: FakeTelephony;
+	webrtc: FakeWebRtc;
 	state: PhoneState;
 }
 
@@ -75,6 +79,8 @@ export async function createFakeDevice({
 		secrets: fakeSecrets(ports.secrets),
 		biometrics: fakeBiometrics(),
 		notifier: fakeNotifier(),
+		telephony: fakeTelephony(),
+		webrtc: new FakeWebRtc(),
 		openPushGateway,
 		backgroundConnection: platform === "android" ? backgroundConnection : null,
 		screenGuard: { setCaptureBlocked: (isCaptureBlocked) => record({ isCaptureBlocked }) },

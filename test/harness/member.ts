@@ -20,6 +20,7 @@ export interface MemberOptions {
 	/** How far ahead this device's clock is, in milliseconds. */
 	clockError?: number;
 	timing?: Partial<Timing>;
+	ports?: Partial<ProfilePorts>;
 }
 
 interface Phone {
@@ -56,6 +57,7 @@ export class Member {
 				monotonic: () => performance.now(),
 			},
 			log: (level, line) => logged.push(`${level} ${line}`),
+			...options.ports,
 		};
 		const timing = { ...DEFAULT_TIMING, firstRetry: 10, longestRetry: 100, ...options.timing };
 		await createAccount(ports);

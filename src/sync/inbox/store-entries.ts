@@ -1,4 +1,5 @@
 import { type News, news as newsSchema, type PlacedEntry } from "@alcove/protocol/mailbox";
+import { applyCallResult } from "../../calls/results";
 import { AppError, hasCode } from "../../errors";
 import { mailboxCursor } from "../../stores/connection";
 import type { Reader } from "../../stores/engine/definitions";
@@ -14,6 +15,9 @@ import { markUnreadable, originOf, receiveMessage } from "./receive-message";
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
 	if (news.type === "message") return reader.get(people, news.senderId) ? [] : [news.senderId];
+	if (news.type === "call" && news.outcome === "missed") {
+		return reader.get(people, news.startedBy) ? [] : [news.startedBy];
+	}
 	if (news.type === "profile_changed") return reader.get(people, news.userId) ? [news.userId] : [];
 	if (news.type === "epoch_reached")
 		return news.newcomerIds.filter((id) => !reader.get(people, id)?.profile);
@@ -39,6 +43,8 @@ async function applyNews(
 		case "member_left":
 		case "roster_wanted":
 			return applyGroupNews(context, tx, news);
+		case "call":
+			return applyCallResult(context, tx, news);
 		case "account_deleted":
 			return replaceProfile(tx, news.userId, null);
 		case "profile_changed":
