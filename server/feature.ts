@@ -23,6 +23,8 @@ import type { Sockets } from "./transport/sockets";
 
 export interface Services {
 	database: Database;
+	/** An id that changes when the database is restored. */
+	generation(): Promise<string>;
 	mail: PostOffice;
 	blobs: BlobStore;
 	sockets: Sockets;

@@ -2,12 +2,28 @@ import { z } from "zod";
 import { tidyJoinCode } from "./accounts/join-code";
 import { LIMITS, type LimitName, type LimitOverrides } from "./limits/table";
 
+export interface S3Settings {
+	endpoint: string;
+	region: string;
+	bucket: string;
+	accessKeyId: string;
+	secretAccessKey: string;
+}
+
 export interface Settings {
 	databaseUrl: string;
 	host: string;
 	/** 0 takes any free port. */
 	port: number;
+	metrics?: { host: string; port: number };
+	/** Whose X-Forwarded-For is believed. */
+	trustedProxies: string[];
+	redisUrl?: string;
 	blobDirectory: string;
+	/** Takes the directory's place. */
+	s3?: S3Settings;
+	/** How long undelivered mail and files wait. Without it, they wait for good. */
+	expiryDays?: number;
 	/** Web origins that may call the server, or "*" for all. Phones need none. */
 	allowedOrigins: string[];
 	/** Registration is open without one. */
@@ -24,6 +40,16 @@ const TURN_RULE =
 	"must be coturn's addresses, such as turn:turn.example.org:3478, separated by commas";
 const LIMITS_RULE = `must be pairs such as sends=2000, separated by commas, with names from ${Object.keys(LIMITS).join(", ")}`;
 
+const PROXY_RULE =
+	"must be addresses, networks such as 10.0.0.0/8, loopback or uniquelocal, separated by commas";
+const EXPIRY_RULE = "must be a whole number of days from 1 to 36500";
+const S3_VARIABLES = ["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY", "S3_SECRET_KEY"] as const;
+
+const port = z.coerce.number(PORT_RULE).int().min(0).max(65535);
+const proxy = z.union(
+	[z.enum(["loopback", "uniquelocal"]), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+	PROXY_RULE,
+);
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const webOrigin = z
@@ -36,7 +62,27 @@ const variables = z.object({
 		error: "must be PostgreSQL's address, such as postgres://user:password@localhost/alcove",
 	}),
 	HOST: z.string().default("127.0.0.1"),
-	PORT: z.coerce.number(PORT_RULE).int().min(0).max(65535).default(4000),
+	PORT: port.default(4000),
+	METRICS_HOST: z.string().default("127.0.0.1"),
+	METRICS_PORT: port.optional(),
+	TRUSTED_PROXIES: list.pipe(z.array(proxy)).default(["loopback"]),
+	REDIS_URL: z
+		.url({
+			protocol: /^rediss?$/,
+			error: "must be Redis's address, such as redis://localhost:6379",
+		})
+		.optional(),
+	S3_ENDPOINT: z
+		.url({
+			protocol: /^https?$/,
+			error: "must be the store's address, such as http://localhost:8333",
+		})
+		.optional(),
+	S3_REGION: z.string().default("us-east-1"),
+	S3_BUCKET: z.string().default(""),
+	S3_ACCESS_KEY: z.string().default(""),
+	S3_SECRET_KEY: z.string().default(""),
+	EXPIRY_DAYS: z.coerce.number(EXPIRY_RULE).int().min(1).max(36500).optional(),
 	BLOB_DIR: z.string().default(".data/blobs"),
 	ALLOWED_ORIGINS: list
 		.pipe(z.array(z.union([z.literal("*"), webOrigin], ORIGIN_RULE)))
@@ -80,6 +126,12 @@ const combinations = variables
 	.refine((set) => !set.TURN_URLS || set.TURN_SECRET, {
 		path: ["TURN_SECRET"],
 		error: "must be coturn's static-auth-secret",
+	})
+	.superRefine((set, context) => {
+		const given = S3_VARIABLES.find((name) => set[name]);
+		for (const name of given ? S3_VARIABLES.filter((other) => !set[other]) : []) {
+			context.addIssue({ code: "custom", path: [name], message: `must be set, as ${given} is` });
+		}
 	});
 
 /** Throws an error with a line for each setting that is wrong. A blank one counts as unset. */
@@ -97,7 +149,23 @@ export function readSettings(environment: Record<string, string | undefined>): S
 		databaseUrl: data.DATABASE_URL,
 		host: data.HOST,
 		port: data.PORT,
+		metrics:
+			data.METRICS_PORT === undefined
+				? undefined
+				: { host: data.METRICS_HOST, port: data.METRICS_PORT },
+		trustedProxies: data.TRUSTED_PROXIES,
+		redisUrl: data.REDIS_URL,
 		blobDirectory: data.BLOB_DIR,
+		s3: data.S3_ENDPOINT
+			? {
+					endpoint: data.S3_ENDPOINT,
+					region: data.S3_REGION,
+					bucket: data.S3_BUCKET,
+					accessKeyId: data.S3_ACCESS_KEY,
+					secretAccessKey: data.S3_SECRET_KEY,
+				}
+			: undefined,
+		expiryDays: data.EXPIRY_DAYS,
 		allowedOrigins: data.ALLOWED_ORIGINS,
 		joinCode: data.JOIN_CODE,
 		turn:
@@ -105,5 +173,12 @@ export function readSettings(environment: Record<string, string | undefined>): S
 				? { urls: data.TURN_URLS, secret: data.TURN_SECRET }
 				: undefined,
 		limits: data.LIMITS,
+	};
+}
+
+/** Turns a failure to use a setting into an error that names it. */
+export function blame(setting: string): (error: NodeJS.ErrnoException) => never {
+	return (error) => {
+		throw new Error(`${setting} can't be used: ${error.message || error.code}`, { cause: error });
 	};
 }

@@ -1,69 +1,60 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
-import { openBlobDirectory } from "./blobs/directory";
-import { Database } from "./db/database";
-import { migrate } from "./db/migrate";
-import type { Services } from "./feature";
-import { FEATURES } from "./features";
-import { Limits } from "./limits/limits";
 import { createLog } from "./log";
-import { PostOffice } from "./mailbox/post-office";
+import { Activity } from "./operations/activity";
+import { serveMetrics } from "./operations/metrics";
 import { keepSweeping, sweep } from "./retention/sweeper";
-import type { Settings } from "./settings";
+import { openServices } from "./services";
+import { blame, type Settings } from "./settings";
 import { serveEvents } from "./transport/events";
 import { createHttpApp } from "./transport/http";
-import { Sockets } from "./transport/sockets";
 
-const STOP_GRACE_MS = 1000;
+const FINISH_WITHIN_MS = 5000;
+const CLOSE_WITHIN_MS = 1000;
 
 export interface RunningServer {
 	url: string;
 	/** Runs the periodic sweep now. */
 	sweep(): Promise<void>;
+	/** Takes no new work, answers what it has taken, then closes. */
 	stop(): Promise<void>;
 }
 
-/** Brings the database up to date, then listens. */
+function within(milliseconds: number, work: Promise<void>): Promise<void> {
+	return Promise.race([work, sleep(milliseconds, undefined, { ref: false })]);
+}
+
 export async function startServer(
 	settings: Settings,
 	log: Logger = createLog(),
 ): Promise<RunningServer> {
-	const blobs = await openBlobDirectory(settings.blobDirectory);
-	const database = new Database(settings.databaseUrl, log);
-	const sockets = new Sockets();
-	const mail = new PostOffice(database, sockets, log);
-	const limits = new Limits(settings.limits);
-	const services: Services = {
-		database,
-		mail,
-		blobs,
-		sockets,
-		limits,
-		settings,
-		log,
-		features: FEATURES,
-	};
-
-	const app = createHttpApp(services, settings.allowedOrigins);
+	const services = await openServices(settings, log);
+	const { sockets, features } = services;
+	const activity = new Activity();
+	const app = createHttpApp(services, activity);
 	sockets.io.attach(app.server);
-	serveEvents(services);
-
-	const stops: (() => Promise<void> | void)[] = [];
+	serveEvents(services, activity);
+	const stops = [
+		keepSweeping(services),
+		...features.flatMap(({ start }) => start?.(services) ?? []),
+	];
 
 	async function stop(): Promise<void> {
+		app.server.close();
+		await within(FINISH_WITHIN_MS, activity.windDown());
 		await Promise.all(stops.map((stopOne) => stopOne()));
-		// Closing Socket.IO closes the HTTP server too, which a silent peer could hold open.
-		await new Promise((resolve) => {
-			setTimeout(resolve, STOP_GRACE_MS).unref();
-			sockets.io.close().then(resolve);
-		});
+		// Closing Socket.IO waits for the HTTP server too, which a silent peer could hold open.
+		await within(CLOSE_WITHIN_MS, sockets.io.close());
 		app.server.closeAllConnections();
-		await database.close();
+		await services.close();
 	}
 
 	try {
-		await migrate(database.db);
-		stops.push(keepSweeping(services), ...FEATURES.flatMap(({ start }) => start?.(services) ?? []));
-		const url = await app.listen({ host: settings.host, port: settings.port });
+		const { host, port, metrics } = settings;
+		if (metrics)
+			stops.push(await serveMetrics(services, activity, metrics).catch(blame("METRICS_PORT")));
+		// A restart brings every device back at once.
+		const url = await app.listen({ host, port, backlog: 16_384 }).catch(blame("PORT at HOST"));
 		return { url, sweep: () => sweep(services), stop };
 	} catch (error) {
 		await stop();

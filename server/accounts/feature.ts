@@ -27,9 +27,11 @@ const challenge = route(requestChallenge, async ({ database }, { body }) => ({
 	challenge: await database.transact(({ db }) => issueChallenge(db, body.userId)),
 }));
 
-const renew = route(renewToken, async ({ database }, { body }) => ({
-	token: await database.transact(({ db }) => redeemChallenge(db, body)),
-}));
+const renew = route(renewToken, async ({ database, sockets }, { body }) => {
+	const token = await database.transact(({ db }) => redeemChallenge(db, body));
+	sockets.disconnect(body.userId);
+	return { token };
+});
 
 export const accounts: Feature = {
 	routes: [

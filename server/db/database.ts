@@ -69,6 +69,15 @@ export class Database extends BulkReader {
 		}
 	}
 
+	/** How many queries wait for a connection. */
+	get queued(): number {
+		return this.pool.waitingCount;
+	}
+
+	onNewConnection(listener: () => void): void {
+		this.pool.on("connect", listener);
+	}
+
 	close(): Promise<void> {
 		return this.pool.end();
 	}

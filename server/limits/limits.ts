@@ -1,13 +1,22 @@
-import { RateLimiterMemory, RateLimiterRes } from "rate-limiter-flexible";
+import type { Redis } from "ioredis";
+import {
+	type RateLimiterAbstract,
+	RateLimiterMemory,
+	RateLimiterRedis,
+	RateLimiterRes,
+} from "rate-limiter-flexible";
 import { Throttled } from "../refusal";
 import { LIMITS, type LimitName, type LimitOverrides, RATES, type RateName } from "./table";
 
+/** With Redis, all nodes count together. While it is away, each counts for itself. */
 export class Limits {
 	private readonly overrides: LimitOverrides;
-	private readonly limiters = new Map<RateName, RateLimiterMemory>();
+	private readonly redis: Redis | undefined;
+	private readonly limiters = new Map<RateName, RateLimiterAbstract>();
 
-	constructor(overrides: LimitOverrides) {
+	constructor(overrides: LimitOverrides, redis: Redis | undefined) {
 		this.overrides = overrides;
+		this.redis = redis;
 	}
 
 	most(name: LimitName): number {
@@ -17,16 +26,23 @@ export class Limits {
 	/** Refuses with `rate_limited`, and how long to wait, once the spender is past the rate. */
 	async spend(name: RateName, spender: string, amount = 1): Promise<void> {
 		try {
-			await this.limiterFor(name).consume(spender, amount);
+			await (this.limiters.get(name) ?? this.openLimiter(name)).consume(spender, amount);
 		} catch (result) {
 			throw result instanceof RateLimiterRes ? new Throttled(result.msBeforeNext) : result;
 		}
 	}
 
-	private limiterFor(name: RateName): RateLimiterMemory {
-		const limiter =
-			this.limiters.get(name) ??
-			new RateLimiterMemory({ points: this.most(name), duration: RATES[name].seconds });
+	private openLimiter(name: RateName): RateLimiterAbstract {
+		const rate = { points: this.most(name), duration: RATES[name].seconds };
+		const local = new RateLimiterMemory({ ...rate, keyPrefix: "" });
+		const limiter = this.redis
+			? new RateLimiterRedis({
+					...rate,
+					keyPrefix: `alcove:${name}`,
+					storeClient: this.redis,
+					insuranceLimiter: local,
+				})
+			: local;
 		this.limiters.set(name, limiter);
 		return limiter;
 	}

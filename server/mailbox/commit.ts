@@ -1,9 +1,19 @@
 import { randomInt } from "node:crypto";
 import type { Cursor, MailboxEntry, News } from "@alcove/protocol/mailbox";
 import type { Transaction } from "../db/transaction";
-import { insertEntry, lockMailboxes, type Mailbox, readClock, saveMailbox } from "./queries";
+import type { Limits } from "../limits/limits";
+import { Backlogs } from "./backlogs";
+import {
+	insertEntry,
+	lockMailboxes,
+	type Mailbox,
+	noteConfirmation,
+	readClock,
+	saveMailbox,
+} from "./queries";
 
 const TAG_LIMIT = 2 ** 31;
+const HOUR_IN_STAMPS = 3_600_000_000;
 
 /**
  * A transaction that holds some mailboxes' locks, and the only way to append to them.
@@ -12,27 +22,36 @@ const TAG_LIMIT = 2 ** 31;
  */
 export class Commit {
 	readonly transaction: Transaction;
+	readonly backlogs: Backlogs;
 	readonly appended = new Map<string, MailboxEntry[]>();
 	readonly followUps: (() => Promise<void> | void)[] = [];
 	private readonly userIds: Set<string>;
 	private readonly mailboxes: Map<string, Mailbox>;
 	private lastStamp: number;
 
-	static async open(transaction: Transaction, userIds: Set<string>): Promise<Commit> {
+	static async open(
+		transaction: Transaction,
+		userIds: Set<string>,
+		limits: Limits,
+	): Promise<Commit> {
 		const [mailboxes, now] = await Promise.all([
 			lockMailboxes(transaction, [...userIds]),
 			readClock(transaction),
 		]);
-		return new Commit(transaction, userIds, mailboxes, now);
+		const backlogs = new Backlogs(transaction, limits);
+		await backlogs.load(mailboxes);
+		return new Commit(transaction, backlogs, userIds, mailboxes, now);
 	}
 
 	private constructor(
 		transaction: Transaction,
+		backlogs: Backlogs,
 		userIds: Set<string>,
 		mailboxes: Mailbox[],
 		now: number,
 	) {
 		this.transaction = transaction;
+		this.backlogs = backlogs;
 		this.userIds = userIds;
 		this.mailboxes = new Map(mailboxes.map((mailbox) => [mailbox.userId, mailbox]));
 		this.lastStamp = mailboxes.reduce((last, { lastStamp }) => Math.max(last, lastStamp), now);
@@ -67,9 +86,14 @@ export class Commit {
 		const mailbox = this.mailboxes.get(userId);
 		if (!mailbox) return position;
 		const before = mailbox.acknowledgedPosition;
-		if (position > before) {
-			mailbox.acknowledgedPosition = position;
-			mailbox.acknowledgedTag = tag;
+		if (position <= before) return before;
+		mailbox.acknowledgedPosition = position;
+		mailbox.acknowledgedTag = tag;
+		this.backlogs.clear(userId);
+		// The sweep needs to know when mail was confirmed, but only to the hour.
+		if (this.lastStamp > mailbox.confirmationStamp + HOUR_IN_STAMPS) {
+			mailbox.confirmationStamp = this.lastStamp;
+			this.transaction.defer(noteConfirmation, userId, before);
 		}
 		return before;
 	}
@@ -77,6 +101,7 @@ export class Commit {
 	/** Empties the mailbox, and drops whatever is appended to it from now on. */
 	async discardMailbox(userId: string): Promise<void> {
 		this.mailboxes.delete(userId);
+		this.backlogs.clear(userId);
 		await this.transaction.db.deleteFrom("mailbox_entries").where("user_id", "=", userId).execute();
 	}
 
@@ -86,6 +111,7 @@ export class Commit {
 	}
 
 	saveCounters(): void {
+		this.backlogs.save();
 		for (const mailbox of this.mailboxes.values()) {
 			this.transaction.defer(
 				saveMailbox,
@@ -94,6 +120,7 @@ export class Commit {
 				this.lastStamp,
 				mailbox.acknowledgedPosition,
 				mailbox.acknowledgedTag,
+				mailbox.confirmationStamp,
 			);
 		}
 	}

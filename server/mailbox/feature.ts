@@ -12,10 +12,14 @@ export const mailbox: Feature = {
 		),
 	],
 	events: [
-		onEvent(heartbeat, async ({ database }, userId) => {
+		onEvent(heartbeat, async ({ database, generation }, userId) => {
 			const end = await database.lookUp(mailboxEnd, userId);
 			if (!end) throw new Refusal("unauthorized");
-			return { position: end.position, now: stampToTime(end.stamp) };
+			return {
+				position: end.position,
+				now: stampToTime(end.stamp),
+				generation: await generation(),
+			};
 		}),
 	],
 	eraseAccount: (_, commit, userId) => commit.discardMailbox(userId),

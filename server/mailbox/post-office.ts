@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import type { Database } from "../db/database";
 import type { Db } from "../db/tables";
 import type { Transaction } from "../db/transaction";
+import type { Limits } from "../limits/limits";
 import { Refusal } from "../refusal";
 import type { Sockets } from "../transport/sockets";
 import { BatchQueue, type Queued } from "./batch-queue";
@@ -25,12 +26,14 @@ interface Job extends SharedWork<unknown> {
 export class PostOffice {
 	private readonly database: Database;
 	private readonly sockets: Sockets;
+	private readonly limits: Limits;
 	private readonly log: Logger;
 	private readonly queue = new BatchQueue<Job>((jobs) => this.commitTogether(jobs));
 
-	constructor(database: Database, sockets: Sockets, log: Logger) {
+	constructor(database: Database, sockets: Sockets, limits: Limits, log: Logger) {
 		this.database = database;
 		this.sockets = sockets;
+		this.limits = limits;
 		this.log = log;
 	}
 
@@ -51,7 +54,7 @@ export class PostOffice {
 	): Promise<Result> {
 		const done = await this.database.transact(async (transaction) => {
 			const locked = new Set(await whom(transaction.db));
-			const commit = await Commit.open(transaction, locked);
+			const commit = await Commit.open(transaction, locked, this.limits);
 			const userIds = await whom(transaction.db);
 			if (!userIds.every((userId) => locked.has(userId))) return undefined;
 			const result = await work(commit, userIds);
@@ -69,7 +72,7 @@ export class PostOffice {
 			const { commit, results } = await this.database.transact(async (transaction) => {
 				reachedDatabase = true;
 				const [commit, decisions] = await Promise.all([
-					Commit.open(transaction, new Set(jobs.flatMap((job) => job.userIds))),
+					Commit.open(transaction, new Set(jobs.flatMap((job) => job.userIds)), this.limits),
 					Promise.all(jobs.map((job) => job.prepare(transaction))),
 				]);
 				const results = decisions.map((decide) => decide(commit));

@@ -14,6 +14,8 @@ export interface Mailbox {
 	lastStamp: number;
 	acknowledgedPosition: number;
 	acknowledgedTag: number;
+	/** When the newest row in `confirmations` was written. */
+	confirmationStamp: number;
 }
 
 /** Locks in id order, so two overlapping commits can't deadlock. */
@@ -22,7 +24,8 @@ export function lockMailboxes(transaction: Transaction, userIds: string[]): Prom
 		name: "lock_mailboxes",
 		text: `
 			select user_id as "userId", last_position as "lastPosition", last_stamp as "lastStamp",
-				acknowledged_position as "acknowledgedPosition", acknowledged_tag as "acknowledgedTag"
+				acknowledged_position as "acknowledgedPosition", acknowledged_tag as "acknowledgedTag",
+				confirmation_stamp as "confirmationStamp"
 			from mailboxes where user_id = any($1::uuid[])
 			order by user_id for no key update`,
 		values: [userIds],
@@ -66,14 +69,21 @@ export const saveMailbox: Bulk<
 		lastStamp: number,
 		acknowledgedPosition: number,
 		acknowledgedTag: number,
+		confirmationStamp: number,
 	]
 > = {
 	name: "save_mailbox",
 	text: `
 		update mailboxes
 		set last_position = saved.last_position, last_stamp = saved.last_stamp,
-			acknowledged_position = saved.position, acknowledged_tag = saved.tag
-		from unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[], $5::integer[])
-			as saved (user_id, last_position, last_stamp, position, tag)
+			acknowledged_position = saved.position, acknowledged_tag = saved.tag,
+			confirmation_stamp = saved.confirmation_stamp
+		from unnest($1::uuid[], $2::bigint[], $3::bigint[], $4::bigint[], $5::integer[], $6::bigint[])
+			as saved (user_id, last_position, last_stamp, position, tag, confirmation_stamp)
 		where mailboxes.user_id = saved.user_id`,
+};
+
+export const noteConfirmation: Bulk<[userId: string, positionBefore: number]> = {
+	name: "note_confirmation",
+	text: "insert into confirmations select unnest($1::uuid[]), unnest($2::bigint[])",
 };

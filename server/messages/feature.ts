@@ -1,6 +1,6 @@
 import { messageSend } from "@alcove/protocol/messages";
 import pg from "pg";
-import { type Feature, onEvent } from "../feature";
+import { type Feature, limited, onEvent } from "../feature";
 import { Refusal } from "../refusal";
 import { checkRetraction } from "./retraction";
 import { prepareSend } from "./send";
@@ -11,16 +11,16 @@ function explainTakenId(error: unknown): never {
 	throw isTaken ? new Refusal("conflict") : error;
 }
 
+const send = onEvent(messageSend, async ({ mail, features }, senderId, message) => {
+	const sending = mail.share({
+		userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
+		claims: message.retracts ? [message.id, message.retracts] : [message.id],
+		prepare: (transaction) => prepareSend(features, transaction, senderId, message),
+	});
+	return { stamp: await sending.catch(explainTakenId) };
+});
+
 export const messages: Feature = {
-	events: [
-		onEvent(messageSend, async ({ mail, features }, senderId, message) => {
-			const sending = mail.share({
-				userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
-				claims: message.retracts ? [message.id, message.retracts] : [message.id],
-				prepare: (transaction) => prepareSend(features, transaction, senderId, message),
-			});
-			return { stamp: await sending.catch(explainTakenId) };
-		}),
-	],
+	events: [limited("sends", send)],
 	checkSend: checkRetraction,
 };

@@ -1,3 +1,4 @@
+import { directConversationId } from "@alcove/protocol/conversations";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import type { Transaction } from "../db/transaction";
 import type { Feature } from "../feature";
@@ -5,6 +6,8 @@ import type { Commit } from "../mailbox/commit";
 import type { Decision } from "../mailbox/post-office";
 import { Refusal } from "../refusal";
 import { insertMessage, messageById, senderById } from "./queries";
+
+const NO_POSITION = 0;
 
 /** Needs the locks of the sender's and the recipients' mailboxes. The decision gives the stamp. */
 export async function prepareSend(
@@ -25,11 +28,19 @@ export async function prepareSend(
 		if (known?.senderId === senderId && known.stamp !== null) return known.stamp;
 		if (known) return new Refusal("conflict");
 		for (const { refusal } of verdicts) if (refusal) return refusal;
+		if (isTurnedAway(commit, senderId, message)) return new Refusal("mailbox_full");
 
 		const stamp = store(commit, senderId, sender.publicKey, message);
 		for (const verdict of verdicts) verdict.onAccept?.(commit);
 		return stamp;
 	};
+}
+
+/** Only a direct chat waits for a full mailbox. A group skips it, and so does a deletion. */
+function isTurnedAway({ backlogs }: Commit, senderId: string, message: SealedMessage): boolean {
+	const recipientId = message.envelopes[0]?.recipientId;
+	if (!recipientId || message.retracts || !backlogs.isFull(recipientId, senderId)) return false;
+	return message.conversationId === directConversationId(senderId, recipientId);
 }
 
 function store(
@@ -40,8 +51,20 @@ function store(
 ): number {
 	const { id, conversationId, kind, nonce, ciphertext, envelopes } = message;
 	const stamp = commit.nextStamp();
-	const positions = envelopes.map(({ recipientId, envelope }) =>
-		commit.append(recipientId, {
+	const positions = envelopes.map(({ recipientId, envelope }) => {
+		const { backlogs } = commit;
+		if (backlogs.isFull(recipientId, senderId)) {
+			if (backlogs.opensGap(recipientId, senderId, conversationId)) {
+				commit.append(recipientId, { type: "gap", conversationId, senderId, stamp });
+			}
+			return NO_POSITION;
+		}
+		backlogs.count(
+			recipientId,
+			senderId,
+			Math.ceil(((ciphertext.length + envelope.length) * 3) / 4),
+		);
+		const position = commit.append(recipientId, {
 			type: "message",
 			messageId: id,
 			conversationId,
@@ -52,8 +75,9 @@ function store(
 			nonce,
 			ciphertext,
 			envelope,
-		}),
-	);
+		});
+		return position ?? NO_POSITION;
+	});
 	commit.transaction.defer(
 		insertMessage,
 		id,

@@ -1,7 +1,7 @@
 import { receiptDelivered } from "@alcove/protocol/mailbox";
 import { receiptRead } from "@alcove/protocol/messages";
 import { audienceOf } from "../conversations/audience";
-import { type Feature, onEvent } from "../feature";
+import { type Feature, limited, onEvent } from "../feature";
 import { Refusal } from "../refusal";
 import { newlyPassed, noteRead } from "./queries";
 
@@ -63,4 +63,6 @@ const read = onEvent(
 		}),
 );
 
-export const receipts: Feature = { events: [delivered, read] };
+export const receipts: Feature = {
+	events: [limited("receipts", delivered), limited("receipts", read)],
+};

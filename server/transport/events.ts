@@ -1,64 +1,48 @@
-import { handshake } from "@alcove/protocol/accounts";
 import type { Ack } from "@alcove/protocol/contract";
-import { authenticate } from "../accounts/sessions";
 import type { EventRoute, Services } from "../feature";
-import { Refusal } from "../refusal";
-import { asRefusal, checked, checkVersion } from "./checks";
+import type { Activity } from "../operations/activity";
+import { Refusal, Throttled } from "../refusal";
+import { asRefusal } from "./checks";
+import { guardConnections } from "./connections";
+import type { UserSocket } from "./sockets";
 
-export function serveEvents(services: Services): void {
-	const { sockets, database, limits, log, features } = services;
+const BUSY_WAIT_MS = 1000;
+
+export function serveEvents(services: Services, activity: Activity): void {
+	const { sockets, limits, log, features } = services;
 	const routes = new Map<unknown, EventRoute>(
 		features.flatMap(({ events = [] }) =>
 			events.map((route) => [route.event.name, route] as const),
 		),
 	);
 
-	async function answer(userId: string, name: unknown, payload: unknown): Promise<Ack<unknown>> {
+	async function answer({ data }: UserSocket, name: unknown, args: unknown[]): Promise<void> {
+		// No answer comes before the socket closes, so the client counts it as time offline.
+		if (activity.isWindingDown) return;
+		const callback = args.at(-1);
+		const acknowledge = (ack: Ack<unknown>): void =>
+			typeof callback === "function" && callback(ack);
 		const route = routes.get(name);
-		if (!route) return new Refusal("not_found", "There is no such event.").body;
+		if (!route) return acknowledge(new Refusal("not_found", "There is no such event.").body);
+
+		const end = activity.begin(route.event.name);
 		try {
-			await limits.spend(route.rate, userId);
-			return { reply: await route.answer(services, userId, payload) };
+			if (++data.unanswered > limits.most("unansweredEvents")) throw new Throttled(BUSY_WAIT_MS);
+			await limits.spend(route.rate, data.userId);
+			acknowledge({ reply: await route.answer(services, data.userId, args[0]) });
+			end("ok");
 		} catch (error) {
-			return asRefusal(error, log, route.event.name).body;
+			const { code, body } = asRefusal(error, log, route.event.name);
+			acknowledge(body);
+			end(code);
+			// An operator's command can't reach this process's sockets without Redis.
+			if (code === "unauthorized") sockets.disconnect(data.userId);
 		}
+		data.unanswered--;
 	}
 
-	function tellFeatures(hook: "onConnect" | "onDisconnect", userId: string): void {
-		for (const feature of features) {
-			feature[hook]?.(services, userId).catch((error) => asRefusal(error, log, hook));
-		}
-	}
-
-	// Socket.IO would otherwise keep each connection's HTTP request for as long as it lasts.
-	sockets.io.engine.on("connection", (connection: { request: unknown }) => {
-		connection.request = null;
-	});
-
-	sockets.io.use(async (socket, next) => {
-		try {
-			checkVersion(socket.handshake.auth.version);
-			const { token } = checked(handshake.partial(), socket.handshake.auth);
-			socket.data.userId = await authenticate(database, token);
-			await limits.spend("connections", socket.data.userId);
-			next();
-		} catch (error) {
-			const { code, body } = asRefusal(error, log, "handshake");
-			next(Object.assign(new Error(code), { data: body }));
-		}
-	});
-
+	guardConnections(services);
 	sockets.io.on("connection", (socket) => {
-		const { userId } = socket.data;
-		socket.join(userId);
-		socket.onAny(async (name: unknown, ...args: unknown[]) => {
-			const acknowledge = args.at(-1);
-			const ack = await answer(userId, name, args[0]);
-			if (typeof acknowledge === "function") acknowledge(ack);
-		});
-		socket.on("disconnect", (reason) => {
-			if (reason !== "server shutting down") tellFeatures("onDisconnect", userId);
-		});
-		tellFeatures("onConnect", userId);
+		socket.onAny((name: unknown, ...args: unknown[]) => answer(socket, name, args));
 	});
 }

@@ -12,6 +12,8 @@ import fastify, {
 } from "fastify";
 import { authenticate } from "../accounts/sessions";
 import type { ByteReply, Route, Services } from "../feature";
+import { networkOf } from "../limits/network";
+import type { Activity } from "../operations/activity";
 import { Refusal } from "../refusal";
 import { asRefusal, checkVersion } from "./checks";
 
@@ -24,10 +26,13 @@ declare module "fastify" {
 const MAX_BODY_BYTES = 512 * 1024;
 // As much as Node takes in a request's head, so that the schemas decide what is too long.
 const MAX_PARAMETER_LENGTH = 16 * 1024;
+// Long enough for a part of a file on a very slow link.
+const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const PREFLIGHT_LIFETIME_SECONDS = 7200;
 
-export function createHttpApp(services: Services, allowedOrigins: string[]): FastifyInstance {
+export function createHttpApp(services: Services, activity: Activity): FastifyInstance {
 	const { log, features } = services;
+	const { allowedOrigins, trustedProxies } = services.settings;
 
 	function refuse(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
 		const { status, body } = fromFastify(error) ?? asRefusal(error, log, request.routeOptions.url);
@@ -36,6 +41,8 @@ export function createHttpApp(services: Services, allowedOrigins: string[]): Fas
 
 	const app = fastify({
 		bodyLimit: MAX_BODY_BYTES,
+		requestTimeout: REQUEST_TIMEOUT_MS,
+		trustProxy: trustedProxies,
 		routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
 		frameworkErrors: refuse,
 		clientErrorHandler: refuseUnreadable,
@@ -47,8 +54,13 @@ export function createHttpApp(services: Services, allowedOrigins: string[]): Fas
 	});
 	app.removeAllContentTypeParsers();
 	app.addContentTypeParser("*", { parseAs: "string" }, parseJson);
-	app.addHook("onResponse", async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
-		log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) });
+	// Fastify's onResponse would miss a request whose client went away.
+	app.addHook("onRequest", async ({ method, routeOptions: { url: route } }, reply) => {
+		const end = activity.begin(route ? `${method} ${route}` : "unknown");
+		reply.raw.once("close", () => {
+			log.info({ method, route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
+			end(`${reply.statusCode}`);
+		});
 	});
 	if (allowedOrigins.length > 0) {
 		app.register(cors, {
@@ -78,7 +90,10 @@ function mount(app: FastifyInstance, services: Services, { endpoint, rate, answe
 			if (endpoint !== aboutServer) checkVersion(request.headers[WIRE_VERSION_HEADER]);
 			const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 			if (!endpoint.anonymous) request.userId = await authenticate(services.database, token);
-			await services.limits.spend(rate, request.userId ?? request.ip);
+			await services.limits.spend(
+				rate,
+				request.userId ?? networkOf(request.ip, services.settings.databaseUrl),
+			);
 		},
 		async handler(request, reply) {
 			const answered = await answer(services, request);

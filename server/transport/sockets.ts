@@ -1,17 +1,39 @@
 import type { ServerEvent } from "@alcove/protocol/contract";
-import { type DefaultEventsMap, Server } from "socket.io";
+import { createAdapter } from "@socket.io/redis-adapter";
+import { type DefaultEventsMap, Server, type Socket } from "socket.io";
 import type { z } from "zod";
+import type { SharedRedis } from "../redis";
 
 // The largest send, a full ciphertext with 49 full envelopes, takes about 220 KiB.
 const MAX_FRAME_BYTES = 512 * 1024;
+const HANDSHAKE_TIMEOUT_MS = 15_000;
 
-/** Every socket is in the room named by its user's id. */
+interface SocketData {
+	userId: string;
+	unanswered: number;
+}
+
+export type UserSocket = Socket<DefaultEventsMap, DefaultEventsMap, never, SocketData>;
+
+/** Every socket is in the room named by its user's id. With Redis, rooms span all nodes. */
 export class Sockets {
-	readonly io = new Server<DefaultEventsMap, DefaultEventsMap, never, { userId: string }>({
-		transports: ["websocket"],
-		serveClient: false,
-		maxHttpBufferSize: MAX_FRAME_BYTES,
-	});
+	readonly io: Server<DefaultEventsMap, DefaultEventsMap, never, SocketData>;
+
+	constructor(redis: SharedRedis | undefined) {
+		this.io = new Server({
+			transports: ["websocket"],
+			serveClient: false,
+			maxHttpBufferSize: MAX_FRAME_BYTES,
+			connectTimeout: HANDSHAKE_TIMEOUT_MS,
+			adapter: redis && createAdapter(redis.commands, redis.subscriber, { key: "alcove" }),
+		});
+	}
+
+	/** On this node, oldest first. */
+	heldBy(userId: string): UserSocket[] {
+		const { adapter, sockets } = this.io.sockets;
+		return [...(adapter.rooms.get(userId) ?? [])].flatMap((id) => sockets.get(id) ?? []);
+	}
 
 	emit<E extends ServerEvent>(userIds: string[], event: E, payload: z.output<E["payload"]>): void {
 		// Socket.IO takes an empty list of rooms to mean everyone.
@@ -20,6 +42,7 @@ export class Sockets {
 
 	/** On any node. */
 	async isConnected(userId: string): Promise<boolean> {
+		if (this.heldBy(userId).length > 0) return true;
 		return (await this.io.in(userId).fetchSockets()).length > 0;
 	}
 

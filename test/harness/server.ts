@@ -35,6 +35,7 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 		blobDirectory,
 		host: "127.0.0.1",
 		port: 0,
+		trustedProxies: ["loopback"],
 		allowedOrigins: ["*"],
 		...options,
 		limits: { ...UNTHROTTLED, ...options.limits },

@@ -9,6 +9,7 @@ test("only the database's address is needed, and a blank setting counts as unset
 		port: 4000,
 		blobDirectory: ".data/blobs",
 		allowedOrigins: [],
+		trustedProxies: ["loopback"],
 		limits: {},
 	});
 });

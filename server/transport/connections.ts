@@ -1,0 +1,81 @@
+import { handshake } from "@alcove/protocol/accounts";
+import { authenticate } from "../accounts/sessions";
+import type { Services } from "../feature";
+import { Refusal } from "../refusal";
+import { asRefusal, checked, checkVersion } from "./checks";
+import type { UserSocket } from "./sockets";
+
+type Connection = UserSocket["conn"];
+
+const greeting = handshake.partial();
+
+async function admit(
+	{ database, limits, generation }: Services,
+	socket: UserSocket,
+): Promise<void> {
+	checkVersion(socket.handshake.auth.version);
+	const offered = checked(greeting, socket.handshake.auth);
+	const userId = await authenticate(database, offered.token);
+	await limits.spend("connections", userId);
+	if (offered.generation && offered.generation !== (await generation()))
+		throw new Refusal("restored");
+	socket.data = { userId, unanswered: 0 };
+}
+
+/** Closes a connection whose reader has fallen too far behind. Its mail waits in the mailbox. */
+function dropSlowReaders({ sockets, limits }: Services): void {
+	const unsent = new WeakMap<Connection, number>();
+
+	function count(this: Connection, { data }: { data?: string }): void {
+		const before = unsent.get(this) ?? 0;
+		if (before > limits.most("unsentBytes")) this.close(true);
+		else if (!this.transport.writable) unsent.set(this, before + (data?.length ?? 0));
+	}
+
+	sockets.io.engine.on("connection", (connection: Connection) =>
+		connection.on("packetCreate", count),
+	);
+	sockets.io.engine.on("flush", (connection: Connection) => unsent.delete(connection));
+}
+
+/** Decides who may hold a socket, and tells the features when one opens or closes. */
+export function guardConnections(services: Services): void {
+	const { sockets, limits, log, features } = services;
+
+	function tellFeatures(hook: "onConnect" | "onDisconnect", userId: string): void {
+		for (const feature of features) {
+			feature[hook]?.(services, userId).catch((error) => asRefusal(error, log, hook));
+		}
+	}
+
+	function onDisconnect(this: UserSocket, reason: string): void {
+		if (reason !== "server shutting down") tellFeatures("onDisconnect", this.data.userId);
+	}
+
+	dropSlowReaders(services);
+
+	// Socket.IO would otherwise keep each connection's HTTP request for as long as it lasts.
+	sockets.io.engine.on("connection", (connection: { request: unknown }) => {
+		connection.request = null;
+	});
+
+	sockets.io.use(async (socket, next) => {
+		try {
+			await admit(services, socket);
+			next();
+		} catch (error) {
+			const { code, body } = asRefusal(error, log, "handshake");
+			next(Object.assign(new Error(code), { data: body }));
+		}
+	});
+
+	sockets.io.on("connection", (socket) => {
+		const { userId } = socket.data;
+		socket.join(userId);
+		socket.on("disconnect", onDisconnect);
+		// The oldest go, so that sockets which died unnoticed never lock a phone out.
+		for (const old of sockets.heldBy(userId).slice(0, -limits.most("sockets")))
+			old.disconnect(true);
+		tellFeatures("onConnect", userId);
+	});
+}
