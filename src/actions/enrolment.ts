@@ -1,5 +1,6 @@
 import { eraseAccount, registerAccount } from "@alcove/protocol/accounts";
 import { listContacts } from "@alcove/protocol/contacts";
+import { listGroups } from "@alcove/protocol/groups";
 import { createRest, type Rest } from "../api/rest";
 import { KEY_BYTES } from "../crypto/aead";
 import { toBase64 } from "../crypto/bytes";
@@ -7,6 +8,7 @@ import { deriveIdentityKeys } from "../crypto/identity";
 import { hasCode } from "../errors";
 import { account } from "../stores/account";
 import { readFormat } from "../stores/engine/vault";
+import { expectEpoch } from "../stores/missed-rosters";
 import { people, strangerWith } from "../stores/people";
 import { privacy } from "../stores/privacy";
 import {
@@ -84,11 +86,13 @@ export async function recoverAccount(ports: ProfilePorts): Promise<void> {
 	const secrets = await requireSecrets(ports);
 	const { userId, secureId } = secrets;
 	const rest = await signIn(ports, secrets);
+	const { groupIds } = await rest(listGroups, {});
 	const { contactIds, blockedIds, contactsOnly } = await rest(listContacts, {});
 	const profiles = await fetchProfiles({ rest }, [userId, ...contactIds, ...blockedIds]);
 
 	await (await openStore(ports, secrets)).transact((tx) => {
 		tx.set(account, { ...account.initial, id: userId, secureId });
+		for (const groupId of groupIds) expectEpoch(tx, groupId, 1);
 		tx.set(privacy, { ...privacy.initial, contactsOnly });
 		for (const { id, publicKey, ...profile } of profiles) {
 			const standing = { isContact: contactIds.includes(id), isBlocked: blockedIds.includes(id) };
