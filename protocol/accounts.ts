@@ -61,4 +61,9 @@ export const dropPushToken = {
 } satisfies Endpoint;
 
 /** Socket.IO's `auth`. A refused handshake's error has a RefusalBody as its `data`. */
-export const handshake = z.object({ token, version: z.int().optional() });
+export const handshake = z.object({
+	token,
+	version: z.int().optional(),
+	/** From an earlier heartbeat. A server whose own has changed since refuses with `restored`. */
+	generation: id.nullish(),
+});

@@ -15,6 +15,11 @@ export const REFUSALS = {
 	unknown_epoch: { status: 409, message: "The server hasn't caught up with this group yet." },
 	roster_outdated: { status: 409, message: "Someone else changed the group first. Try again." },
 	too_late: { status: 409, message: "A message can be deleted for everyone only within an hour." },
+	mailbox_full: {
+		status: 409,
+		message: "Not sent: too many of your messages are waiting for this person.",
+	},
+	restored: { status: 409, message: "The server was restored from a backup." },
 	call_full: { status: 409, message: "Call is full" },
 	cameras_full: { status: 409, message: "No more cameras can be on in this call." },
 	already_in_call: { status: 409, message: "You are already in a call." },
@@ -24,6 +29,7 @@ export const REFUSALS = {
 	version_mismatch: { status: 426, message: "This app and its server are different versions." },
 	rate_limited: { status: 429, message: "Too many tries. Wait a moment, then try again." },
 	internal: { status: 500, message: "The server had a problem. Try again." },
+	unavailable: { status: 503, message: "The server can't reach its database." },
 } as const satisfies Record<string, { status: number; message: string }>;
 
 export type RefusalCode = keyof typeof REFUSALS;

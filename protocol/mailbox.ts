@@ -3,12 +3,13 @@ import { callNews } from "./calls";
 import type { ClientEvent, Endpoint, ServerEvent } from "./contract";
 import { id, nothing } from "./fields";
 import { groupNews } from "./groups";
-import { messageNews, receiptNews } from "./messages";
+import { gapNews, messageNews, receiptNews } from "./messages";
 
 /** Everything a mailbox entry can say. None of it holds a name or a Secure ID. */
 export const news = z.discriminatedUnion("type", [
 	messageNews,
 	receiptNews,
+	gapNews,
 	callNews,
 	...groupNews,
 	z.object({ type: z.literal("profile_changed"), userId: id }),
@@ -77,9 +78,9 @@ export const receiptDelivered = {
 	reply: nothing,
 } satisfies ClientEvent;
 
-/** Asks for the mailbox's last position and the server's time in milliseconds. */
+/** Asks for the mailbox's last position, the server's time in milliseconds and its generation. */
 export const heartbeat = {
 	name: "heartbeat",
 	payload: nothing,
-	reply: z.object({ position: z.int().nonnegative(), now: z.int().nonnegative() }),
+	reply: z.object({ position: z.int().nonnegative(), now: z.int().nonnegative(), generation: id }),
 } satisfies ClientEvent;

@@ -62,6 +62,16 @@ export const messageNews = z.object({
 
 export type IncomingMessage = z.infer<typeof messageNews>;
 
+/** Stands where messages weren't kept: they expired, or too many of their sender's were waiting. */
+export const gapNews = z.object({
+	type: z.literal("gap"),
+	conversationId: id,
+	senderId: id,
+	stamp,
+});
+
+export type Gap = z.infer<typeof gapNews>;
+
 /** `userId` has all of this mailbox owner's messages in the conversation, up to a stamp. */
 export const receiptNews = z.object({
 	type: z.literal("receipt"),

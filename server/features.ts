@@ -6,8 +6,10 @@ import type { Feature } from "./feature";
 import { groups } from "./groups/feature";
 import { mailbox } from "./mailbox/feature";
 import { messages } from "./messages/feature";
+import { operations } from "./operations/feature";
 import { profiles } from "./profiles/feature";
 import { receipts } from "./receipts/feature";
+import { retention } from "./retention/feature";
 
 /** Hooks run in this order, and the first refusal of a send is the one that its sender gets. */
 export const FEATURES: readonly Feature[] = [
@@ -20,4 +22,6 @@ export const FEATURES: readonly Feature[] = [
 	conversations,
 	messages,
 	receipts,
+	retention,
+	operations,
 ];

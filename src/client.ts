@@ -4,7 +4,7 @@ import { createLink } from "./api/link";
 import { type Credentials, createRest } from "./api/rest";
 import { startCalls } from "./calls";
 import { scopedLogger } from "./logger";
-import { clockSkew, sessionStatus } from "./stores/connection";
+import { clockSkew, serverGeneration, sessionStatus } from "./stores/connection";
 import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
 import { writeSecrets } from "./stores/secrets";
 import { Tasks } from "./support/tasks";
@@ -42,12 +42,13 @@ export async function createClient(
 			if (isNews) store.set(sessionStatus, "expired");
 		},
 	};
+	const generation = (): string | null => store.value(serverGeneration);
 	const context: SyncContext = {
 		store,
 		sodium,
 		identity: identityFrom(ports, secrets),
 		rest: createRest(serverUrl, timing.timeout, credentials),
-		link: createLink({ serverUrl, credentials, timing, log }),
+		link: createLink({ serverUrl, credentials, generation, timing, log }),
 		clock: {
 			now: () => clock.now(),
 			monotonic: () => clock.monotonic(),

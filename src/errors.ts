@@ -39,12 +39,18 @@ export class AppError extends Error {
 	override readonly name = "AppError";
 	readonly code: ErrorCode;
 	readonly isRetryable: boolean;
+	/** How long the server asked to be left alone, in milliseconds. */
+	readonly retryAfterMs: number;
 
-	constructor(code: ErrorCode, details: { message?: string; cause?: unknown } = {}) {
+	constructor(
+		code: ErrorCode,
+		details: { message?: string; cause?: unknown; retryAfterMs?: number } = {},
+	) {
 		const usualMessage = isRefusal(code) ? REFUSALS[code].message : FAILURES[code];
 		super(details.message ?? usualMessage, { cause: details.cause });
 		this.code = code;
 		this.isRetryable = RETRYABLE.has(code);
+		this.retryAfterMs = details.retryAfterMs ?? 0;
 	}
 }
 

@@ -3,13 +3,18 @@ import { View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useValue } from "@/hooks/useValue";
-import { type ConnectionStatus, connectionStatus } from "@/src/stores/connection";
+import { type ConnectionStatus, connectionStatus, isThrottled } from "@/src/stores/connection";
 import { space, themedStyles } from "@/theme";
 
 const TROUBLES: Partial<
-	Record<ConnectionStatus, { icon: IconName; title: string; advice: string }>
+	Record<ConnectionStatus | "throttled", { icon: IconName; title: string; advice: string }>
 > = {
 	offline: { icon: "cloud-offline", title: "Offline", advice: "Messages will send later." },
+	throttled: {
+		icon: "hourglass",
+		title: "Sending paused",
+		advice: "You sent a lot at once. The rest will follow.",
+	},
 	version_mismatch: {
 		icon: "arrow-up-circle",
 		title: "Update needed",
@@ -19,7 +24,9 @@ const TROUBLES: Partial<
 
 export function ConnectionBanner(): ReactElement | null {
 	const styles = useStyles();
-	const trouble = TROUBLES[useValue(connectionStatus)];
+	const status = useValue(connectionStatus);
+	const isWaiting = useValue(isThrottled) && status === "online";
+	const trouble = TROUBLES[isWaiting ? "throttled" : status];
 	if (!trouble) return null;
 	return (
 		<View accessible role="status" aria-live="polite" style={styles.strip}>

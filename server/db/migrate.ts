@@ -4,6 +4,7 @@ import { messaging } from "./migrations/002-messaging";
 import { groups } from "./migrations/003-groups";
 import { calls } from "./migrations/005-calls";
 import { privacy } from "./migrations/007-privacy";
+import { upkeep } from "./migrations/008-upkeep";
 import type { Db } from "./tables";
 
 const MIGRATIONS = {
@@ -12,6 +13,7 @@ const MIGRATIONS = {
 	"003-groups": fromSql(groups),
 	"005-calls": fromSql(calls),
 	"007-privacy": fromSql(privacy),
+	"008-upkeep": fromSql(upkeep),
 };
 
 function fromSql(statements: string): Migration {

@@ -15,6 +15,7 @@ export interface Tables {
 		created_at: Generated<Date>;
 	};
 	sessions: { user_id: string; token_hash: string };
+	generations: { origin: string; id: Generated<string> };
 	challenges: { user_id: string; challenge: string; expires_at: Date };
 	push_tokens: { user_id: string; token: string; platform: "ios" | "android" };
 	contacts: {

@@ -37,11 +37,13 @@ export interface Link {
 interface LinkOptions {
 	serverUrl: string;
 	credentials: Credentials;
+	/** The server's generation, as this device last knew it. */
+	generation(): string | null;
 	timing: Timing;
 	log: Logger;
 }
 
-export function createLink({ serverUrl, credentials, timing, log }: LinkOptions): Link {
+export function createLink({ serverUrl, credentials, generation, timing, log }: LinkOptions): Link {
 	const up = createSignal();
 	const down = createSignal<AppError | undefined>();
 	let offeredToken = "";
@@ -56,7 +58,7 @@ export function createLink({ serverUrl, credentials, timing, log }: LinkOptions)
 		reconnectionDelayMax: timing.longestRetry,
 		auth(provide) {
 			offeredToken = credentials.token();
-			provide({ token: offeredToken, version: WIRE_VERSION });
+			provide({ token: offeredToken, version: WIRE_VERSION, generation: generation() });
 		},
 	});
 	socket.on("connect", up.emit);

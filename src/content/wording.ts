@@ -16,6 +16,8 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 			return "Safety number changed";
 		case "group_changed":
 			return groupChangeWording(reader, notice.actorId, notice.change);
+		case "gap":
+			return "Some messages are missing here: this phone was away too long for the server to keep them.";
 		case "missed_call":
 			return `Missed ${notice.kind} call`;
 		case "timer_set":

@@ -16,3 +16,9 @@ export const clockSkew = savedValue("clockSkew", 0);
 
 /** The last mailbox entry that this device has stored. */
 export const mailboxCursor = savedValue<Cursor>("mailboxCursor", MAILBOX_START);
+
+/** Changes when the server's database is restored. Null until a heartbeat has given it. */
+export const serverGeneration = savedValue<string | null>("serverGeneration", null);
+
+/** The server has asked the outbox to wait. */
+export const isThrottled = liveValue("isThrottled", false);

@@ -11,7 +11,7 @@ export type PostBody =
 
 /** A line from the app itself, about the message's author. */
 export type NoticeBody =
-	| { type: "notice"; event: "key_changed" }
+	| { type: "notice"; event: "key_changed" | "gap" }
 	| { type: "notice"; event: "missed_call"; kind: CallKind }
 	| { type: "notice"; event: "group_changed"; actorId: string | null; change: GroupChange }
 	| { type: "notice"; event: "timer_set"; seconds: number | null }

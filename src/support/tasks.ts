@@ -71,7 +71,8 @@ export class Tasks {
 					failures = 0;
 				} catch (error) {
 					this.#report(name, error);
-					cancelRetry = this.after(retryDelay(this.#timing, ++failures), wake);
+					const askedFor = error instanceof AppError ? error.retryAfterMs : 0;
+					cancelRetry = this.after(askedFor + retryDelay(this.#timing, ++failures), wake);
 				}
 			}
 			isRunning = false;

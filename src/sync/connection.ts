@@ -1,7 +1,7 @@
 import { heartbeat } from "@alcove/protocol/mailbox";
 import { hasCode } from "../errors";
 import type { NetworkMonitor } from "../ports/system";
-import { clockSkew, connectionStatus, sessionStatus } from "../stores/connection";
+import { clockSkew, connectionStatus, serverGeneration, sessionStatus } from "../stores/connection";
 import { createSignal, type Subscribe } from "../support/signal";
 import { retryDelay } from "../support/timing";
 import type { SyncContext } from "./context";
@@ -23,11 +23,14 @@ export function startConnection(context: SyncContext, network: NetworkMonitor): 
 	let refusals = 0;
 
 	async function beat(): Promise<void> {
-		const { position, now } = await link.request(heartbeat, {});
+		const { position, now, generation } = await link.request(heartbeat, {});
 		heard.emit(position);
 		const skew = now - clock.now();
 		if (Math.abs(skew - store.value(clockSkew)) > SKEW_TOLERANCE_MS) {
 			await store.transact((tx) => tx.set(clockSkew, skew));
+		}
+		if (!store.value(serverGeneration)) {
+			await store.transact((tx) => tx.set(serverGeneration, generation));
 		}
 	}
 

@@ -28,6 +28,7 @@ export interface FakeSocketServer {
 
 export async function startFakeSocketServer(): Promise<FakeSocketServer> {
 	let stamp = timeToStamp(Date.now());
+	const generation = crypto.randomUUID();
 	const http = createServer((_request, response) => {
 		response.setHeader("content-type", "application/json");
 		response.end(JSON.stringify({ entries: fake.mailbox, hasMore: false }));
@@ -35,7 +36,7 @@ export async function startFakeSocketServer(): Promise<FakeSocketServer> {
 	const sockets = new Server(http, { transports: ["websocket"], serveClient: false });
 	sockets.on("connection", (socket) => {
 		socket.on(heartbeat.name, (_, answer) =>
-			answer({ reply: { position: fake.mailbox.length, now: Date.now() } }),
+			answer({ reply: { position: fake.mailbox.length, now: Date.now(), generation } }),
 		);
 		socket.on(messageSend.name, (message, answer) => {
 			const send: Send = {

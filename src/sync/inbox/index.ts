@@ -13,6 +13,7 @@ import { inChunks } from "../../support/lists";
 import { createSignal, type Subscribe } from "../../support/signal";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
+import { recoverFromRestores } from "../restores";
 import { storeEntries } from "./store-entries";
 
 // Small enough that taking in a long backlog never holds the screen.
@@ -99,6 +100,7 @@ export function startInbox(
 	link.on(messageNew, onEntries);
 	link.on(messageReceipt, onEntries);
 	link.onUp(catchUp);
+	recoverFromRestores(context, recover);
 	connection.onHeartbeat((last) => last > position() && catchUp());
 
 	return { onStored: stored.subscribe };

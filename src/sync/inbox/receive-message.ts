@@ -51,7 +51,7 @@ function admit(
 }
 
 /** True once for each message that belongs here, however often it arrives. */
-async function claim(
+export async function claim(
 	context: SyncContext,
 	tx: Transaction,
 	origin: MessageOrigin,

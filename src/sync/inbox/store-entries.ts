@@ -11,10 +11,11 @@ import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
 import { applyGroupNews } from "../groups/news";
 import { applyReceipt } from "../receipts";
+import { showGap } from "./gaps";
 import { markUnreadable, originOf, receiveMessage } from "./receive-message";
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
-	if (news.type === "message") return reader.get(people, news.senderId) ? [] : [news.senderId];
+	if ("senderId" in news) return reader.get(people, news.senderId) ? [] : [news.senderId];
 	if (news.type === "call" && news.outcome === "missed") {
 		return reader.get(people, news.startedBy) ? [] : [news.startedBy];
 	}
@@ -33,6 +34,8 @@ async function applyNews(
 	switch (news.type) {
 		case "message":
 			return receiveMessage(context, tx, news);
+		case "gap":
+			return showGap(context, tx, news);
 		case "receipt":
 			return applyReceipt(
 				tx,

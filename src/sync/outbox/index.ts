@@ -1,4 +1,5 @@
-import { hasCode, isFinal } from "../../errors";
+import { AppError, hasCode, isFinal } from "../../errors";
+import { isThrottled } from "../../stores/connection";
 import { groups } from "../../stores/groups";
 import { type QueueEntry, queue } from "../../stores/outbox";
 import { people } from "../../stores/people";
@@ -15,6 +16,12 @@ export function startOutbox(context: SyncContext): void {
 	const { store, link, tasks } = context;
 	const lanes = new Map<string, () => void>();
 
+	function showThrottle(milliseconds: number): void {
+		if (store.value(isThrottled)) return;
+		store.set(isThrottled, true);
+		tasks.after(milliseconds, () => store.set(isThrottled, false));
+	}
+
 	function startLane(conversationId: string): () => void {
 		let failed = { stamp: 0, times: 0 };
 
@@ -22,6 +29,8 @@ export function startOutbox(context: SyncContext): void {
 			try {
 				await transmit(context, entry);
 			} catch (error) {
+				if (error instanceof AppError && error.retryAfterMs > 0) showThrottle(error.retryAfterMs);
+				if (hasCode(error, "rate_limited")) throw error;
 				// Time without a link, a session or the latest roster uses no retries.
 				if (!link.isUp() || hasCode(error, "offline", "unauthorized", "stale_epoch")) throw error;
 				failed = { stamp: entry.stamp, times: failed.stamp === entry.stamp ? failed.times + 1 : 1 };
