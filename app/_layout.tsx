@@ -1,0 +1,43 @@
+import { useFonts } from "expo-font";
+import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
+import { type ReactElement, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { Gate } from "@/components/shell/gate";
+import { SwitcherCover } from "@/components/shell/switcher-cover";
+import { SystemBars } from "@/components/shell/system-bars";
+import { useShell } from "@/contexts/shell";
+import { useObserved } from "@/hooks/useObserved";
+import { ThemeProvider } from "@/theme";
+import { fontFiles } from "@/theme/fonts";
+
+export { CrashScreen as ErrorBoundary } from "@/components/shell/crash-screen";
+
+/** Puts Chats behind a screen that a link opened. */
+export const unstable_settings = { anchor: "(tabs)" };
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+	const shell = useShell();
+	const { appearance } = useObserved(shell.preferences);
+	const [hasFonts, fontError] = useFonts(fontFiles);
+	const isReady = useObserved(shell.startup) !== "starting" && (hasFonts || fontError !== null);
+
+	useEffect(() => {
+		if (isReady) hideSplash();
+	}, [isReady]);
+
+	if (!isReady) return null;
+	return (
+		<GestureHandlerRootView>
+			<KeyboardProvider>
+				<ThemeProvider appearance={appearance}>
+					<SystemBars />
+					<Gate />
+					<SwitcherCover />
+				</ThemeProvider>
+			</KeyboardProvider>
+		</GestureHandlerRootView>
+	);
+}

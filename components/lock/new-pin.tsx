@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from "react";
+import { AppError } from "@/src/errors";
+import { PinEntry } from "./pin-entry";
+
+interface NewPinProps {
+	title: string;
+	onChosen: (pin: string) => Promise<void>;
+}
+
+/** Takes a PIN twice, and starts over if the two differ. */
+export function NewPin({ title, onChosen }: NewPinProps): ReactElement {
+	const [first, setFirst] = useState<string>();
+
+	async function take(pin: string): Promise<void> {
+		if (!first) return setFirst(pin);
+		if (pin === first) return onChosen(pin);
+		setFirst(undefined);
+		throw new AppError("invalid_input", { message: "The two PINs didn’t match. Start again." });
+	}
+
+	return (
+		<PinEntry
+			title={first ? "Confirm PIN" : title}
+			hint={first ? "Enter the same six digits again." : "Choose six digits to open Alcove with."}
+			onEntered={take}
+		/>
+	);
+}

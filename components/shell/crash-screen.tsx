@@ -1,0 +1,30 @@
+import type { ErrorBoundaryProps } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import { useShell } from "@/contexts/shell";
+import { useObserved } from "@/hooks/useObserved";
+import { scopedLogger } from "@/src/logger";
+import { ThemeProvider } from "@/theme";
+
+/** Takes the place of the whole tree when drawing it throws. The clients carry on meanwhile. */
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+	const { device, preferences } = useShell();
+	const { appearance } = useObserved(preferences);
+	useEffect(() => {
+		scopedLogger(device.log, "screens").error("drawing failed", error);
+	}, [device, error]);
+
+	return (
+		<ThemeProvider appearance={appearance}>
+			<Screen footer={<Button label="Try again" onPress={retry} />}>
+				<EmptyState
+					icon="alert-circle"
+					title="Something went wrong"
+					message="Alcove couldn’t show this screen. Your chats are safe."
+				/>
+			</Screen>
+		</ThemeProvider>
+	);
+}

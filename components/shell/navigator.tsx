@@ -1,0 +1,47 @@
+import { Stack, usePathname, useRouter } from "expo-router";
+import { type ReactElement, type RefObject, useEffect } from "react";
+import { useShell } from "@/contexts/shell";
+import { type KeptScreens, useKeptScreens } from "@/hooks/useKeptScreens";
+import { useObserved } from "@/hooks/useObserved";
+import { useTheme } from "@/theme";
+
+interface NavigatorProps {
+	profileId: string;
+	keptRef: RefObject<KeptScreens | null>;
+}
+
+/** The routes of the profile in front. */
+export function Navigator({ profileId, keptRef }: NavigatorProps): ReactElement | null {
+	const { colors } = useTheme();
+	if (!useKeptScreens(profileId, keptRef)) return null;
+	return (
+		<>
+			<Stack
+				screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}
+			/>
+			<Wayfinder profileId={profileId} />
+		</>
+	);
+}
+
+/** Tells the shell which route is showing, and goes where the shell asks. */
+function Wayfinder({ profileId }: { profileId: string }): null {
+	const { destination, whereabouts } = useShell();
+	const router = useRouter();
+	const href = usePathname();
+	const wanted = useObserved(destination);
+
+	useEffect(() => {
+		whereabouts.set({ profileId, href });
+		return () => whereabouts.set(null);
+	}, [whereabouts, profileId, href]);
+
+	useEffect(() => {
+		if (wanted?.profileId !== profileId) return;
+		destination.set(null);
+		if (router.canDismiss()) router.dismissAll();
+		router.navigate(wanted.href);
+	}, [wanted, destination, router, profileId]);
+
+	return null;
+}

@@ -1,0 +1,68 @@
+import { hasCode } from "../errors";
+import { scopedLogger } from "../logger";
+import type { Device } from "../ports/device";
+import { type Observable, observable } from "../support/observable";
+import { Tasks } from "../support/tasks";
+import { DEFAULT_TIMING, type Timing } from "../support/timing";
+import { createLock } from "./lock";
+import type { Place, ShellParts } from "./parts";
+import { resetIfEmpty } from "./profile-actions";
+import { createProfiles } from "./profiles";
+import { preferencesRecord } from "./records";
+
+/** "waiting" follows a read that failed. It is tried again for as long as it takes. */
+export type Startup = "starting" | "waiting" | "too_new" | "ready";
+
+export interface Shell extends ShellParts {
+	startup: Observable<Startup>;
+	close(): Promise<void>;
+}
+
+/** All of the app above one client: the lock, the preferences and the profiles. It starts by itself. */
+export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Shell {
+	const tasks = new Tasks(scopedLogger(device.log, "shell"), timing);
+	const parts: ShellParts = {
+		device,
+		tasks,
+		lock: createLock(device, tasks),
+		preferences: preferencesRecord(device.secrets),
+		profiles: createProfiles(device, timing),
+		destination: observable<Place | null>(null),
+		whereabouts: observable<Place | null>(null),
+	};
+	const { lock, preferences, profiles } = parts;
+	const startup = observable<Startup>("starting");
+
+	const start = tasks.chore("starting", async () => {
+		if (startup.get() === "ready") return;
+		try {
+			await preferences.load();
+			await profiles.open();
+			await lock.load();
+			await resetIfEmpty(parts);
+		} catch (error) {
+			if (hasCode(error, "store_too_new")) return startup.set("too_new");
+			startup.set("waiting");
+			throw error;
+		}
+		startup.set("ready");
+	});
+
+	tasks.onStop(
+		device.lifecycle.onChange((phase) => {
+			if (phase !== "active") return;
+			start();
+			for (const { client } of profiles.get()) client?.connection.check();
+		}),
+	);
+	start();
+
+	return {
+		...parts,
+		startup,
+		close() {
+			tasks.stop();
+			return profiles.close();
+		},
+	};
+}

@@ -1,0 +1,35 @@
+import { inspectProfile } from "../actions/enrolment";
+import { type Client, createClient } from "../client";
+import { hasCode } from "../errors";
+import { account } from "../stores/account";
+import type { ProfilePorts } from "../stores/profile-data";
+import type { Timing } from "../support/timing";
+import type { ProfileSettings } from "./records";
+
+const STORE_TROUBLES = ["store_damaged", "store_too_new", "migration_failed"] as const;
+
+/** Why a profile that is on this phone can't be opened. */
+export type Trouble = "data_lost" | "keys_lost" | (typeof STORE_TROUBLES)[number];
+
+export type Opening = { client: Client; trouble?: never } | { client?: never; trouble: Trouble };
+
+export type LocalProfile = Opening & { id: string; settings: ProfileSettings };
+
+/** Null if the phone holds nothing of it. Rejects if storage didn't answer, which proves nothing. */
+export async function openProfile(ports: ProfilePorts, timing: Timing): Promise<Opening | null> {
+	try {
+		const condition = await inspectProfile(ports);
+		if (condition === "absent") return null;
+		if (condition !== "whole") return { trouble: condition };
+		return { client: await createClient(ports, timing) };
+	} catch (error) {
+		const trouble = STORE_TROUBLES.find((code) => hasCode(error, code));
+		if (!trouble) throw error;
+		return { trouble };
+	}
+}
+
+/** What the user calls it. */
+export function labelOf({ id, settings, client }: LocalProfile): string {
+	return settings.label ?? client?.store.value(account).displayName ?? `Profile ${id}`;
+}
