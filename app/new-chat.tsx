@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { ContactList } from "@/components/new-chat/contact-list";
 import { LookUpForm } from "@/components/new-chat/look-up-form";
+import { OtherWays } from "@/components/new-chat/other-ways";
 import { Header } from "@/components/ui/header";
 import { AboveKeyboard, ScreenFrame } from "@/components/ui/screen";
 
@@ -11,7 +12,14 @@ export default function NewChatRoute(): ReactElement {
 			<Header title="New chat" />
 			<ConnectionBanner />
 			<AboveKeyboard>
-				<ContactList header={<LookUpForm />} />
+				<ContactList
+					header={
+						<>
+							<LookUpForm />
+							<OtherWays />
+						</>
+					}
+				/>
 			</AboveKeyboard>
 		</ScreenFrame>
 	);

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { ChatList } from "@/components/chats/chat-list";
+import { Chats } from "@/components/chats/chats";
+import { MyCodeButton } from "@/components/invitations/my-code-button";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { LargeHeader } from "@/components/ui/header";
 import { ScreenFrame } from "@/components/ui/screen";
@@ -7,9 +8,9 @@ import { ScreenFrame } from "@/components/ui/screen";
 export default function ChatsRoute(): ReactElement {
 	return (
 		<ScreenFrame glow="faint">
-			<LargeHeader title="Chats" />
+			<LargeHeader title="Chats" actions={<MyCodeButton />} />
 			<ConnectionBanner />
-			<ChatList />
+			<Chats />
 		</ScreenFrame>
 	);
 }

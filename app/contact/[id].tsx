@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { ContactActions } from "@/components/contact/contact-actions";
+import { ContactChat } from "@/components/contact/contact-chat";
 import { ContactSummary } from "@/components/contact/contact-summary";
 import { SafetyNumber } from "@/components/contact/safety-number";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -16,6 +17,7 @@ export default function ContactRoute(): ReactElement {
 				<>
 					<ContactSummary person={person} />
 					<SafetyNumber person={person} />
+					<ContactChat person={person} />
 					<ContactActions person={person} />
 				</>
 			) : (

@@ -1,67 +1,53 @@
-import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
-import { EmptyState } from "@/components/ui/empty-state";
-import { IconButton } from "@/components/ui/icon-button";
-import { SearchPill } from "@/components/ui/search-pill";
-import { useChatList } from "@/hooks/useChatList";
+import { FlatList, StyleSheet } from "react-native";
+import type { ChatListing } from "@/hooks/useChatList";
 import { useToday } from "@/hooks/useToday";
-import { column, size, space } from "@/theme";
-import { ChatRow } from "./chat-row";
+import { size, space } from "@/theme";
+import type { ChatPrompt } from "./chat-actions";
+import { ChatMenu } from "./chat-menu";
+import { DeleteChatDialog } from "./delete-chat-dialog";
+import { MuteSheet } from "./mute-sheet";
+import { SwipeableChatRow } from "./swipeable-chat-row";
 
-export function ChatList(): ReactElement {
-	const router = useRouter();
+interface ChatListProps {
+	listings: ChatListing[];
+	whenEmpty: ReactElement;
+}
+
+export function ChatList({ listings, whenEmpty }: ChatListProps): ReactElement {
 	const today = useToday();
-	const [search, setSearch] = useState("");
-	const listings = useChatList(search);
-	const hasChats = listings.length > 0 || search !== "";
+	const [swipedId, setSwipedId] = useState<string>();
+	// Drawn here, since a row can leave the list while its sheet is open.
+	const [prompt, setPrompt] = useState<ChatPrompt>();
+	const close = (): void => setPrompt(undefined);
 	return (
-		<View style={styles.area}>
-			{hasChats && (
-				<View style={styles.search}>
-					<SearchPill value={search} onChangeText={setSearch} />
-				</View>
-			)}
+		<>
 			<FlatList
 				data={listings}
 				keyExtractor={({ chat }) => chat.id}
-				renderItem={({ item }) => <ChatRow {...item} today={today} />}
+				renderItem={({ item }) => (
+					<SwipeableChatRow
+						{...item}
+						today={today}
+						isSwiped={item.chat.id === swipedId}
+						setSwipedId={setSwipedId}
+						onPrompt={setPrompt}
+					/>
+				)}
 				windowSize={5}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
+				onScrollBeginDrag={() => setSwipedId(undefined)}
 				contentContainerStyle={styles.rows}
-				ListEmptyComponent={
-					hasChats ? (
-						<EmptyState
-							icon="search"
-							title="No chat with that name"
-							message="Check the spelling, or try part of the name."
-						/>
-					) : (
-						<EmptyState icon="chatbubble" title="No chats yet — add a contact by Secure ID" />
-					)
-				}
+				ListEmptyComponent={whenEmpty}
 			/>
-			<IconButton
-				label="New chat"
-				icon="add"
-				variant="primary"
-				size="lg"
-				onPress={() => router.navigate("/new-chat")}
-				style={styles.fab}
-			/>
-		</View>
+			{prompt?.kind === "menu" && <ChatMenu conversationId={prompt.id} onPrompt={setPrompt} />}
+			{prompt?.kind === "mute" && <MuteSheet conversationId={prompt.id} onClose={close} />}
+			{prompt?.kind === "delete" && <DeleteChatDialog conversationId={prompt.id} onClose={close} />}
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	area: { ...column, flex: 1 },
-	search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-	rows: {
-		flexGrow: 1,
-		paddingHorizontal: space.lg,
-		paddingTop: space.xs,
-		paddingBottom: size.fab + space.xl,
-	},
-	fab: { position: "absolute", end: space.lg, bottom: space.lg },
+	rows: { flexGrow: 1, paddingTop: space.xs, paddingBottom: size.fab + space.xl },
 });

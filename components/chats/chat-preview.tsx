@@ -7,21 +7,27 @@ import { useTick } from "@/hooks/useTick";
 import { wordingOf } from "@/src/content/wording";
 import { type Chat, typists } from "@/src/stores/chats";
 import { drafts } from "@/src/stores/drafts";
+import { isStandingPost } from "@/src/stores/messages";
+import { nameOf, people } from "@/src/stores/people";
 import { type ColorName, space } from "@/theme";
 
 export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
 	const status = useTick(chat.last);
-	const isTyping = useRow(typists, chat.id) !== undefined;
+	const typist = useRow(people, useRow(typists, chat.id)?.[0]);
 	const draft = useRow(drafts, chat.id);
 	const { last, unread } = chat;
+	const isGroup = chat.peerId === null;
+	const author = useRow(people, isGroup && last && isStandingPost(last) ? last.authorId : null);
 
-	if (isTyping) return <Line text="typing…" color="accent" />;
+	if (typist) {
+		return <Line text={isGroup ? `${nameOf(typist)} is typing…` : "typing…"} color="accent" />;
+	}
 	if (draft && unread === 0)
 		return <Line text={draft} lead={<Text variant="detailStrong">Draft:</Text>} />;
 	if (!last) return <Line text="Nothing here yet" />;
 	return (
 		<Line
-			text={wordingOf(last)}
+			text={author ? `${nameOf(author)}: ${wordingOf(last)}` : wordingOf(last)}
 			color={unread > 0 ? "text" : "muted"}
 			lead={status && <Tick status={status} surface="card" />}
 		/>

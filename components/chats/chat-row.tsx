@@ -1,68 +1,76 @@
-import { formatSecureId } from "@alcove/protocol/secure-id";
-import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { PersonAvatar } from "@/components/people/person-avatar";
+import { StyleSheet, View } from "react-native";
 import { CountBadge } from "@/components/ui/count-badge";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import type { ChatListing } from "@/hooks/useChatList";
-import { nameOf } from "@/src/stores/people";
+import { useMutedUntil } from "@/hooks/useMutedUntil";
 import { timeOrDay } from "@/src/text/times";
-import { radius, space, themedStyles } from "@/theme";
+import { type ColorName, space, useTheme } from "@/theme";
+import { ChatCard } from "./chat-card";
 import { ChatPreview } from "./chat-preview";
+
+const SPOKEN_MENU = [{ name: "longpress", label: "Chat options" }];
 
 interface ChatRowProps extends ChatListing {
 	today: number;
+	onPress: () => void;
+	onLongPress?: () => void;
 }
 
-export function ChatRow({ chat, peer, needsSecureId, today }: ChatRowProps): ReactElement {
-	const styles = useStyles();
-	const router = useRouter();
+export function ChatRow(props: ChatRowProps): ReactElement {
+	const { chat, peer, title, distinction, pinnedAt, today, onPress, onLongPress } = props;
+	const { colors } = useTheme();
+	const isMuted = useMutedUntil(chat.id) !== null;
 	return (
-		<Touchable onPress={() => router.navigate(`/chat/${chat.id}`)} style={styles.row}>
-			<PersonAvatar profile={peer?.profile} size="lg" />
-			<View style={styles.words}>
-				<View style={styles.line}>
-					<Text variant="strong" numberOfLines={1} style={styles.name}>
-						{nameOf(peer)}
-					</Text>
-					<Text variant="caption" color={chat.unread > 0 ? "text" : "muted"}>
-						{timeOrDay(chat.last?.time ?? chat.activeAt, today)}
-					</Text>
-				</View>
-				{needsSecureId && peer?.profile && (
-					<Text variant="caption" color="muted" numberOfLines={1}>
-						{formatSecureId(peer.profile.secureId)}
-						{!peer.isContact && " · Not a contact"}
-					</Text>
-				)}
-				<View style={styles.line}>
-					<ChatPreview chat={chat} />
-					<CountBadge count={chat.unread} label="unread" />
-				</View>
+		<ChatCard
+			conversationId={chat.id}
+			title={title}
+			signs={
+				<>
+					{peer?.isVerified && <Sign icon="shield-checkmark" label="Verified" color="accent" />}
+					{isMuted && <Sign icon="notifications-off" label="Muted" />}
+				</>
+			}
+			time={timeOrDay(chat.last?.time ?? chat.activeAt, today)}
+			isFresh={chat.unread > 0 && !isMuted}
+			onPress={onPress}
+			onLongPress={onLongPress}
+			accessibilityActions={onLongPress && SPOKEN_MENU}
+			onAccessibilityAction={onLongPress}
+		>
+			{distinction ? (
+				<Text variant="caption" color="muted" numberOfLines={1}>
+					{distinction}
+				</Text>
+			) : null}
+			<View style={styles.line}>
+				<ChatPreview chat={chat} />
+				{pinnedAt !== undefined && <Sign icon="pin" label="Pinned" />}
+				<CountBadge
+					count={chat.unread}
+					label="unread"
+					style={isMuted && { backgroundColor: colors.muted }}
+				/>
 			</View>
-		</Touchable>
+		</ChatCard>
 	);
 }
 
-const useStyles = themedStyles((colors) => ({
-	row: {
-		flexDirection: "row",
-		alignItems: "center",
-		gap: space.md,
-		marginBottom: space.sm,
-		padding: space.md,
-		paddingEnd: space.lg,
-		borderRadius: radius.card,
-		backgroundColor: colors.card,
-	},
-	words: { flex: 1, minWidth: 0, gap: space.xxs },
-	line: {
-		flexDirection: "row",
-		alignItems: "center",
-		justifyContent: "space-between",
-		gap: space.sm,
-	},
-	name: { flexShrink: 1 },
-}));
+interface SignProps {
+	icon: IconName;
+	label: string;
+	color?: ColorName;
+}
+
+function Sign({ icon, label, color = "muted" }: SignProps): ReactElement {
+	return (
+		<View role="img" aria-label={label}>
+			<Icon name={icon} size="xs" color={color} />
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+});

@@ -1,12 +1,15 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { HoldBanner } from "@/components/people/hold-banner";
 import { Card } from "@/components/ui/card";
+import { LinkRow, SwitchRow } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/client";
-import { safetyNumberWith } from "@/src/actions/safety";
-import type { Person } from "@/src/stores/people";
+import { useAction } from "@/hooks/useAction";
+import { clearVerified, markVerified, safetyNumberWith } from "@/src/actions/safety";
+import { latestKeyOf, type Person } from "@/src/stores/people";
 import { inChunks } from "@/src/support/lists";
 import { typography } from "@/theme";
 
@@ -15,11 +18,18 @@ const EN_SPACE = "\u2002";
 
 export function SafetyNumber({ person }: { person: Person }): ReactElement | null {
 	const client = useClient();
+	const router = useRouter();
+	const verify = useAction((isVerified: boolean) =>
+		isVerified
+			? markVerified(client, { id: person.id, publicKey: latestKeyOf(person) })
+			: clearVerified(client, person.id),
+	);
 	const groups = safetyNumberWith(client, person);
 	if (!groups) return null;
 	const lines = inChunks(groups, GROUPS_PER_LINE).map((line) => line.join(EN_SPACE));
 	return (
 		<>
+			{person.changedKey ? <HoldBanner person={person} /> : null}
 			<RowGroup
 				label="Safety number"
 				note="Compare it with the one on their phone, in person if you can. If they match, nobody is between you."
@@ -29,8 +39,18 @@ export function SafetyNumber({ person }: { person: Person }): ReactElement | nul
 						{lines.join("\n")}
 					</Text>
 				</Card>
+				<LinkRow
+					label="Scan their code"
+					icon="scan"
+					onPress={() => router.navigate(`/scan?verify=${person.id}`)}
+				/>
+				<SwitchRow
+					label="Verified"
+					icon="shield-checkmark"
+					value={person.isVerified === true}
+					onChange={verify.run}
+				/>
 			</RowGroup>
-			{person.changedKey ? <HoldBanner person={person} /> : null}
 		</>
 	);
 }

@@ -5,6 +5,7 @@ import { PersonAvatar } from "@/components/people/person-avatar";
 import { LinkRow } from "@/components/ui/row";
 import { GroupLabel, ListedRow } from "@/components/ui/row-group";
 import { useClient } from "@/contexts/client";
+import { useAction } from "@/hooks/useAction";
 import { type Contact, useContacts } from "@/hooks/useContacts";
 import { useEnterChat } from "@/hooks/useEnterChat";
 import { startChat } from "@/src/actions/chats";
@@ -33,12 +34,13 @@ export function ContactList({ header }: { header: ReactNode }): ReactElement {
 	);
 }
 
-function ContactRow({ contact }: { contact: Contact }): ReactElement {
+export function ContactRow({ contact }: { contact: Contact }): ReactElement {
 	const client = useClient();
-	const enter = useEnterChat(() => startChat(client, contact.id));
+	const enterChat = useEnterChat();
+	const enter = useAction(async () => enterChat(await startChat(client, contact.id)));
 	return (
 		<LinkRow
-			label={contact.displayName}
+			label={contact.name}
 			detail={formatSecureId(contact.secureId)}
 			leading={<PersonAvatar profile={contact} />}
 			onPress={enter.run}

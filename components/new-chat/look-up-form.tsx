@@ -1,4 +1,5 @@
 import type { Profile } from "@alcove/protocol/profiles";
+import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -10,11 +11,13 @@ import { useFeedback } from "@/contexts/feedback";
 import { useAction } from "@/hooks/useAction";
 import { useAttempt } from "@/hooks/useAttempt";
 import { lookUp } from "@/src/actions/contacts";
+import { invitationIn, invitationPath } from "@/src/text/invitation";
 import { space } from "@/theme";
 import { FoundProfile } from "./found-profile";
 
 export function LookUpForm(): ReactElement {
 	const client = useClient();
+	const router = useRouter();
 	const { clipboard } = useDevice();
 	const { reportFailure } = useFeedback();
 	const [typed, setTyped] = useState("");
@@ -25,7 +28,9 @@ export function LookUpForm(): ReactElement {
 	const paste = useAction(async () => setTyped((await clipboard.paste()) || typed));
 	const search = useAttempt(
 		async () => {
-			setAnswer({ asked: typed, profile: await lookUp(client, typed) });
+			const invitation = invitationIn(typed);
+			if (invitation) router.navigate(invitationPath(invitation));
+			else setAnswer({ asked: typed, profile: await lookUp(client, typed) });
 			Keyboard.dismiss();
 		},
 		(failure, retry) => {

@@ -9,7 +9,7 @@ const link = invitationLink(invitation);
 
 test("the link names the ID, the key and the server", () => {
 	expect(link).toBe(
-		"alcove://add/K7M2P-X9QRT?key=q1-_ZbC3dE5fG7hI9jK1lM3nO5pQ7rS-&server=https%3A%2F%2Fchat.example.org%3A8443%2Fteam&v=1",
+		"alcove://add/K7M2P-X9QRT?key=q1-_ZbC3dE5fG7hI9jK1lM3nO5pQ7rS-&at=https%3A%2F%2Fchat.example.org%3A8443%2Fteam&v=1",
 	);
 });
 

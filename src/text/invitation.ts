@@ -17,13 +17,13 @@ const fields = z.object({
 	id: typedSecureId,
 	key: z.string().regex(/^[\w-]{32}$/),
 	// With a user name, an address could read as one server and lead to another.
-	server: z.url({ protocol: /^https?$/ }).regex(/^[^@\\?#\s]+$/),
+	at: z.url({ protocol: /^https?$/ }).regex(/^[^@\\?#\s]+$/),
 	v: z.literal(`${VERSION}`),
 });
 
 /** The link without its scheme, which is also the route that opens it. */
 export function invitationPath({ secureId, fingerprint, serverUrl }: Invitation): `/add/${string}` {
-	const query = new URLSearchParams({ key: fingerprint, server: serverUrl, v: `${VERSION}` });
+	const query = new URLSearchParams({ key: fingerprint, at: serverUrl, v: `${VERSION}` });
 	return `/add/${formatSecureId(secureId)}?${query}`;
 }
 
@@ -34,7 +34,7 @@ export function invitationLink(invitation: Invitation): string {
 /** Reads a link's ID and query. The version comes last, so a link cut short never passes. */
 export function invitationFrom(params: Record<string, unknown>): Invitation {
 	const { data } = fields.safeParse(params);
-	if (data) return { secureId: data.id, fingerprint: data.key, serverUrl: data.server };
+	if (data) return { secureId: data.id, fingerprint: data.key, serverUrl: data.at };
 	const message =
 		Number(params.v) > VERSION
 			? "This invitation is from a newer Alcove. Update to open it."

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { Dialog } from "@/components/ui/dialog";
+import { useClient } from "@/contexts/client";
+import { useChatTitle } from "@/hooks/useChatTitle";
+import { useHasLeft } from "@/hooks/useHasLeft";
+import { useRow } from "@/hooks/useRow";
+import { deleteChat } from "@/src/actions/chat-list";
+import { groups } from "@/src/stores/groups";
+
+const LOSS =
+	"Its messages and files are erased from this phone for good. Others keep their copies.";
+
+interface DeleteChatDialogProps {
+	conversationId: string;
+	onClose: () => void;
+}
+
+export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogProps): ReactElement {
+	const client = useClient();
+	const title = useChatTitle(conversationId);
+	const isGroup = useRow(groups, conversationId) !== undefined;
+	const hasLeft = useHasLeft(conversationId);
+	return (
+		<Dialog
+			title={isGroup ? `Delete the chat in ${title}?` : `Delete your chat with ${title}?`}
+			message={
+				isGroup && !hasLeft ? `${LOSS} You stay a member, and can find it under Groups.` : LOSS
+			}
+			confirm={{
+				label: "Delete chat",
+				danger: true,
+				run: () => deleteChat(client, conversationId),
+			}}
+			onClose={onClose}
+		/>
+	);
+}

@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+import { EmptyState } from "@/components/ui/empty-state";
+import type { Invitation } from "@/src/text/invitation";
+
+export function OtherServer({ invitation }: { invitation: Invitation }): ReactElement {
+	const { host } = new URL(invitation.serverUrl);
+	return (
+		<EmptyState
+			icon="server"
+			title="This invitation is for another server"
+			message={`You need a profile on ${host} to answer it. Alcove hasn’t contacted that server, which will see your network address if you go on.`}
+		/>
+	);
+}
