@@ -35,7 +35,7 @@ export function ForwardPicker({ message }: { message: MessageRef }): ReactElemen
 	const [destinations] = useState(() => destinationsIn(client.store));
 	const [search, setSearch] = useState("");
 	const [picked, setPicked] = useState<string[]>([]);
-	const shown = destinations.filter(({ title }) => fold(title).includes(fold(search)));
+	const shown = destinations.filter(({ title }) => fold(title).includes(fold(search.trim())));
 	const toggle = (id: string): void =>
 		setPicked((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
 
