@@ -1,6 +1,6 @@
 import { openDirectConversation } from "@alcove/protocol/conversations";
 import { typingReport, typingSeen } from "@alcove/protocol/messages";
-import { type Feature, onEvent, route } from "../feature";
+import { type Feature, limited, onEvent, route } from "../feature";
 import { Refusal } from "../refusal";
 import { audienceOf } from "./audience";
 import { checkAudience } from "./check-audience";
@@ -14,12 +14,15 @@ export const conversations: Feature = {
 		}),
 	],
 	events: [
-		onEvent(typingReport, async ({ database, sockets }, userId, state) => {
-			const audience = await database.lookUp(audienceOf, state.conversationId, userId);
-			if (!audience) throw new Refusal("not_a_member");
-			sockets.emit(audience.listenerIds, typingSeen, { ...state, userId });
-			return {};
-		}),
+		limited(
+			"typing",
+			onEvent(typingReport, async ({ database, sockets }, userId, state) => {
+				const audience = await database.lookUp(audienceOf, state.conversationId, userId);
+				if (!audience) throw new Refusal("not_a_member");
+				sockets.emit(audience.listenerIds, typingSeen, { ...state, userId });
+				return {};
+			}),
+		),
 	],
 	checkSend: checkAudience,
 	eraseAccount: (_, commit, userId) => deleteWhereLastMember(commit.transaction.db, userId),
