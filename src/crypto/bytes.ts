@@ -28,3 +28,12 @@ export function equalBytes(one: Uint8Array, other: Uint8Array): boolean {
 	const difference = one.reduce((bits, byte, index) => bits | (byte ^ (other[index] ?? 0)), 0);
 	return one.length === other.length && difference === 0;
 }
+
+/** Returns a function that takes the next so many bytes, or all that are left. */
+export function readerOf(bytes: Uint8Array): (length?: number) => Uint8Array {
+	let offset = 0;
+	return (length = bytes.length) => {
+		offset += length;
+		return bytes.subarray(offset - length, offset);
+	};
+}

@@ -20,6 +20,9 @@ export interface Peer {
 	publicKey: string;
 }
 
+export const isSamePeer = (one: Peer, other: Peer): boolean =>
+	one.id === other.id && one.publicKey === other.publicKey;
+
 export function deriveIdentityKeys(sodium: Sodium, seed: Uint8Array): IdentityKeys {
 	const subkey = (index: number): Uint8Array =>
 		sodium.crypto_kdf_derive_from_key(KEY_BYTES, index, "identity", seed);
@@ -30,4 +33,8 @@ export function deriveIdentityKeys(sodium: Sodium, seed: Uint8Array): IdentityKe
 
 export function boxKeyOf(sodium: Sodium, peer: Peer): Uint8Array {
 	return fromBase64(sodium, peer.publicKey).subarray(0, KEY_BYTES);
+}
+
+export function signingKeyOf(sodium: Sodium, peer: Peer): Uint8Array {
+	return fromBase64(sodium, peer.publicKey).subarray(KEY_BYTES);
 }

@@ -1,0 +1,67 @@
+import {
+	changePrekeys,
+	keyIdOf,
+	MAX_ONE_TIME_PREKEYS,
+	offeredPrekeys,
+	type Prekey,
+} from "@alcove/protocol/prekeys";
+import { KEY_BYTES } from "../../crypto/aead";
+import { fromBase64, toBase64 } from "../../crypto/bytes";
+import { type PrekeyKind, signPrekey } from "../../crypto/prekeys";
+import { editKeyring, type OwnPrekey, readKeyring } from "../../stores/prekeys";
+import { mapYielding } from "../../support/yielding";
+import type { SyncContext } from "../context";
+import { currentSigned, isLowOnOneTime, offeredOneTime, withdrawing } from "./lifetime";
+
+// A key is saved before it is uploaded. A comparison made in between would take it for handed out.
+const TURN = "prekeys";
+
+function makePrekey(context: SyncContext, kind: PrekeyKind): { own: OwnPrekey; shown: Prekey } {
+	const { sodium, clock } = context;
+	const seed = sodium.randombytes_buf(KEY_BYTES);
+	const shown = signPrekey(context, kind, seed);
+	const id = keyIdOf(shown.publicKey);
+	return { shown, own: { id, kind, seed: toBase64(sodium, seed), createdAt: clock.serverNow() } };
+}
+
+function edit(
+	context: SyncContext,
+	change: (keyring: OwnPrekey[]) => OwnPrekey[],
+): Promise<OwnPrekey[]> {
+	return context.store.transact((tx) => editKeyring(context, tx, change));
+}
+
+/**
+ * Makes the server offer a current signed prekey and nothing that this device can't use. It goes
+ * by what the server says it has, so it also repairs a restored server and a device's lost data.
+ */
+export function alignPrekeys(context: SyncContext): Promise<void> {
+	const { rest, store, sodium, clock, tasks } = context;
+	return tasks.inTurn(TURN, async () => {
+		const { signedId, oneTimeIds } = await rest(offeredPrekeys, {});
+		const keyring = await store.transact((tx) => readKeyring(context, tx));
+		const current = currentSigned(keyring, clock.serverNow()) ?? makePrekey(context, "signed").own;
+		if (!keyring.includes(current)) await edit(context, (keys) => [...keys, current]);
+
+		const usable = offeredOneTime(keyring).map(({ id }) => id);
+		const dropOneTime = oneTimeIds.filter((id) => !usable.includes(id));
+		if (current.id !== signedId || dropOneTime.length > 0) {
+			const signed = signPrekey(context, "signed", fromBase64(sodium, current.seed));
+			await rest(changePrekeys, { body: { signed, dropOneTime } });
+		}
+		await edit(context, (keys) => withdrawing(keys, [current.id, ...oneTimeIds]));
+	});
+}
+
+/** None is uploaded twice, even if the answer was lost, so none can be handed out twice. */
+export async function topUpPrekeys(context: SyncContext): Promise<void> {
+	const { rest, store, tasks } = context;
+	const keyring = await store.transact((tx) => readKeyring(context, tx));
+	if (!isLowOnOneTime(keyring)) return;
+	const missing = Array.from({ length: MAX_ONE_TIME_PREKEYS - offeredOneTime(keyring).length });
+	const made = await mapYielding(context.clock, missing, () => makePrekey(context, "one-time"));
+	await tasks.inTurn(TURN, async () => {
+		await edit(context, (keys) => [...keys, ...made.map(({ own }) => own)]);
+		await rest(changePrekeys, { body: { addOneTime: made.map(({ shown }) => shown) } });
+	});
+}
