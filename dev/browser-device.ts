@@ -22,7 +22,7 @@ const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000;
 export async function createBrowserDevice(): Promise<Device> {
 	await sodium.ready;
 	const name = tabSetting("device") ?? "first";
-	const platform = tabSetting("platform") === "ios" ? "ios" : "android";
+	const platform = tabSetting("os") === "ios" ? "ios" : "android";
 	const permission = createNotificationPermission(name, tabSetting("notifications") === "denied");
 
 	return {

@@ -62,7 +62,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 
 			const phone = await createPhone(context, cable);
 			await phone.restart(
-				`/?${new URLSearchParams({ server: cable.url, platform, notifications, microphone, camera })}`,
+				`/?${new URLSearchParams({ server: cable.url, os: platform, notifications, microphone, camera })}`,
 			);
 			return phone;
 		});

@@ -3,16 +3,27 @@ import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { DeviceContext } from "@/contexts/device";
 import { NativeViewsContext } from "@/contexts/native-views";
+import { ShellContext } from "@/contexts/shell";
 import type { Device } from "@/src/ports/device";
+import { createShell, type Shell } from "@/src/shell";
 import { fakeViews } from "@/test/fakes/views";
 
+const running: Shell[] = [];
+
+afterEach(() => Promise.all(running.splice(0).map((shell) => shell.close())));
+
 /** Mounts the real routes. Not with renderRouter, whose fake timers would stop the real sockets. */
-export function renderApp(device: Device, route = "/"): void {
+export function renderApp(device: Device, route = "/"): Shell {
+	const shell = createShell(device);
+	running.push(shell);
 	render(
 		<DeviceContext value={device}>
 			<NativeViewsContext value={fakeViews}>
-				<ExpoRoot context={getMockContext("app")} location={route} />
+				<ShellContext value={shell}>
+					<ExpoRoot context={getMockContext("app")} location={route} />
+				</ShellContext>
 			</NativeViewsContext>
 		</DeviceContext>,
 	);
+	return shell;
 }
