@@ -1,14 +1,13 @@
 import { useNavigation, useRouter } from "expo-router";
-import { useAction } from "./useAction";
-import type { Attempt } from "./useAttempt";
 
-/** Replaces this screen with the conversation whose id `prepare` gives. */
-export function useEnterChat(prepare: () => Promise<string>): Attempt<[]> {
+/** Opens a conversation with only the tabs behind it. */
+export function useEnterChat(): (conversationId: string) => void {
 	const router = useRouter();
 	const navigation = useNavigation();
-	return useAction(async () => {
-		const id = await prepare();
+	return (conversationId) => {
 		// The user may have gone back while the server was answering.
-		if (navigation.isFocused()) router.replace(`/chat/${id}`);
-	});
+		if (!navigation.isFocused()) return;
+		if (router.canDismiss()) router.dismissAll();
+		router.navigate(`/chat/${conversationId}`);
+	};
 }

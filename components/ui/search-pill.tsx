@@ -6,10 +6,11 @@ import { IconButton } from "./icon-button";
 
 interface SearchPillProps {
 	value: string;
+	autoFocus?: boolean;
 	onChangeText: (text: string) => void;
 }
 
-export function SearchPill({ value, onChangeText }: SearchPillProps): ReactElement {
+export function SearchPill({ value, autoFocus, onChangeText }: SearchPillProps): ReactElement {
 	const styles = useStyles();
 	const { colors, scheme } = useTheme();
 	const [isFocused, setFocused] = useState(false);
@@ -24,6 +25,7 @@ export function SearchPill({ value, onChangeText }: SearchPillProps): ReactEleme
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"
+				autoFocus={autoFocus}
 				value={value}
 				onChangeText={onChangeText}
 				onFocus={() => setFocused(true)}
