@@ -7,6 +7,7 @@ import { groups } from "./groups/feature";
 import { mailbox } from "./mailbox/feature";
 import { messages } from "./messages/feature";
 import { operations } from "./operations/feature";
+import { prekeys } from "./prekeys/feature";
 import { profiles } from "./profiles/feature";
 import { receipts } from "./receipts/feature";
 import { retention } from "./retention/feature";
@@ -16,6 +17,7 @@ export const FEATURES: readonly Feature[] = [
 	mailbox,
 	accounts,
 	profiles,
+	prekeys,
 	contacts,
 	calls,
 	groups,

@@ -16,7 +16,9 @@ import { republishRosters, startRosterRequests } from "./sync/groups/recovery";
 import { startInbox } from "./sync/inbox";
 import { startOutbox } from "./sync/outbox";
 import { requeueUndelivered } from "./sync/outbox/enqueue";
+import { startPrekeyUpkeep } from "./sync/prekeys";
 import { startReadReceipts } from "./sync/receipts";
+import { startPreparingGroups } from "./sync/sealing/prepare";
 import { startSessionRenewal } from "./sync/session";
 import { startTyping } from "./sync/typing";
 
@@ -66,6 +68,8 @@ export async function createClient(
 		await writeSecrets(ports.secrets, ports.profileId, { ...secrets, token });
 		secrets = { ...secrets, token };
 	});
+	startPrekeyUpkeep(context, connection);
+	startPreparingGroups(context);
 	startOutbox(context);
 	startReadReceipts(context);
 	startRosterRequests(context);

@@ -8,6 +8,7 @@ const FAILURES = {
 	offline: "Can't reach the server. Check your connection and try again.",
 	timeout: "The server is taking too long. Try again.",
 	bad_response: "The server's answer wasn't understood. Try again.",
+	bad_prekeys: "Not sent, because this person's encryption keys couldn't be verified.",
 	storage_failed: "This phone's storage didn't respond. Check its free space and try again.",
 	store_damaged: "The chats saved on this phone can't be read.",
 	store_too_new: "These chats were saved by a newer version of Alcove. Update to open them.",

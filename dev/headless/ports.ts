@@ -1,4 +1,4 @@
-import { randomBytes } from "node:crypto";
+import { randomBytes, randomFillSync } from "node:crypto";
 import sodium from "libsodium-wrappers-sumo";
 import type { ClientPorts } from "@/src/ports/device";
 import type { KeyValueStorage } from "@/src/ports/storage";
@@ -14,7 +14,8 @@ export async function headlessPorts(
 	const opened = new Map<string, KeyValueStorage>();
 	return {
 		serverUrl,
-		sodium,
+		// libsodium.js asks Node for each byte apart, where a phone takes them all at once.
+		sodium: { ...sodium, randombytes_buf: (length) => randomFillSync(new Uint8Array(length)) },
 		randomBytes,
 		openStorage(name) {
 			const storage = opened.get(name) ?? newStorage(name);

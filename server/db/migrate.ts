@@ -3,6 +3,7 @@ import { accounts } from "./migrations/001-accounts";
 import { messaging } from "./migrations/002-messaging";
 import { groups } from "./migrations/003-groups";
 import { calls } from "./migrations/005-calls";
+import { prekeys } from "./migrations/006-prekeys";
 import { privacy } from "./migrations/007-privacy";
 import { upkeep } from "./migrations/008-upkeep";
 import type { Db } from "./tables";
@@ -12,6 +13,7 @@ const MIGRATIONS = {
 	"002-messaging": fromSql(messaging),
 	"003-groups": fromSql(groups),
 	"005-calls": fromSql(calls),
+	"006-prekeys": fromSql(prekeys),
 	"007-privacy": fromSql(privacy),
 	"008-upkeep": fromSql(upkeep),
 };

@@ -17,6 +17,8 @@ export interface Tables {
 	sessions: { user_id: string; token_hash: string };
 	generations: { origin: string; id: Generated<string> };
 	challenges: { user_id: string; challenge: string; expires_at: Date };
+	signed_prekeys: PrekeysTable;
+	one_time_prekeys: PrekeysTable;
 	push_tokens: { user_id: string; token: string; platform: "ios" | "android" };
 	contacts: {
 		owner_id: string;
@@ -47,6 +49,13 @@ export interface Tables {
 		envelope: Buffer | null;
 		news: News | null;
 	};
+}
+
+interface PrekeysTable {
+	user_id: string;
+	key_id: string;
+	public_key: string;
+	signature: string;
 }
 
 interface ConversationsTable {

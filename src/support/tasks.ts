@@ -8,6 +8,7 @@ export class Tasks {
 	readonly #log: Logger;
 	readonly #timing: Timing;
 	readonly #cleanups = new Set<() => void>();
+	readonly #turns = new Map<string, Promise<unknown>>();
 	#isStopped = false;
 
 	constructor(log: Logger, timing: Timing) {
@@ -82,6 +83,13 @@ export class Tasks {
 			if (!isRunning) void run();
 		};
 		return wake;
+	}
+
+	/** Runs `work` once all that was given under the same name before it has ended. */
+	inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+		const turn = (this.#turns.get(name) ?? Promise.resolve()).then(work, work);
+		this.#turns.set(name, turn);
+		return turn;
 	}
 
 	stop(): void {

@@ -24,7 +24,6 @@ export function startConnection(context: SyncContext, network: NetworkMonitor): 
 
 	async function beat(): Promise<void> {
 		const { position, now, generation } = await link.request(heartbeat, {});
-		heard.emit(position);
 		const skew = now - clock.now();
 		if (Math.abs(skew - store.value(clockSkew)) > SKEW_TOLERANCE_MS) {
 			await store.transact((tx) => tx.set(clockSkew, skew));
@@ -32,6 +31,7 @@ export function startConnection(context: SyncContext, network: NetworkMonitor): 
 		if (!store.value(serverGeneration)) {
 			await store.transact((tx) => tx.set(serverGeneration, generation));
 		}
+		heard.emit(position);
 	}
 
 	function keepBeating(): void {

@@ -3,7 +3,7 @@ import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
 import { REFUSALS, type RefusalCode } from "@alcove/protocol/errors";
 import { timeToStamp } from "@alcove/protocol/fields";
-import { heartbeat, type PlacedEntry } from "@alcove/protocol/mailbox";
+import { heartbeat, mailSince, type PlacedEntry } from "@alcove/protocol/mailbox";
 import { messageSend, type SealedMessage } from "@alcove/protocol/messages";
 import { Server } from "socket.io";
 
@@ -29,9 +29,11 @@ export interface FakeSocketServer {
 export async function startFakeSocketServer(): Promise<FakeSocketServer> {
 	let stamp = timeToStamp(Date.now());
 	const generation = crypto.randomUUID();
-	const http = createServer((_request, response) => {
-		response.setHeader("content-type", "application/json");
-		response.end(JSON.stringify({ entries: fake.mailbox, hasMore: false }));
+	const http = createServer((request, response) => {
+		const [status, body] = request.url?.startsWith(mailSince.path)
+			? [200, { entries: fake.mailbox, hasMore: false }]
+			: [404, { error: { code: "not_found", message: "" } }];
+		response.writeHead(status, { "content-type": "application/json" }).end(JSON.stringify(body));
 	});
 	const sockets = new Server(http, { transports: ["websocket"], serveClient: false });
 	sockets.on("connection", (socket) => {
