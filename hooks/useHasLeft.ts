@@ -1,10 +1,10 @@
-import { useClient } from "@/contexts/client";
 import { groups } from "@/src/stores/groups";
 import { hasLeft } from "@/src/stores/participants";
-import { useRow } from "./useRow";
+import { useDerived } from "./useDerived";
+
+const TABLES = [groups];
 
 /** Whether the chat is a group that the user can only read. */
 export function useHasLeft(conversationId: string): boolean {
-	const { store } = useClient();
-	return useRow(groups, conversationId) !== undefined && hasLeft(store, conversationId);
+	return useDerived(TABLES, (reader) => hasLeft(reader, conversationId));
 }

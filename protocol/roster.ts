@@ -34,9 +34,14 @@ export function listOfSeats<S extends Seat>(one: z.ZodType<S, S>): z.ZodType<S[]
 }
 
 /** If the last admin goes, the longest-standing member takes over. */
-export function afterDeparture<S extends Seat>(seats: readonly S[], userId: string): S[] {
+export function heirOf<S extends Seat>(seats: readonly S[], userId: string): S | undefined {
 	const staying = seats.filter((each) => each.id !== userId);
-	const [eldest, ...rest] = staying;
-	if (!eldest || staying.some(({ role }) => role === "admin")) return staying;
-	return [{ ...eldest, role: "admin" }, ...rest];
+	return staying.some(({ role }) => role === "admin") ? undefined : staying[0];
+}
+
+export function afterDeparture<S extends Seat>(seats: readonly S[], userId: string): S[] {
+	const heir = heirOf(seats, userId);
+	return seats
+		.filter((each) => each.id !== userId)
+		.map((each) => (each === heir ? { ...each, role: "admin" } : each));
 }

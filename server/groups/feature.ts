@@ -10,7 +10,7 @@ import { storeAvatar } from "../profiles/avatars";
 import { discardUnlessInUse, readGroupAvatar } from "./avatars";
 import { depart } from "./departures";
 import { groupIdsOf, withMembers } from "./queries";
-import { passOnRequest, storeRoster } from "./rosters";
+import { passOnRequest, protectRosters, storeRoster } from "./rosters";
 
 const rosterRoute = route(postRoster, async (services, { userId, body }) => {
 	const { conversationId: groupId, roster } = body;
@@ -51,6 +51,7 @@ export const groups: Feature = {
 			groupIds: await groupIdsOf(database.db, userId),
 		})),
 	],
+	checkSend: protectRosters,
 	async eraseAccount(services, commit, userId) {
 		for (const groupId of await groupIdsOf(commit.transaction.db, userId)) {
 			await depart(services, commit, groupId, userId);

@@ -1,5 +1,7 @@
 import type { Seat } from "@alcove/protocol/roster";
+import type { Bulk } from "../db/bulk";
 import type { Db } from "../db/tables";
+import { messageWithId } from "../mailbox/queries";
 import { Refusal } from "../refusal";
 
 export interface StoredGroup {
@@ -89,3 +91,16 @@ export async function deleteSeat(db: Db, groupId: string, userId: string): Promi
 		.where("user_id", "=", userId)
 		.execute();
 }
+
+export const markAsRoster: Bulk<[messageId: string]> = {
+	name: "mark_as_roster",
+	text: "update messages set is_roster = true where id = any($1::uuid[])",
+};
+
+export const rosterById: Bulk<[messageId: string], object> = {
+	name: "roster_by_id",
+	text: `
+		select call from unnest($1::uuid[]) with ordinality as asked (id, call)
+		cross join ${messageWithId("asked.id")}
+		where is_roster`,
+};

@@ -1,15 +1,25 @@
 import type { RosterMessage } from "@alcove/protocol/groups";
+import type { SealedMessage } from "@alcove/protocol/messages";
 import { absentFrom, afterDeparture, isAdmin, seatOf } from "@alcove/protocol/roster";
 import { reachableAmong } from "../contacts/acceptance";
 import type { Db } from "../db/tables";
-import type { Services } from "../feature";
+import type { Transaction } from "../db/transaction";
+import type { Services, Verdict } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import { messageById } from "../messages/queries";
 import { prepareSend } from "../messages/send";
 import { Refusal } from "../refusal";
 import { retireGroupAvatar } from "./avatars";
 import { depart, unseat } from "./departures";
-import { findGroup, foundGroup, type StoredGroup, saveSeats, updateGroup } from "./queries";
+import {
+	findGroup,
+	foundGroup,
+	markAsRoster,
+	rosterById,
+	type StoredGroup,
+	saveSeats,
+	updateGroup,
+} from "./queries";
 
 async function checkChange(
 	db: Db,
@@ -57,6 +67,7 @@ export async function storeRoster(
 	// Sent while both those who come and those who go are members, so that it reaches them all.
 	await saveSeats(db, groupId, roster.seats);
 	const stamp = await send();
+	transaction.defer(markAsRoster, messageId);
 	commit.append(authorId, { type: "roster_stored", groupId, messageId, stamp });
 
 	const epoch = message.epoch + 1;
@@ -72,6 +83,16 @@ export async function storeRoster(
 	if (avatarKey !== undefined) retireGroupAvatar(services, commit, group);
 	await updateGroup(db, groupId, { epoch, avatar_key: avatarKey });
 	return stamp;
+}
+
+/** An admin could otherwise keep a change from the members who haven't fetched it yet. */
+export async function protectRosters(
+	transaction: Transaction,
+	_senderId: string,
+	{ retracts }: SealedMessage,
+): Promise<Verdict> {
+	if (!retracts || !(await transaction.lookUp(rosterById, retracts))) return {};
+	return { refusal: new Refusal("invalid_request", "retracts: A roster can't be deleted") };
 }
 
 /** Needs the mailboxes of the user and of every member. */

@@ -1,9 +1,11 @@
 import { account } from "../stores/account";
 import type { Reader } from "../stores/engine/definitions";
 import type { GroupChange } from "../stores/groups";
-import { nameOf, people } from "../stores/people";
+import { distinctNameOf } from "../stores/namesakes";
 
 const MOST_NAMES = 3;
+
+export const memberCount = (count: number): string => `${count} member${count === 1 ? "" : "s"}`;
 
 /** "Ava", "Ava and Ben", "Ava, Ben and Cy", or "Ava, Ben and 5 others". */
 export function listOfNames(names: string[]): string {
@@ -23,7 +25,7 @@ export function groupChangeWording(
 ): string {
 	function called(userId: string, self: string): string {
 		if (!reader) return "Someone";
-		return userId === reader.value(account).id ? self : nameOf(reader.get(people, userId));
+		return userId === reader.value(account).id ? self : distinctNameOf(reader, userId);
 	}
 	const who = actorId ? called(actorId, "You") : "An admin";
 	const whom = "userIds" in change && listOfNames(change.userIds.map((id) => called(id, "you")));

@@ -1,6 +1,6 @@
 import type { Seat } from "@alcove/protocol/roster";
 import type { FileSecret } from "../crypto/file";
-import { savedTable } from "./engine/definitions";
+import { liveValue, savedTable } from "./engine/definitions";
 
 export interface GroupMember extends Seat {
 	publicKey: string;
@@ -37,3 +37,9 @@ export type GroupChange =
 export function avatarKeyOf({ id, avatar }: Group): string | null {
 	return avatar && `${id}/${avatar.digest}`;
 }
+
+/** Outlasts the New group screen, so that going back to add a contact loses nothing. */
+export const newGroupDraft = liveValue<{ name: string; memberIds: string[] }>("newGroupDraft", {
+	name: "",
+	memberIds: [],
+});

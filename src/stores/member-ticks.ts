@@ -1,9 +1,10 @@
 import { seatOf } from "@alcove/protocol/roster";
 import { account } from "./account";
-import { chats, type Ticks } from "./chats";
+import { chats, type DeliveryStatus, deliveryStatus, type Ticks } from "./chats";
 import { savedTable } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import type { Group } from "./groups";
+import type { Message } from "./messages";
 
 interface MemberTicks extends Ticks {
 	/** The stamp from which this member and the user have both been in the group. */
@@ -41,4 +42,15 @@ export function followMembers(tx: Transaction, { id, members, stamp }: Group): v
 	const newcomer = { since: stamp, delivered: 0, read: 0 };
 	const entries = others.map((member) => [member.id, before?.[member.id] ?? newcomer]);
 	saveMemberTicks(tx, id, Object.fromEntries(entries));
+}
+
+/** Those of a message's recipients, still in the group, with whom it has got exactly this far. */
+export function recipientsAt(
+	byMember: TicksByMember,
+	message: Message,
+	status: DeliveryStatus,
+): string[] {
+	return Object.entries(byMember)
+		.filter(([, ticks]) => ticks.since < message.stamp && deliveryStatus(message, ticks) === status)
+		.map(([userId]) => userId);
 }

@@ -3,4 +3,6 @@ export const groups = `
 
 	-- The order of joining, which joined_at can't give for people added together.
 	alter table memberships add seat smallint;
+
+	alter table messages add is_roster boolean;
 `;

@@ -1,6 +1,6 @@
 import { stampToTime } from "@alcove/protocol/fields";
 import type { Departure } from "@alcove/protocol/groups";
-import { afterDeparture, isAdmin, seatOf } from "@alcove/protocol/roster";
+import { afterDeparture, heirOf, seatOf } from "@alcove/protocol/roster";
 import { forgetAvatar } from "../../stores/avatars";
 import { resurface } from "../../stores/chat-marks";
 import { ensureChat } from "../../stores/chats";
@@ -31,6 +31,14 @@ function saveGroup(tx: Transaction, group: Group): void {
 		const isOvertaken = conversationId === group.id && roster.epoch <= group.epoch;
 		if (isOvertaken) settleProposal(tx, id, "overtaken");
 	}
+}
+
+/** For a group that the user has left, when they delete its chat. */
+export function forgetGroup(tx: Transaction, groupId: string): void {
+	const group = tx.get(groups, groupId);
+	forgetAvatar(tx, group && avatarKeyOf(group));
+	tx.put(groups, groupId, undefined);
+	tx.put(memberTicks, groupId, undefined);
 }
 
 function announce(
@@ -98,6 +106,6 @@ export async function adoptDeparture(
 	const isUser = userId === context.identity.id;
 	const kind = isUser && !before.isReleased ? "dropped" : "left";
 	await announce(context, tx, group, userId, { kind });
-	const heir = members.find(({ id, role }) => role === "admin" && !isAdmin(before.members, id));
+	const heir = heirOf(before.members, userId);
 	if (heir && !isUser) await announce(context, tx, group, heir.id, { kind: "succeeded" });
 }
