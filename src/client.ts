@@ -5,6 +5,7 @@ import { type Credentials, createRest } from "./api/rest";
 import { startCalls } from "./calls";
 import { scopedLogger } from "./logger";
 import { clockSkew, serverGeneration, sessionStatus } from "./stores/connection";
+import { trackSharedNames } from "./stores/namesakes";
 import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
 import { writeSecrets } from "./stores/secrets";
 import { Tasks } from "./support/tasks";
@@ -73,6 +74,7 @@ export async function createClient(
 	startOutbox(context);
 	startReadReceipts(context);
 	startRosterRequests(context);
+	trackSharedNames(store);
 
 	return {
 		...context,

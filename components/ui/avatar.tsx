@@ -2,14 +2,14 @@ import { Image } from "expo-image";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { avatarSize, radius, themedStyles } from "@/theme";
-import { Icon } from "./icon";
+import { Icon, type IconName } from "./icon";
 import { initialsOf } from "./initials";
 import { Text } from "./text";
 
 export interface AvatarProps {
 	/** With no name and no picture, a figure stands in. */
 	name: string;
-	figure?: "person" | "people";
+	figure?: IconName;
 	uri?: string | null;
 	size?: keyof typeof avatarSize;
 }

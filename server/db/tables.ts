@@ -87,6 +87,7 @@ interface MessagesTable {
 	stamp: number | null;
 	created_at: GeneratedAlways<Date>;
 	deleted_for_all: Generated<boolean>;
+	is_roster: true | null;
 	kind: MessageKind | null;
 	attachment_id: string | null;
 	sender_key: string | null;
