@@ -7,9 +7,16 @@ import { useRow } from "@/hooks/useRow";
 import { chats } from "@/src/stores/chats";
 
 export default function ConversationRoute(): ReactElement {
-	const { id, message } = useLocalSearchParams<{ id: string; message?: string }>();
+	const { id, message, search } = useLocalSearchParams<{
+		id: string;
+		message?: string;
+		search?: string;
+	}>();
 	const chat = useRow(chats, id);
-	if (chat) return <Conversation key={chat.id} chat={chat} messageId={message} />;
+	if (chat)
+		return (
+			<Conversation key={chat.id} chat={chat} messageId={message} isSearching={search === "1"} />
+		);
 	return (
 		<Screen title="Chat">
 			<EmptyState

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
+import { ChatSearchBar } from "@/components/search/chat-search-bar";
 import { AboveKeyboard, ScreenFrame } from "@/components/ui/screen";
 import { useFreshPerson } from "@/hooks/useFreshPerson";
 import { useIsWritable } from "@/hooks/useIsWritable";
@@ -18,9 +19,10 @@ interface ConversationProps {
 	chat: Chat;
 	/** The message to open at. */
 	messageId?: string;
+	isSearching: boolean;
 }
 
-export function Conversation({ chat, messageId }: ConversationProps): ReactElement {
+export function Conversation({ chat, messageId, isSearching }: ConversationProps): ReactElement {
 	const router = useRouter();
 	const peer = useFreshPerson(chat.peerId);
 	const listRef = useRef<MessageListHandle>(null);
@@ -40,7 +42,14 @@ export function Conversation({ chat, messageId }: ConversationProps): ReactEleme
 
 	return (
 		<ScreenFrame>
-			<ConversationHeader peer={peer} onShowInfo={showInfo} />
+			{isSearching ? (
+				<ChatSearchBar
+					conversationId={chat.id}
+					onClose={() => router.setParams({ search: undefined })}
+				/>
+			) : (
+				<ConversationHeader peer={peer} onShowInfo={showInfo} />
+			)}
 			<ConnectionBanner />
 			<AboveKeyboard>
 				<MessageControlsContext value={controls}>
