@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Tick } from "@/components/conversation/tick";
 import { Text } from "@/components/ui/text";
+import { useNamingText } from "@/hooks/useNamingText";
 import { useRow } from "@/hooks/useRow";
 import { useTick } from "@/hooks/useTick";
 import { wordingOf } from "@/src/content/wording";
@@ -18,6 +19,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
 	const { last, unread } = chat;
 	const isGroup = chat.peerId === null;
 	const author = useRow(people, isGroup && last && isStandingPost(last) ? last.authorId : null);
+	const words = useNamingText((reader) => (last ? wordingOf(last, reader) : ""));
 
 	if (typist) {
 		return <Line text={isGroup ? `${nameOf(typist)} is typing…` : "typing…"} color="accent" />;
@@ -27,7 +29,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
 	if (!last) return <Line text="Nothing here yet" />;
 	return (
 		<Line
-			text={author ? `${nameOf(author)}: ${wordingOf(last)}` : wordingOf(last)}
+			text={author ? `${nameOf(author)}: ${words}` : words}
 			color={unread > 0 ? "text" : "muted"}
 			lead={status && <Tick status={status} surface="card" />}
 		/>

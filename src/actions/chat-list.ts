@@ -2,11 +2,11 @@ import { chatMarks, FOREVER, markChat } from "../stores/chat-marks";
 import { chats } from "../stores/chats";
 import { drafts } from "../stores/drafts";
 import type { Transaction } from "../stores/engine/transaction";
-import { groups } from "../stores/groups";
 import { stampAtEnd } from "../stores/history";
 import type { Message } from "../stores/messages";
 import { walkBack } from "../stores/pages";
 import { hasLeft } from "../stores/participants";
+import { forgetGroup } from "../sync/groups/adopt";
 import type { ActionContext } from "./context";
 import { discardMessage } from "./messages";
 
@@ -44,7 +44,7 @@ export function setArchived(
 function dropFromList(tx: Transaction, conversationId: string): void {
 	if (hasLeft(tx, conversationId)) {
 		tx.put(chats, conversationId, undefined);
-		tx.put(groups, conversationId, undefined);
+		forgetGroup(tx, conversationId);
 		tx.put(chatMarks, conversationId, undefined);
 	} else {
 		markChat(tx, conversationId, { putAway: "deleted", pinnedAt: undefined });
