@@ -8,16 +8,15 @@ import { useDevice } from "@/contexts/device";
 import { useNativeViews } from "@/contexts/native-views";
 import { useAttempt } from "@/hooks/useAttempt";
 import { usePermission } from "@/hooks/usePermission";
-import { type Invitation, invitationIn } from "@/src/text/invitation";
 import { Viewfinder } from "./viewfinder";
 
 interface CodeScannerProps {
 	hint: string;
 	/** What it throws is shown, and the camera rests until the user tries again. */
-	onInvitation: (invitation: Invitation) => Promise<void>;
+	onScan: (text: string) => unknown;
 }
 
-export function CodeScanner({ hint, onInvitation }: CodeScannerProps): ReactElement {
+export function CodeScanner({ hint, onScan }: CodeScannerProps): ReactElement {
 	const { QrScanner } = useNativeViews();
 	const { haptics } = useDevice();
 	const isFocused = useIsFocused();
@@ -35,9 +34,7 @@ export function CodeScanner({ hint, onInvitation }: CodeScannerProps): ReactElem
 	useEffect(() => startOnce(), []);
 
 	const check = useAttempt(async (text: string) => {
-		const invitation = invitationIn(text);
-		if (!invitation) return setProblem("That isn’t the code of someone on Alcove.");
-		await onInvitation(invitation);
+		await onScan(text);
 		haptics.play("success");
 	}, showFailure);
 

@@ -1,14 +1,27 @@
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import type { Invitation } from "@/src/text/invitation";
+import { type Invitation, invitationPath } from "@/src/text/invitation";
 
 export function OtherServer({ invitation }: { invitation: Invitation }): ReactElement {
+	const router = useRouter();
 	const { host } = new URL(invitation.serverUrl);
 	return (
 		<EmptyState
 			icon="server"
 			title="This invitation is for another server"
 			message={`You need a profile on ${host} to answer it. Alcove hasn’t contacted that server, which will see your network address if you go on.`}
-		/>
+		>
+			<Button
+				label="Continue"
+				onPress={() =>
+					router.replace({
+						pathname: "/profiles/add",
+						params: { server: invitation.serverUrl, then: invitationPath(invitation) },
+					})
+				}
+			/>
+		</EmptyState>
 	);
 }

@@ -4,7 +4,7 @@ import { useClient } from "@/contexts/client";
 import { useFeedback } from "@/contexts/feedback";
 import { useEnterChat } from "@/hooks/useEnterChat";
 import { addByScan, isForThisServer } from "@/src/actions/invitations";
-import { type Invitation, invitationPath } from "@/src/text/invitation";
+import { invitationPath, scannedInvitation } from "@/src/text/invitation";
 import { CodeScanner } from "./code-scanner";
 
 export function ScanToAdd(): ReactElement {
@@ -13,7 +13,8 @@ export function ScanToAdd(): ReactElement {
 	const { toast } = useFeedback();
 	const enterChat = useEnterChat();
 
-	async function add(invitation: Invitation): Promise<void> {
+	async function add(text: string): Promise<void> {
+		const invitation = scannedInvitation(text);
 		if (!isForThisServer(client, invitation)) return router.replace(invitationPath(invitation));
 		enterChat(await addByScan(client, invitation));
 		toast("Added and verified");
@@ -22,7 +23,7 @@ export function ScanToAdd(): ReactElement {
 	return (
 		<CodeScanner
 			hint="Ask them to open their QR code from Chats, and point the camera at it."
-			onInvitation={add}
+			onScan={add}
 		/>
 	);
 }

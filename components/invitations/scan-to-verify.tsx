@@ -4,7 +4,7 @@ import { useClient } from "@/contexts/client";
 import { useFeedback } from "@/contexts/feedback";
 import { verifyByScan } from "@/src/actions/invitations";
 import { nameOf, type Person } from "@/src/stores/people";
-import type { Invitation } from "@/src/text/invitation";
+import { scannedInvitation } from "@/src/text/invitation";
 import { CodeScanner } from "./code-scanner";
 
 export function ScanToVerify({ person }: { person: Person }): ReactElement {
@@ -12,8 +12,8 @@ export function ScanToVerify({ person }: { person: Person }): ReactElement {
 	const router = useRouter();
 	const { toast } = useFeedback();
 
-	async function verify(invitation: Invitation): Promise<void> {
-		await verifyByScan(client, person, invitation);
+	async function verify(text: string): Promise<void> {
+		await verifyByScan(client, person, scannedInvitation(text));
 		router.dismissTo(`/contact/${person.id}`);
 		toast("The code matches");
 	}
@@ -21,7 +21,7 @@ export function ScanToVerify({ person }: { person: Person }): ReactElement {
 	return (
 		<CodeScanner
 			hint={`Ask ${nameOf(person)} to open their QR code from Chats, and point the camera at it.`}
-			onInvitation={verify}
+			onScan={verify}
 		/>
 	);
 }

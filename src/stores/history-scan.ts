@@ -14,14 +14,13 @@ interface Cursor {
 	pageCount: number;
 }
 
-const newestFirst = (a: Message, b: Message): number => b.stamp - a.stamp;
-
 /** Reads several chats backwards side by side, so that matches come out newest first. */
 export class HistoryScan {
 	readonly #isMatch: (message: Message) => boolean;
 	/** The one with the newest messages left is last. */
 	readonly #cursors: Cursor[];
-	readonly #found = new Map<string, Message>();
+	readonly #waiting = new Map<string, Message>();
+	readonly #settled = new Map<string, Message>();
 
 	constructor(chats: Chat[], isMatch: (message: Message) => boolean) {
 		this.#isMatch = isMatch;
@@ -43,7 +42,8 @@ export class HistoryScan {
 		const { conversationId, upTo, pageCount } = cursor;
 		const pages = await pagesBackFrom(tx, conversationId, upTo, pageCount);
 		for (const { messages } of pages) {
-			for (const message of messages) if (message.stamp <= upTo) this.#consider(message);
+			const found = messages.filter((message) => message.stamp <= upTo && this.#isMatch(message));
+			for (const message of found) this.#waiting.set(messageKey(message), message);
 		}
 
 		this.#cursors.pop();
@@ -55,21 +55,24 @@ export class HistoryScan {
 	/** The matches so far, without those that an unread page could still come before. */
 	settled(): Message[] {
 		const unreadUpTo = this.#cursors.at(-1)?.upTo ?? 0;
-		return [...this.#found.values()].filter(({ stamp }) => stamp >= unreadUpTo).sort(newestFirst);
+		const ready = [...this.#waiting].filter(([, { stamp }]) => stamp >= unreadUpTo);
+		for (const [key, message] of ready.sort(([, a], [, b]) => b.stamp - a.stamp)) {
+			this.#waiting.delete(key);
+			this.#settled.set(key, message);
+		}
+		return [...this.#settled.values()];
 	}
 
 	holds(ref: MessageRef): boolean {
-		return this.#found.has(messageKey(ref));
+		return this.#settled.has(messageKey(ref)) || this.#waiting.has(messageKey(ref));
 	}
 
 	/** Looks again at a match that has changed or gone. */
 	async reread(tx: Transaction, ref: MessageRef): Promise<void> {
 		const message = await findMessage(tx, ref);
-		this.#found.delete(messageKey(ref));
-		if (message) this.#consider(message);
-	}
-
-	#consider(message: Message): void {
-		if (this.#isMatch(message)) this.#found.set(messageKey(message), message);
+		const key = messageKey(ref);
+		const home = this.#settled.has(key) ? this.#settled : this.#waiting;
+		if (message && this.#isMatch(message)) home.set(key, message);
+		else home.delete(key);
 	}
 }

@@ -1,4 +1,4 @@
-const BEYOND_ASCII = /[^ -~\n]/;
+const BEYOND_ASCII = /[^ -~]+/g;
 
 // A mark is an accent, except from Devanagari to Myanmar and in Khmer, where most are vowels.
 const ACCENT = /(?![\u0900-\u109F\u1780-\u17FF])\p{M}|(?=\p{M})\p{Diacritic}/u;
@@ -36,8 +36,13 @@ function foldCharacter(character: string): string {
 	return result;
 }
 
-/** Text as it is compared: without case, accents or invisible marks. Works character by character. */
+function foldEach(characters: string): string {
+	let result = "";
+	for (const character of characters) result += foldCharacter(character);
+	return result;
+}
+
+/** Text as it is compared: without case, accents or invisible marks. */
 export function fold(text: string): string {
-	const plain = BEYOND_ASCII.test(text) ? text.replace(/[^ -~]/gu, foldCharacter) : text;
-	return plain.toUpperCase();
+	return text.replace(BEYOND_ASCII, foldEach).toUpperCase();
 }

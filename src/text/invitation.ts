@@ -47,3 +47,9 @@ export function invitationIn(text: string): Invitation | null {
 	const [, id, query] = LINK.exec(text.replace(INVISIBLE, "")) ?? [];
 	return query ? invitationFrom({ ...Object.fromEntries(new URLSearchParams(query)), id }) : null;
 }
+
+export function scannedInvitation(text: string): Invitation {
+	const invitation = invitationIn(text);
+	if (invitation) return invitation;
+	throw new AppError("invalid_input", { message: "That isn’t the code of someone on Alcove." });
+}
