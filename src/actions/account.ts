@@ -4,6 +4,7 @@ import { checkInput } from "../errors";
 import { account } from "../stores/account";
 import { avatarFiles, forgetAvatar } from "../stores/avatars";
 import { sessionStatus } from "../stores/connection";
+import { alignPrekeys } from "../sync/prekeys/publish";
 import type { ActionContext } from "./context";
 
 export interface ProfileChange {
@@ -13,10 +14,13 @@ export interface ProfileChange {
 }
 
 export async function saveProfile(
-	{ rest, store }: ActionContext,
+	context: ActionContext,
 	{ displayName, avatar }: ProfileChange,
 ): Promise<void> {
+	const { rest, store } = context;
 	const body = { displayName: checkInput(displayNameSchema, displayName), avatar };
+	// A name lets others find the account, and they need its signed prekey to write to it.
+	if (store.value(account).displayName === null) await alignPrekeys(context);
 	const saved = await rest(patchProfile, { body });
 	await store.transact((tx) => {
 		const before = tx.value(account);
