@@ -11,6 +11,8 @@ export const RATES = {
 	lookUps: { most: 300, seconds: HOUR },
 	profileChanges: { most: 60, seconds: HOUR },
 	prekeyFetches: { most: 2000, seconds: HOUR },
+	/** One-time prekeys that one account gets of another. After that it gets the last-resort key. */
+	prekeysOfOnePerson: { most: 5, seconds: DAY },
 	sends: { most: 1200, seconds: MINUTE },
 	receipts: { most: 6000, seconds: MINUTE },
 	typing: { most: 240, seconds: MINUTE },
