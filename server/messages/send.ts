@@ -1,4 +1,4 @@
-import { directConversationId } from "@alcove/protocol/conversations";
+import { isGroupId } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import type { Transaction } from "../db/transaction";
 import type { Feature } from "../feature";
@@ -38,9 +38,8 @@ export async function prepareSend(
 
 /** Only a direct chat waits for a full mailbox. A group skips it, and so does a deletion. */
 function isTurnedAway({ backlogs }: Commit, senderId: string, message: SealedMessage): boolean {
-	const recipientId = message.envelopes[0]?.recipientId;
-	if (!recipientId || message.retracts || !backlogs.isFull(recipientId, senderId)) return false;
-	return message.conversationId === directConversationId(senderId, recipientId);
+	if (message.retracts || isGroupId(message.conversationId)) return false;
+	return message.envelopes.some(({ recipientId }) => backlogs.isFull(recipientId, senderId));
 }
 
 function store(
