@@ -1,4 +1,4 @@
-import { CHUNK_BYTES, chunkSpan, countChunks, MAX_FILE_BYTES } from "@alcove/protocol/attachments";
+import { CHUNK_BYTES, chunkIndexes, chunkSpan, MAX_FILE_BYTES } from "@alcove/protocol/attachments";
 import { bytesExactly } from "@alcove/protocol/fields";
 import { z } from "zod";
 import type { Sodium } from "../ports/sodium";
@@ -33,10 +33,6 @@ export function sealedSize(size: number): number {
 	return padded + Math.ceil(padded / CHUNK_BYTES) * TAG_BYTES;
 }
 
-export function chunkIndexes(size: number): number[] {
-	return Array.from({ length: countChunks(sealedSize(size)) }, (_, index) => index);
-}
-
 /** The part of the content that a chunk holds. Padding fills the rest of it. */
 export function contentSpan(size: number, index: number): { start: number; length: number } {
 	const start = Math.min(index * CHUNK_BYTES, size);
@@ -54,8 +50,8 @@ function placeOf(
 ): { nonce: Uint8Array; label: string; length: number } {
 	const nonce = new Uint8Array(NONCE_BYTES);
 	new DataView(nonce.buffer).setUint32(0, index, true);
-	const isLast = index === countChunks(sealedSize(size)) - 1;
-	const { length } = chunkSpan(sealedSize(size), index);
+	const { start, length } = chunkSpan(sealedSize(size), index);
+	const isLast = start + length === sealedSize(size);
 	return { nonce, label: `alcove/file/1/${isLast ? "last" : "more"}`, length };
 }
 
@@ -113,7 +109,7 @@ export function sealFile(
 	content: Uint8Array,
 ): { secret: FileSecret; sealed: Uint8Array } {
 	const key = newFileKey(sodium, content.length);
-	const chunks = chunkIndexes(key.size).map((index) => {
+	const chunks = chunkIndexes(sealedSize(key.size)).map((index) => {
 		const { start, length } = contentSpan(key.size, index);
 		return sealChunk(sodium, key, index, content.subarray(start, start + length));
 	});
@@ -128,7 +124,7 @@ export function openFile(
 	sealed: Uint8Array,
 ): Uint8Array | null {
 	if (sealed.length !== sealedSize(secret.size)) return null;
-	const chunks = chunkIndexes(secret.size).map((index) => {
+	const chunks = chunkIndexes(sealed.length).map((index) => {
 		const { start, length } = chunkSpan(sealed.length, index);
 		return sealed.subarray(start, start + length);
 	});

@@ -1,0 +1,77 @@
+import { type Generated, type Selectable, sql } from "kysely";
+import type { Bulk } from "../db/bulk";
+import type { Db } from "../db/tables";
+import { Refusal } from "../refusal";
+
+export interface AttachmentsTable {
+	id: string;
+	object_key: Generated<string>;
+	owner_id: string | null;
+	mime: Generated<string>;
+	size_bytes: number;
+	duration_ms: number | null;
+	missing_chunks: number[];
+	/** Null until it is sent. */
+	message_id: string | null;
+	recipient_ids: Generated<string[]>;
+	/** The recipients who haven't released it. */
+	awaited_ids: Generated<string[]>;
+	created_at: Generated<Date>;
+	/** From then on it counts as gone, whenever its blobs are in fact deleted. */
+	erase_at: Date;
+}
+
+export type Attachment = Selectable<AttachmentsTable>;
+
+// Not now(), which stands still in a transaction and could revive what a sweep is deleting.
+export const NOW = sql<Date>`clock_timestamp()`;
+
+const IN_A_DAY = "now() + interval '1 day'";
+
+export const TOMORROW = sql.raw<Date>(IN_A_DAY);
+
+export const chunkKey = ({ object_key }: Attachment, index: number): string =>
+	`${object_key}.${index}`;
+
+/** To anyone but its owner and its recipients, an attachment doesn't exist. */
+export function attachmentFor(db: Db, id: string, userId: string): Promise<Attachment> {
+	return db
+		.selectFrom("attachments")
+		.selectAll()
+		.where("id", "=", id)
+		.where("erase_at", ">", NOW)
+		.where(sql<boolean>`${userId} = any(recipient_ids || owner_id)`)
+		.executeTakeFirstOrThrow(() => new Refusal("not_found"));
+}
+
+export const lockFinishedUpload: Bulk<[id: string, ownerId: string], object> = {
+	name: "lock_finished_upload",
+	text: `
+		select call
+		from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (id, sender_id, call)
+		cross join lateral (select * from attachments where id = asked.id for update) upload
+		where owner_id = sender_id and message_id is null and missing_chunks = '{}'
+			and erase_at > clock_timestamp()`,
+};
+
+/** The recipients are joined by commas, because `unnest` would flatten nested arrays. */
+export const attachToMessage: Bulk<[id: string, messageId: string, recipientIds: string]> = {
+	name: "attach_to_message",
+	text: `
+		with sent as (
+			select id, message_id, string_to_array(recipients, ',')::uuid[] as recipient_ids
+			from unnest($1::uuid[], $2::uuid[], $3::text[]) as given (id, message_id, recipients)
+		), marked as (
+			update messages set attachment_id = sent.id from sent where messages.id = sent.message_id
+		)
+		update attachments
+		set message_id = sent.message_id, recipient_ids = sent.recipient_ids,
+			awaited_ids = sent.recipient_ids,
+			erase_at = case when sent.recipient_ids = '{}' then ${IN_A_DAY} else 'infinity' end
+		from sent where attachments.id = sent.id`,
+};
+
+export const condemnByMessage: Bulk<[messageId: string]> = {
+	name: "condemn_attachment",
+	text: "update attachments set erase_at = '-infinity' where message_id = any($1::uuid[])",
+};
