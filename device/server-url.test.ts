@@ -13,9 +13,11 @@ test.each(["laptop.test:8081", undefined])(
 	},
 );
 
-test.each([undefined, "", "http://alcove.test"])(
-	"a release refuses the address %p",
-	(configuredUrl) => {
-		expect(() => serverUrlFor({ configuredUrl, bundlerAddress: undefined })).toThrow("https://");
-	},
-);
+test.each([undefined, ""])("a release built with the address %p has none", (configuredUrl) => {
+	expect(serverUrlFor({ configuredUrl, bundlerAddress: undefined })).toBeNull();
+});
+
+test("a release refuses an address without HTTPS", () => {
+	const build = { configuredUrl: "http://alcove.test", bundlerAddress: undefined };
+	expect(() => serverUrlFor(build)).toThrow("https://");
+});

@@ -1,3 +1,5 @@
+import type { Device } from "@/src/ports/device";
+
 const DEV_SERVER_PORT = 4000;
 
 interface Build {
@@ -6,14 +8,14 @@ interface Build {
 	bundlerAddress: string | undefined;
 }
 
-export function serverUrlFor({ configuredUrl, bundlerAddress }: Build): string {
+export function serverUrlFor({ configuredUrl, bundlerAddress }: Build): Device["serverUrl"] {
 	if (bundlerAddress) {
 		return (
 			configuredUrl || `http://${new URL(`http://${bundlerAddress}`).hostname}:${DEV_SERVER_PORT}`
 		);
 	}
-	if (!configuredUrl?.startsWith("https://")) {
-		throw new Error("Build the release with EXPO_PUBLIC_SERVER_URL set to an https:// address");
+	if (configuredUrl && !configuredUrl.startsWith("https://")) {
+		throw new Error("In a release, EXPO_PUBLIC_SERVER_URL must be an https:// address");
 	}
-	return configuredUrl;
+	return configuredUrl || null;
 }

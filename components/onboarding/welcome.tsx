@@ -11,7 +11,7 @@ import { space } from "@/theme";
 
 export function Welcome(): ReactElement {
 	const shell = useShell();
-	const create = useAction(() => addProfile(shell, { serverUrl: shell.device.serverUrl }));
+	const create = useAction(() => addProfile(shell, { serverUrl: `${shell.device.serverUrl}` }));
 	return (
 		<Screen
 			glow="full"

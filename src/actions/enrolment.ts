@@ -45,26 +45,25 @@ export async function inspectProfile(ports: ProfilePorts): Promise<ProfileCondit
 }
 
 /** Does nothing if the profile has keys already, so a second tap can't replace them. */
-export async function createAccount(ports: ProfilePorts): Promise<void> {
-	const secrets = (await readSecrets(ports.secrets, ports.profileId)) ?? (await register(ports));
+export async function createAccount(ports: ProfilePorts, joinCode?: string): Promise<void> {
+	const secrets =
+		(await readSecrets(ports.secrets, ports.profileId)) ?? (await register(ports, joinCode));
 	const store = await openStore(ports, secrets);
 	await store.transact((tx) =>
 		tx.set(account, { ...tx.value(account), id: secrets.userId, secureId: secrets.secureId }),
 	);
 }
 
-async function register({
-	sodium,
-	serverUrl,
-	secrets: storage,
-	profileId,
-}: ProfilePorts): Promise<AccountSecrets> {
+async function register(
+	{ sodium, serverUrl, secrets: storage, profileId }: ProfilePorts,
+	joinCode?: string,
+): Promise<AccountSecrets> {
 	const seed = sodium.randombytes_buf(KEY_BYTES);
 	const { publicKey } = deriveIdentityKeys(sodium, seed);
 	const rest = createRest(serverUrl, DEFAULT_TIMING.timeout);
 	const secrets: AccountSecrets = {
 		version: SECRETS_VERSION,
-		...(await rest(registerAccount, { body: { publicKey } })),
+		...(await rest(registerAccount, { body: { publicKey, joinCode } })),
 		identitySeed: toBase64(sodium, seed),
 		storeKey: toBase64(sodium, sodium.randombytes_buf(KEY_BYTES)),
 	};

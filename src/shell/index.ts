@@ -4,17 +4,22 @@ import type { Device } from "../ports/device";
 import { type Observable, observable } from "../support/observable";
 import { Tasks } from "../support/tasks";
 import { DEFAULT_TIMING, type Timing } from "../support/timing";
+import { guardCapture } from "./capture-guard";
 import { createLock } from "./lock";
-import type { Place, ShellParts } from "./parts";
+import { createNotifications, type Notifications } from "./notifications";
+import type { ShellParts } from "./parts";
+import type { Place } from "./place";
 import { resetIfEmpty } from "./profile-actions";
 import { createProfiles } from "./profiles";
 import { preferencesRecord } from "./records";
+import { guardSession } from "./session-guard";
 
 /** "waiting" follows a read that failed. It is tried again for as long as it takes. */
 export type Startup = "starting" | "waiting" | "too_new" | "ready";
 
 export interface Shell extends ShellParts {
 	startup: Observable<Startup>;
+	notifications: Notifications;
 	close(): Promise<void>;
 }
 
@@ -32,6 +37,8 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 	};
 	const { lock, preferences, profiles } = parts;
 	const startup = observable<Startup>("starting");
+	const notifications = createNotifications(parts);
+	profiles.onOpened(({ id, client }) => guardSession(parts, id, client));
 
 	const start = tasks.chore("starting", async () => {
 		if (startup.get() === "ready") return;
@@ -45,6 +52,8 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 			startup.set("waiting");
 			throw error;
 		}
+		guardCapture(parts);
+		notifications.start();
 		startup.set("ready");
 	});
 
@@ -60,6 +69,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 	return {
 		...parts,
 		startup,
+		notifications,
 		close() {
 			tasks.stop();
 			return profiles.close();

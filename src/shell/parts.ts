@@ -3,14 +3,9 @@ import type { SecretRecord } from "../stores/secret-record";
 import type { Settable } from "../support/observable";
 import type { Tasks } from "../support/tasks";
 import type { Lock } from "./lock";
+import type { Place } from "./place";
 import type { Profiles } from "./profiles";
 import type { Preferences } from "./records";
-
-/** A route within one profile. */
-export interface Place {
-	profileId: string;
-	href: string;
-}
 
 /** What every part of the app above the profiles works with. */
 export interface ShellParts {

@@ -1,3 +1,4 @@
+import { clearTray } from "./notifications/tray";
 import type { ShellParts } from "./parts";
 import type { LocalProfile } from "./profile";
 import type { NewProfile } from "./profiles";
@@ -33,6 +34,7 @@ export async function resetIfEmpty({ profiles, lock, preferences }: ShellParts):
 /** Erases a profile from the phone without telling its server. */
 export async function forgetProfile(shell: ShellParts, id: string): Promise<void> {
 	await shell.profiles.wipe(id);
+	shell.tasks.detach("clearing notifications", clearTray(shell.device.notifier, id));
 	await resetIfEmpty(shell);
 }
 

@@ -9,7 +9,7 @@ import { createSignal, type Subscribe } from "../support/signal";
 import type { Timing } from "../support/timing";
 import { takeTurns } from "../support/turns";
 import { type LocalProfile, type Opening, openProfile } from "./profile";
-import { type ProfileSettings, profileRecord } from "./records";
+import { NEW_PROFILE, type ProfileSettings, profileRecord } from "./records";
 
 export const MAX_PROFILES = 5;
 
@@ -21,15 +21,17 @@ interface Slot {
 	isLeaving: boolean;
 }
 
-export type NewProfile = Pick<ProfileSettings, "serverUrl"> & Partial<ProfileSettings>;
+export type NewProfile = Pick<ProfileSettings, "serverUrl"> &
+	Partial<Pick<ProfileSettings, "label" | "color">> & { joinCode?: string };
 
 export interface Profiles extends Observable<LocalProfile[]> {
 	/** Fires for each client as it starts. What hooks into it ends through `client.tasks.onStop`. */
 	onOpened: Subscribe<{ id: string; client: Client }>;
+	find(id: string): LocalProfile | undefined;
 	/** Opens all that aren't running yet. */
 	open(): Promise<void>;
 	/** Creates an account and gives the new profile's id. */
-	add(settings: NewProfile): Promise<string>;
+	add(profile: NewProfile): Promise<string>;
 	update(id: string, settings: Partial<ProfileSettings>): Promise<void>;
 	/** Drops what can't be read, and gets the account back from its server with the keys alone. */
 	recover(id: string): Promise<void>;
@@ -82,19 +84,20 @@ export function createProfiles(device: Device, timing: Timing): Profiles {
 		get: list.get,
 		subscribe: list.subscribe,
 		onOpened: opened.subscribe,
+		find: (id) => list.get().find((profile) => profile.id === id),
 		open: () =>
 			inTurn(async () => {
 				for (const slot of slots) await open(slot);
 			}),
-		add: (settings) =>
+		add: ({ joinCode, ...settings }) =>
 			inTurn(async () => {
 				const slot = slots.find(({ opening }) => !opening);
 				if (!slot) {
 					const message = `Alcove holds up to ${MAX_PROFILES} profiles.`;
 					throw new AppError("invalid_input", { message });
 				}
-				await slot.record.update(settings);
-				await createAccount(portsOf(slot)).finally(() => open(slot));
+				await slot.record.update({ ...NEW_PROFILE, ...settings });
+				await createAccount(portsOf(slot), joinCode).finally(() => open(slot));
 				return slot.id;
 			}),
 		update: (id, settings) => change(id, ({ record }) => record.update(settings)),

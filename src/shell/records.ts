@@ -64,10 +64,15 @@ const profileSettings = z.object({
 
 export type ProfileSettings = z.infer<typeof profileSettings>;
 
+export const NEW_PROFILE: ProfileSettings = {
+	serverUrl: "",
+	label: null,
+	color: "teal",
+	isPaused: false,
+	quietHours: null,
+};
+
 export function profileRecord(storage: SecretStorage, id: string): SecretRecord<ProfileSettings> {
-	return secretRecord<ProfileSettings>(
-		storage,
-		{ key: `profile.${id}`, version: 1, schema: profileSettings },
-		{ serverUrl: "", label: null, color: "teal", isPaused: false, quietHours: null },
-	);
+	const format = { key: `profile.${id}`, version: 1, schema: profileSettings };
+	return secretRecord(storage, format, NEW_PROFILE);
 }

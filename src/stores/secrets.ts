@@ -1,13 +1,12 @@
 import { z } from "zod";
-import { AppError } from "../errors";
 import type { SecretStorage } from "../ports/storage";
+import { readSecret } from "./secret-record";
 
 export const SECRETS_VERSION = 1;
 
-const versioned = z.object({ version: z.int() });
-
 /** Enough to carry on with the account even if everything else on the device is lost. */
-const accountSecrets = versioned.extend({
+const accountSecrets = z.object({
+	version: z.int(),
 	userId: z.string(),
 	secureId: z.string(),
 	token: z.string(),
@@ -19,17 +18,12 @@ export type AccountSecrets = z.infer<typeof accountSecrets>;
 
 const keyOf = (profileId: string): string => `account.${profileId}`;
 
-export async function readSecrets(
+export function readSecrets(
 	storage: SecretStorage,
 	profileId: string,
 ): Promise<AccountSecrets | null> {
-	const stored = await storage.get(keyOf(profileId)).catch((cause: unknown) => {
-		throw new AppError("storage_failed", { cause });
-	});
-	if (stored === null) return null;
-	const secrets: unknown = JSON.parse(stored);
-	if (versioned.parse(secrets).version > SECRETS_VERSION) throw new AppError("store_too_new");
-	return accountSecrets.parse(secrets);
+	const format = { key: keyOf(profileId), version: SECRETS_VERSION, schema: accountSecrets };
+	return readSecret(storage, format);
 }
 
 export function writeSecrets(
