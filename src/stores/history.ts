@@ -131,6 +131,6 @@ export async function updateMessage(
 	countUnread(tx, stored, -1);
 	countUnread(tx, updated, 1);
 	await editPage(tx, stored, (messages) =>
-		messages.map((each) => (each === stored ? updated : each)),
+		messages.map((each) => (each.id === stored.id ? updated : each)),
 	);
 }

@@ -1,5 +1,5 @@
 import { type BrowserContextOptions, test as base, expect } from "@playwright/test";
-import { layCable } from "@/test/harness/cable";
+import { type Cable, layCable } from "@/test/harness/cable";
 import { startTestServer, type TestServer } from "@/test/harness/server";
 import { createPhone, type Phone } from "./phone";
 import { type Person, signUp } from "./steps";
@@ -10,6 +10,8 @@ interface PhoneOptions extends BrowserContextOptions {
 	notifications?: "granted" | "denied";
 	microphone?: "granted" | "denied";
 	camera?: "granted" | "denied";
+	/** Another phone's, so that both know the server by one address, as an invitation needs. */
+	cable?: Cable;
 	/** Lets the test move the phone's time with `page.clock`. */
 	hasFakeClock?: boolean;
 }
@@ -52,11 +54,12 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 				microphone = "granted",
 				camera = "granted",
 				hasFakeClock,
+				cable: sharedCable,
 				...contextOptions
 			} = options;
 			const context = await browser.newContext({ baseURL: previewUrl, ...contextOptions });
-			const cable = await layCable(server.url);
-			opened.push(context, cable);
+			const cable = sharedCable ?? (await layCable(server.url));
+			opened.push(context, ...(sharedCable ? [] : [cable]));
 			watchForProblems(context, { previewUrl, serverUrl: cable.url }, problems);
 			if (hasFakeClock) await context.clock.install();
 
