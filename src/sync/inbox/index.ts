@@ -4,7 +4,6 @@ import {
 	messageNew,
 	messageReceipt,
 	type PlacedEntry,
-	receiptDelivered,
 } from "@alcove/protocol/mailbox";
 import { AppError } from "../../errors";
 import { mailboxCursor } from "../../stores/connection";
@@ -14,6 +13,7 @@ import { createSignal, type Subscribe } from "../../support/signal";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { recoverFromRestores } from "../restores";
+import { startConfirming } from "./confirmations";
 import { storeEntries } from "./store-entries";
 
 // Small enough that taking in a long backlog never holds the screen.
@@ -39,10 +39,7 @@ export function startInbox(
 	let arrived: PlacedEntry[] = [];
 	let isBehind = true;
 
-	const confirm = tasks.chore("confirming delivery", async () => {
-		if (link.isUp() && position() > 0)
-			await link.request(receiptDelivered, store.value(mailboxCursor));
-	});
+	const confirm = startConfirming(context, connection);
 
 	/** Returns false if it met a gap. */
 	async function takeIn(entries: PlacedEntry[]): Promise<boolean> {
@@ -53,7 +50,7 @@ export function startInbox(
 			await storeEntries(context, chunk);
 			stored.emit();
 		}
-		confirm();
+		confirm(fresh);
 		return gap < 0;
 	}
 
