@@ -38,6 +38,8 @@ export const sealedMessage = z.object({
 	envelopes: z.array(z.object({ recipientId: id, envelope })).max(MAX_RECIPIENTS),
 	/** The sender's own message that this one deletes for everyone. */
 	retracts: id.optional(),
+	/** An upload of the sender's, which this message opens to its recipients. */
+	attachmentId: id.optional(),
 });
 
 export type SealedMessage = z.infer<typeof sealedMessage>;

@@ -1,4 +1,5 @@
 import { accounts } from "./accounts/feature";
+import { attachments } from "./attachments/feature";
 import { calls } from "./calls/feature";
 import { contacts } from "./contacts/feature";
 import { conversations } from "./conversations/feature";
@@ -23,6 +24,7 @@ export const FEATURES: readonly Feature[] = [
 	groups,
 	conversations,
 	messages,
+	attachments,
 	receipts,
 	retention,
 	operations,

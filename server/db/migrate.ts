@@ -2,6 +2,7 @@ import { type Migration, Migrator, sql } from "kysely";
 import { accounts } from "./migrations/001-accounts";
 import { messaging } from "./migrations/002-messaging";
 import { groups } from "./migrations/003-groups";
+import { attachments } from "./migrations/004-attachments";
 import { calls } from "./migrations/005-calls";
 import { prekeys } from "./migrations/006-prekeys";
 import { privacy } from "./migrations/007-privacy";
@@ -12,6 +13,7 @@ const MIGRATIONS = {
 	"001-accounts": fromSql(accounts),
 	"002-messaging": fromSql(messaging),
 	"003-groups": fromSql(groups),
+	"004-attachments": fromSql(attachments),
 	"005-calls": fromSql(calls),
 	"006-prekeys": fromSql(prekeys),
 	"007-privacy": fromSql(privacy),

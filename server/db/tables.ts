@@ -1,6 +1,7 @@
 import type { News } from "@alcove/protocol/mailbox";
 import type { MessageKind } from "@alcove/protocol/messages";
 import type { Generated, GeneratedAlways, Kysely } from "kysely";
+import type { AttachmentsTable } from "../attachments/queries";
 import type { CallRow, Party } from "../calls/tables";
 
 /** The schema as the migrations leave it. */
@@ -30,6 +31,7 @@ export interface Tables {
 	conversations: ConversationsTable;
 	memberships: MembershipsTable;
 	messages: MessagesTable;
+	attachments: AttachmentsTable;
 	calls: CallRow & { channel_name: GeneratedAlways<string> };
 	call_parties: Party;
 	mailboxes: {
