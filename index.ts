@@ -28,6 +28,7 @@ const device: Device = {
 		configuredUrl: process.env.EXPO_PUBLIC_SERVER_URL,
 		bundlerAddress: Constants.expoConfig?.hostUri,
 	}),
+	allowsHttp: __DEV__,
 	sodium,
 	randomBytes,
 	openStorage: createAsyncStorage,

@@ -28,6 +28,7 @@ export async function createBrowserDevice(): Promise<Device> {
 	return {
 		platform,
 		serverUrl: tabSetting("server") ?? `http://${location.hostname}:${SERVER_PORT}`,
+		allowsHttp: true,
 		sodium,
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),

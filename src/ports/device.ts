@@ -23,7 +23,11 @@ export interface ClientPorts {
 }
 
 /** All that an entry point hands to the app. */
-export interface Device extends ClientPorts, MediaPorts {
+export interface Device extends Omit<ClientPorts, "serverUrl">, MediaPorts {
+	/** Where new profiles go unless the user names a server. A build without one asks. */
+	serverUrl: string | null;
+	/** Only a development build may talk to a server without HTTPS. */
+	allowsHttp: boolean;
 	platform: "ios" | "android";
 	lifecycle: Lifecycle;
 	biometrics: Biometrics;

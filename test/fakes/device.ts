@@ -33,6 +33,7 @@ interface PhoneState {
 
 /** A phone that a test controls. Its storage and secrets outlive any app that is started on it. */
 export interface FakeDevice extends Omit<Device, keyof FakeMedia>, FakeMedia {
+	serverUrl: string;
 	clock: FakeClock;
 	lifecycle: FakeLifecycle;
 	secrets: FakeSecrets;
@@ -46,7 +47,7 @@ export interface FakeDevice extends Omit<Device, keyof FakeMedia>, FakeMedia {
 export async function createFakeDevice({
 	serverUrl,
 	platform = "android",
-}: Pick<Device, "serverUrl"> & Partial<Pick<Device, "platform">>): Promise<FakeDevice> {
+}: Pick<FakeDevice, "serverUrl"> & Partial<Pick<Device, "platform">>): Promise<FakeDevice> {
 	const ports = await headlessPorts(serverUrl);
 	const state: PhoneState = {
 		isCaptureBlocked: false,
@@ -72,6 +73,7 @@ export async function createFakeDevice({
 	return {
 		...ports,
 		...fakeMedia(),
+		allowsHttp: true,
 		platform,
 		state,
 		clock: fakeClock(),
