@@ -1,28 +1,39 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { GroupTitle } from "@/components/groups/group-title";
 import { ProfileSummary } from "@/components/people/profile-summary";
 import { Header } from "@/components/ui/header";
 import { Touchable } from "@/components/ui/touchable";
+import type { Group } from "@/src/stores/groups";
 import { nameOf, type Person } from "@/src/stores/people";
 import { size } from "@/theme";
 
 interface ConversationHeaderProps {
 	peer: Person | undefined;
+	group: Group | undefined;
 	onShowInfo: () => void;
 }
 
-export function ConversationHeader({ peer, onShowInfo }: ConversationHeaderProps): ReactElement {
+export function ConversationHeader({
+	peer,
+	group,
+	onShowInfo,
+}: ConversationHeaderProps): ReactElement {
 	return (
 		<Header
 			title={
-				<Touchable
-					aria-label="Contact info"
-					accessibilityHint={nameOf(peer)}
-					onPress={onShowInfo}
-					style={styles.title}
-				>
-					<ProfileSummary profile={peer?.profile ?? null} size="md" />
-				</Touchable>
+				group ? (
+					<GroupTitle group={group} />
+				) : (
+					<Touchable
+						aria-label="Contact info"
+						accessibilityHint={nameOf(peer)}
+						onPress={onShowInfo}
+						style={styles.title}
+					>
+						<ProfileSummary profile={peer?.profile ?? null} size="md" />
+					</Touchable>
+				)
 			}
 		/>
 	);

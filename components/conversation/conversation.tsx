@@ -1,12 +1,15 @@
 import { useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { GroupStanding } from "@/components/groups/group-standing";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { ChatSearchBar } from "@/components/search/chat-search-bar";
 import { AboveKeyboard, ScreenFrame } from "@/components/ui/screen";
 import { useFreshPerson } from "@/hooks/useFreshPerson";
 import { useIsWritable } from "@/hooks/useIsWritable";
+import { useRow } from "@/hooks/useRow";
 import type { Chat } from "@/src/stores/chats";
+import { groups } from "@/src/stores/groups";
 import { column, space } from "@/theme";
 import { Composer, type ComposerHandle } from "./composer";
 import { ConversationHeader } from "./conversation-header";
@@ -25,6 +28,7 @@ interface ConversationProps {
 export function Conversation({ chat, messageId, isSearching }: ConversationProps): ReactElement {
 	const router = useRouter();
 	const peer = useFreshPerson(chat.peerId);
+	const group = useRow(groups, chat.id);
 	const listRef = useRef<MessageListHandle>(null);
 	const composerRef = useRef<ComposerHandle>(null);
 	const [sheet, setSheet] = useState<OpenSheet>();
@@ -40,6 +44,13 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 		router.navigate(`/contact/${chat.peerId}`);
 	}
 
+	const composer = (
+		<Composer
+			ref={composerRef}
+			conversationId={chat.id}
+			onSent={() => listRef.current?.goToEnd()}
+		/>
+	);
 	return (
 		<ScreenFrame>
 			{isSearching ? (
@@ -48,7 +59,7 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 					onClose={() => router.setParams({ search: undefined })}
 				/>
 			) : (
-				<ConversationHeader peer={peer} onShowInfo={showInfo} />
+				<ConversationHeader peer={peer} group={group} onShowInfo={showInfo} />
 			)}
 			<ConnectionBanner />
 			<AboveKeyboard>
@@ -57,13 +68,13 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 					{sheet && <MessageSheet {...sheet} onClose={() => setSheet(undefined)} />}
 				</MessageControlsContext>
 				<View style={styles.footer}>
-					<PeerStanding peer={peer} onShowInfo={showInfo}>
-						<Composer
-							ref={composerRef}
-							conversationId={chat.id}
-							onSent={() => listRef.current?.goToEnd()}
-						/>
-					</PeerStanding>
+					{group ? (
+						<GroupStanding groupId={group.id}>{composer}</GroupStanding>
+					) : (
+						<PeerStanding peer={peer} onShowInfo={showInfo}>
+							{composer}
+						</PeerStanding>
+					)}
 				</View>
 			</AboveKeyboard>
 		</ScreenFrame>

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ReceiptsRow } from "@/components/groups/receipts-sheet";
 import { QuickReactions } from "@/components/reactions/quick-reactions";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
@@ -68,6 +69,7 @@ export function MessageMenu({ message, onReact, onClose }: MessageMenuProps): Re
 				/>
 			)}
 			{tiles.length > 0 && <View style={styles.tiles}>{tiles}</View>}
+			<ReceiptsRow message={message} onPress={() => open("receipts", message)} />
 			<RowGroup>
 				<Row
 					label="Delete for me"

@@ -1,5 +1,7 @@
+import { isGroupId } from "@alcove/protocol/groups";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { FromMember } from "@/components/groups/from-member";
 import { ReactionTally } from "@/components/reactions/reaction-tally";
 import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
@@ -39,19 +41,30 @@ export const MessageRow = memo(function MessageRow({
 	const shared = { message, isOwn, onLongPress: () => controls.open("menu", message) };
 	const failure = failureWordingOf(message);
 	const retry = status === "failed" ? () => resend.run(client, message) : undefined;
+	const post = (
+		<>
+			<Bubble {...shared} continuesRun={continuesRun} status={status} onPress={retry}>
+				<Body {...shared} />
+			</Bubble>
+			{message.reactions && (
+				<ReactionTally message={message} onPress={() => controls.open("reactions", message)} />
+			)}
+			{failure ? <SendFailure wording={failure} onRetry={retry} /> : null}
+		</>
+	);
 	return (
 		<SwipeToReply
 			isEnabled={controls.isWritable && canAnswer(message)}
 			onReply={() => controls.reply(message)}
 		>
 			<View style={[styles.row, isOwn ? styles.own : styles.other, continuesRun && styles.close]}>
-				<Bubble {...shared} continuesRun={continuesRun} status={status} onPress={retry}>
-					<Body {...shared} />
-				</Bubble>
-				{message.reactions && (
-					<ReactionTally message={message} onPress={() => controls.open("reactions", message)} />
+				{!isOwn && isGroupId(message.conversationId) ? (
+					<FromMember authorId={message.authorId} continuesRun={continuesRun}>
+						{post}
+					</FromMember>
+				) : (
+					post
 				)}
-				{failure ? <SendFailure wording={failure} onRetry={retry} /> : null}
 			</View>
 		</SwipeToReply>
 	);

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { ReceiptsSheet } from "@/components/groups/receipts-sheet";
 import { EmojiSheet } from "@/components/reactions/emoji-sheet";
 import { ReactionsSheet } from "@/components/reactions/reactions-sheet";
 import { Dialog } from "@/components/ui/dialog";
@@ -57,6 +58,8 @@ export function MessageSheet({
 					onClose={onClose}
 				/>
 			);
+		case "receipts":
+			return <ReceiptsSheet message={message} onClose={onClose} />;
 		case "deleteForMe":
 		case "deleteForEveryone": {
 			const { title, outcome, perform } = DELETIONS[name];

@@ -1,5 +1,7 @@
+import { isGroupId } from "@alcove/protocol/groups";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { GroupNotice } from "@/components/groups/group-notice";
 import type { IconName } from "@/components/ui/icon";
 import { failureWordingOf, wordingOf } from "@/src/content/wording";
 import type { Message, NoticeBody } from "@/src/stores/messages";
@@ -19,6 +21,9 @@ interface NoticeRowProps {
 
 export function NoticeRow({ message, notice }: NoticeRowProps): ReactElement {
 	const author = useAuthorName(message.authorId);
+	if (notice.event === "group_changed") return <GroupNotice message={message} />;
+	if (notice.event === "key_changed" && isGroupId(message.conversationId))
+		return <Notice icon="shield" text={`${wordingOf(message)} with ${author}`} />;
 	const failure = failureWordingOf(message);
 	const text =
 		notice.event === "timer_set" ? `${wordingOf(message)} by ${author}` : wordingOf(message);

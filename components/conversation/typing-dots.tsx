@@ -7,6 +7,7 @@ import Animated, {
 	withRepeat,
 	withTiming,
 } from "react-native-reanimated";
+import { TypistNames } from "@/components/groups/typist-names";
 import { useRow } from "@/hooks/useRow";
 import { typists } from "@/src/stores/chats";
 import { radius, space, themedStyles } from "@/theme";
@@ -19,10 +20,13 @@ export function TypingDots({ conversationId }: { conversationId: string }): Reac
 	const isTyping = useRow(typists, conversationId) !== undefined;
 	if (!isTyping) return null;
 	return (
-		<View accessible role="img" aria-label="Typing" style={styles.bubble}>
-			{DELAYS_MS.map((delay) => (
-				<Dot key={delay} delay={delay} />
-			))}
+		<View style={styles.line}>
+			<View accessible role="img" aria-label="Typing" style={styles.bubble}>
+				{DELAYS_MS.map((delay) => (
+					<Dot key={delay} delay={delay} />
+				))}
+			</View>
+			<TypistNames conversationId={conversationId} />
 		</View>
 	);
 }
@@ -38,6 +42,7 @@ function Dot({ delay }: { delay: number }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
+	line: { flexDirection: "row", alignItems: "flex-end" },
 	bubble: {
 		flexDirection: "row",
 		alignSelf: "flex-start",

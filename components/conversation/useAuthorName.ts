@@ -1,9 +1,10 @@
 import { useClient } from "@/contexts/client";
-import { useRow } from "@/hooks/useRow";
-import { nameOf, people } from "@/src/stores/people";
+import { useNamingText } from "@/hooks/useNamingText";
+import { distinctNameOf } from "@/src/stores/namesakes";
 
 export function useAuthorName(userId: string | undefined): string {
 	const { identity } = useClient();
-	const person = useRow(people, userId);
-	return userId === identity.id ? "You" : nameOf(person);
+	return useNamingText((reader) =>
+		userId === identity.id ? "You" : distinctNameOf(reader, userId ?? ""),
+	);
 }
