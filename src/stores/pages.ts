@@ -1,6 +1,7 @@
 import { shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import type { Message } from "./messages";
+import { type PackedMessages, packMessages, unpackMessages } from "./packed-pages";
 
 const MAX_PAGE_MESSAGES = 64;
 // In UTF-16 units of JSON, so at most three times as many bytes.
@@ -14,7 +15,7 @@ export interface Page {
 
 // The latest page has a fixed name, so that opening a chat or adding to it reads no index.
 const latestPages = shelf<Page>("latest-page");
-const olderPages = shelf<Page>("page");
+const olderPages = shelf<PackedMessages>("page");
 const olderPageStarts = shelf<number[]>("page-starts");
 
 const pageId = (conversationId: string, from: number): string => `${conversationId}/${from}`;
@@ -27,6 +28,11 @@ async function startsOf(tx: Transaction, conversationId: string): Promise<number
 	return (await tx.read(olderPageStarts, conversationId)) ?? [];
 }
 
+async function olderPage(tx: Transaction, conversationId: string, from: number): Promise<Page> {
+	const packed = await tx.read(olderPages, pageId(conversationId, from));
+	return { from, messages: packed ? unpackMessages(conversationId, packed) : [] };
+}
+
 /** The page where a message with this stamp belongs. */
 export async function pageAt(
 	tx: Transaction,
@@ -36,7 +42,7 @@ export async function pageAt(
 	const latest = await latestPage(tx, conversationId);
 	if (stamp >= latest.from) return latest;
 	const from = (await startsOf(tx, conversationId)).findLast((start) => start <= stamp) ?? 0;
-	return (await tx.read(olderPages, pageId(conversationId, from))) ?? { from, messages: [] };
+	return olderPage(tx, conversationId, from);
 }
 
 /** The page at a stamp and those before it, newest first. The older ones take one trip to the disk. */
@@ -49,9 +55,12 @@ export async function pagesBackFrom(
 	const first = await pageAt(tx, conversationId, stamp);
 	if (count === 1 || first.from === 0) return [first];
 	const starts = (await startsOf(tx, conversationId)).filter((start) => start < first.from);
-	const ids = starts.slice(1 - count).map((start) => pageId(conversationId, start));
-	const earlier = await tx.readMany(olderPages, ids.reverse());
-	return [first, ...earlier.filter((page) => page !== undefined)];
+	const wanted = starts.slice(1 - count).reverse();
+	await tx.readMany(
+		olderPages,
+		wanted.map((from) => pageId(conversationId, from)),
+	);
+	return [first, ...(await Promise.all(wanted.map((from) => olderPage(tx, conversationId, from))))];
 }
 
 /** Walks towards the oldest message, from the newest before a stamp, until `visit` returns false. */
@@ -151,7 +160,9 @@ async function replaceOlder(
 	const starts = [...others, ...pages.map((page) => page.from)].sort((a, b) => a - b);
 	tx.write(olderPageStarts, conversationId, starts);
 	tx.write(olderPages, pageId(conversationId, from), undefined);
-	for (const page of pages) tx.write(olderPages, pageId(conversationId, page.from), page);
+	for (const page of pages) {
+		tx.write(olderPages, pageId(conversationId, page.from), packMessages(page.messages));
+	}
 }
 
 async function rebalance(tx: Transaction, conversationId: string, stamp: number): Promise<void> {
@@ -173,6 +184,6 @@ export async function savePage(tx: Transaction, conversationId: string, page: Pa
 	const id = pageId(conversationId, page.from);
 	const isLatest = page.from === (await latestPage(tx, conversationId)).from;
 	if (isLatest) tx.write(latestPages, conversationId, page);
-	else tx.write(olderPages, id, page);
+	else tx.write(olderPages, id, packMessages(page.messages));
 	tx.finishWith(`rebalance/${id}`, () => rebalance(tx, conversationId, page.from));
 }
