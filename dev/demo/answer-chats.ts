@@ -14,22 +14,27 @@ const ANSWERS = [
 	"To be both sides of a chat, open this address in a new window with ?device=second at the end.",
 ];
 
-/** Reads whatever arrives, shows typing for a moment, and gives each chat the next answer in turn. */
+/** At a person's pace, with a moment of typing. */
+export async function readAndAnswer(client: Client, chatId: string, text: string): Promise<void> {
+	await delay(READING_MS);
+	await markRead(client, chatId);
+	client.typing.report(chatId, true);
+	await delay(TYPING_MS);
+	await sendText(client, chatId, text);
+}
+
+/** Gives each direct chat the next answer in turn. */
 export function answerChats(client: Client): void {
 	const turns = new Map<string, number>();
 
 	async function answer(chatId: string): Promise<void> {
 		const turn = turns.get(chatId) ?? 0;
 		turns.set(chatId, (turn + 1) % ANSWERS.length);
-		await delay(READING_MS);
-		await markRead(client, chatId);
-		client.typing.report(chatId, true);
-		await delay(TYPING_MS);
-		await sendText(client, chatId, ANSWERS[turn] ?? "");
+		await readAndAnswer(client, chatId, ANSWERS[turn] ?? "");
 	}
 
 	const wake = client.tasks.chore("answering", async () => {
-		const unanswered = client.store.all(chats).filter(({ unread }) => unread > 0);
+		const unanswered = client.store.all(chats).filter(({ peerId, unread }) => peerId && unread > 0);
 		await Promise.all(unanswered.map(({ id }) => answer(id)));
 	});
 	client.store.watch(chats, wake);

@@ -6,13 +6,16 @@ import { type Client, createClient } from "@/src/client";
 import { hasCode } from "@/src/errors";
 import type { ProfilePorts } from "@/src/stores/profile-data";
 import { answerChats } from "./answer-chats";
+import { answerGroups } from "./answer-groups";
 import { fileStorage } from "./file-storage";
 
-async function signIn(ports: ProfilePorts): Promise<Client> {
+const NAMES = { demo: "Demo contact", colleague: "Demo colleague", friend: "Demo friend" };
+
+async function signIn(ports: ProfilePorts, displayName: string): Promise<Client> {
 	await createAccount(ports);
 	const client = await createClient(ports);
 	try {
-		await saveProfile(client, { displayName: "Demo contact" });
+		await saveProfile(client, { displayName });
 		return client;
 	} catch (error) {
 		await client.close();
@@ -20,18 +23,30 @@ async function signIn(ports: ProfilePorts): Promise<Client> {
 	}
 }
 
-/** A real client with no screen, so that someone on their own has a person to write to. */
-export async function startDemoContact(serverUrl: string, folder: string): Promise<Client> {
+async function startDemoContact(
+	serverUrl: string,
+	folder: string,
+	[profileId, displayName]: [string, string],
+): Promise<Client> {
 	const device = await headlessPorts(serverUrl, (name) =>
 		fileStorage(path.join(folder, `${name}.json`)),
 	);
-	const ports = { ...device, profileId: "demo" };
-	const client = await signIn(ports).catch(async (error: unknown) => {
+	const ports = { ...device, profileId };
+	const client = await signIn(ports, displayName).catch(async (error: unknown) => {
 		if (hasCode(error, "offline", "timeout")) throw error;
 		// The database was reset, or the saved account no longer opens.
 		await wipeProfile(ports);
-		return signIn(ports);
+		return signIn(ports, displayName);
 	});
 	answerChats(client);
 	return client;
+}
+
+/** Real clients with no screen, so that someone on their own can chat and make a group. */
+export async function startDemoContacts(serverUrl: string, folder: string): Promise<Client[]> {
+	const team = await Promise.all(
+		Object.entries(NAMES).map((named) => startDemoContact(serverUrl, folder, named)),
+	);
+	answerGroups(team);
+	return team;
 }

@@ -1,6 +1,6 @@
 import { userInfo } from "node:os";
 import { formatSecureId } from "@alcove/protocol/secure-id";
-import { startDemoContact } from "@/dev/demo/demo-contact";
+import { startDemoContacts } from "@/dev/demo/demo-contact";
 import { EXPO_CLI, EXPO_ENV } from "@/scripts/expo";
 import { account } from "@/src/stores/account";
 import { ensureDatabase } from "./database";
@@ -47,8 +47,10 @@ async function main(): Promise<void> {
 	const appHost = isLocal ? "localhost" : host;
 	await Promise.all([untilListening(port, host), untilListening(appPort, appHost)]);
 	const serverUrl = `http://${host}:${port}`;
-	const demo = await startDemoContact(serverUrl, `.data/demo${new URL(databaseUrl).pathname}`);
-	const demoId = formatSecureId(demo.store.value(account).secureId);
+	const team = await startDemoContacts(serverUrl, `.data/demo${new URL(databaseUrl).pathname}`);
+	const [demoId, ...otherIds] = team.map(({ store }) =>
+		formatSecureId(store.value(account).secureId),
+	);
 
 	console.log(`
 Alcove is running. The first page takes up to a minute to build. Ctrl-C stops everything.
@@ -56,6 +58,7 @@ Alcove is running. The first page takes up to a minute to build. Ctrl-C stops ev
   Open the app     http://${appHost}:${appPort}
   A second device  http://${appHost}:${appPort}/?device=second
   Demo contact     ${demoId}  (enter it under New chat, and it answers)
+  Two more         ${otherIds.join(", ")}  (add them too, and make a group)
   Server           ${serverUrl}
 `);
 }
