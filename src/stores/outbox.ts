@@ -1,8 +1,20 @@
 import type { RosterLabel } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
+import type { Peer } from "../crypto/identity";
+import type { SealedContent } from "../crypto/message";
 import { type Reader, savedTable, savedValue, shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import type { MessageRef } from "./messages";
+
+/** Someone a message was sealed for, and the session that its key went through, if any. */
+export interface Addressee extends Peer {
+	sessionId?: string;
+}
+
+export interface Sealing {
+	content: SealedContent;
+	envelopes: { to: Addressee; envelope: string }[];
+}
 
 /** A message that the server hasn't acknowledged. It stays here when it fails, for a retry. */
 export interface Parcel {
@@ -11,7 +23,7 @@ export interface Parcel {
 	/** The encoded content. */
 	plain: string;
 	/** Stored before the first try, so that every try sends the same bytes to the same audience. */
-	sealed?: { audience: string; message: SealedMessage };
+	sealed?: Sealing;
 }
 
 export const parcels = shelf<Parcel>("parcel");

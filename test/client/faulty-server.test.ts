@@ -1,8 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { retrySending } from "@/src/actions/messages";
 import { toUtf8 } from "@/src/crypto/bytes";
-import { encryptMessage } from "@/src/crypto/message";
+import { addressing, sealContent } from "@/src/crypto/message";
+import type { Session } from "@/src/crypto/session";
 import { chats } from "@/src/stores/chats";
+import { sessionsWith } from "@/src/stores/sessions";
+import { prepareSessions } from "@/src/sync/sealing/prepare";
 import { type FakeSocketServer, startFakeSocketServer } from "../fakes/socket-server";
 import { layCable } from "../harness/cable";
 import { eventually } from "../harness/eventually";
@@ -14,11 +17,15 @@ let fake: FakeSocketServer;
 let ava: Member;
 let ben: Member;
 let chat: string;
+let bensSession: Session | undefined;
 
 // Ava and Ben meet on the real server; then Ava's phone talks to the fake one.
 beforeEach(async () => {
 	fake = await startFakeSocketServer();
 	({ ava, ben, chat } = await world.pair());
+	await prepareSessions(ava.client, [ben.client.identity]);
+	await prepareSessions(ben.client, [ava.client.identity]);
+	[bensSession] = await ben.client.store.transact((tx) => sessionsWith(tx, ava.id));
 	await ava.leave();
 	ava.phone.cable = await layCable(fake.url);
 	ava.phone.ports.serverUrl = ava.phone.cable.url;
@@ -32,9 +39,13 @@ function mail(content: string | object, changes = {}) {
 	const position = fake.mailbox.length + 1;
 	const ref = { id: randomUUID(), conversationId: chat };
 	const json = typeof content === "string" ? { version: 1, type: "text", text: content } : content;
-	const { envelopes, ...sealed } = encryptMessage(ben.client, ref, toUtf8(JSON.stringify(json)), [
-		ava.client.identity,
-	]);
+	const sealed = sealContent(ben.client.sodium, toUtf8(JSON.stringify(json)));
+	const { envelope, session } = addressing(
+		ben.client,
+		ref,
+		sealed,
+	)(ava.client.identity, bensSession);
+	bensSession = session;
 	const entry = {
 		position,
 		tag: position,
@@ -45,8 +56,9 @@ function mail(content: string | object, changes = {}) {
 		senderKey: ben.client.identity.publicKey,
 		stamp: 1e15 + position,
 		kind: "text",
-		envelope: envelopes[0]?.envelope,
-		...sealed,
+		envelope,
+		nonce: sealed.nonce,
+		ciphertext: sealed.ciphertext,
 		...changes,
 	};
 	fake.mailbox.push(entry);

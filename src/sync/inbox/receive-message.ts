@@ -5,8 +5,6 @@ import { type IncomingMessage, messageNews } from "@alcove/protocol/messages";
 import type { z } from "zod";
 import { decodeContent, typeOf } from "../../content";
 import { post } from "../../content/content-type";
-import { fromUtf8 } from "../../crypto/bytes";
-import { decryptMessage } from "../../crypto/message";
 import { chats, ensureDirectChat } from "../../stores/chats";
 import type { Transaction } from "../../stores/engine/transaction";
 import { markKnown, whichAreKnown } from "../../stores/history";
@@ -16,6 +14,7 @@ import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
 import { hasExpired } from "../expiry";
 import { admitToGroup, isFromMember, type OpenedMessage } from "../groups/admission";
+import { openIncoming } from "../sealing/open";
 
 const messageHeading = messageNews.pick({
 	type: true,
@@ -72,8 +71,8 @@ export async function receiveMessage(
 	await witnessKey(context, tx, { id: message.senderId, publicKey: message.senderKey });
 	if (!(await claim(context, tx, origin))) return;
 
-	const plain = decryptMessage(context, message);
-	const content = plain ? decodeContent(fromUtf8(plain)) : "unreadable";
+	const unsealed = await openIncoming(context, tx, message);
+	const content = typeof unsealed === "string" ? "unreadable" : decodeContent(unsealed.plain);
 	const opened: OpenedMessage = { origin, senderKey: message.senderKey, content };
 	const due = isGroupId(origin.conversationId) ? await admitToGroup(context, tx, opened) : [opened];
 	for (const each of due) await deliver(context, tx, each);
