@@ -1,5 +1,7 @@
+import Constants from "expo-constants";
 import { randomUUID } from "expo-crypto";
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import { Platform } from "react-native";
 import type { PlainFiles } from "@/src/ports/files";
 
 const OWN_FOLDER = "Unsealed";
@@ -15,6 +17,9 @@ const CACHE_FOLDERS = [
 	"ExpoAudio",
 ];
 
+/** Where iOS puts its copy of a picked document. */
+const IOS_INBOX = `tmp/${Constants.expoConfig?.ios?.bundleIdentifier}-Inbox`;
+
 export function deleteIfThere(entry: File | Directory): void {
 	if (entry.exists) entry.delete();
 }
@@ -29,7 +34,9 @@ export const plainFiles: PlainFiles = {
 		};
 	},
 	async write({ name }, chunks) {
-		const file = new File(Paths.cache, OWN_FOLDER, randomUUID(), name);
+		const folder = Paths.join(Paths.cache, OWN_FOLDER, randomUUID());
+		// Encoded here, because the library leaves brackets alone and Android's URI parser refuses them.
+		const file = new File(`${folder}/${encodeURIComponent(name)}`);
 		try {
 			file.create({ intermediates: true });
 			for await (const chunk of chunks) file.write(chunk, { append: true });
@@ -40,9 +47,14 @@ export const plainFiles: PlainFiles = {
 		}
 	},
 	remove(uri) {
-		if (uri.startsWith(Paths.cache.uri)) deleteIfThere(new File(uri));
+		if (!uri.startsWith(Paths.cache.uri) && !uri.includes(IOS_INBOX)) return;
+		const file = new File(uri);
+		deleteIfThere(uri.includes(`/${OWN_FOLDER}/`) ? file.parentDirectory : file);
 	},
 	clear() {
 		for (const name of CACHE_FOLDERS) deleteIfThere(new Directory(Paths.cache, name));
+		if (Platform.OS === "ios") {
+			deleteIfThere(new Directory(Paths.document.parentDirectory, IOS_INBOX));
+		}
 	},
 };

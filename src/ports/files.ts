@@ -25,3 +25,25 @@ export interface PlainFiles {
 	/** Removes every one of the app's own copies. */
 	clear(): void;
 }
+
+export interface UploadRequest {
+	url: string;
+	headers: Record<string, string>;
+	signal: AbortSignal;
+	onProgress(sentBytes: number): void;
+}
+
+/** One profile's encrypted files, each kept as numbered chunks. Names are letters, digits, "-" and "_". */
+export interface SealedFiles {
+	read(name: string, index: number): Promise<Uint8Array | undefined>;
+	write(name: string, index: number, chunk: Uint8Array): Promise<void>;
+	/** PUTs a stored chunk, and gives the reply whatever its status. */
+	upload(name: string, index: number, request: UploadRequest): Promise<UploadReply>;
+	remove(name: string): Promise<void>;
+	clear(): Promise<void>;
+}
+
+export interface UploadReply {
+	status: number;
+	body: string;
+}

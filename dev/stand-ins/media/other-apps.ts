@@ -14,4 +14,6 @@ export const otherApps: OtherApps = {
 		const choice = await systemPrompt("Share sheet", label.name, ["Close", SAVE]);
 		if (choice === SAVE) await download(uri, label);
 	},
+	open: download,
+	saveToGallery: download,
 };

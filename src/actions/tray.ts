@@ -1,0 +1,114 @@
+import { messageText } from "@alcove/protocol/text";
+import type { ChosenTraits } from "../content/traits";
+import { AppError, checkInput } from "../errors";
+import { prepareDocument, preparePhoto } from "../media/prepare";
+import type { MediaPorts, PickedFile } from "../ports/media";
+import { type Take, type TrayItem, takes, trays } from "../stores/tray";
+import { sendFile } from "./attachments";
+import type { ActionContext } from "./context";
+
+export const MAX_TRAY_ITEMS = 10;
+
+/** The composer of one chat, on the device that holds its plain files. */
+export interface Desk {
+	context: ActionContext;
+	device: MediaPorts;
+	conversationId: string;
+}
+
+function itemsOn({ context, conversationId }: Desk): TrayItem[] {
+	return context.store.get(trays, conversationId) ?? [];
+}
+
+function arrange({ context, conversationId }: Desk, items: TrayItem[]): void {
+	context.store.put(trays, conversationId, items.length > 0 ? items : undefined);
+}
+
+/** Takes all that it can, then rejects with what was wrong with the first that it couldn't. */
+async function addAll<Picked extends { uri: string }>(
+	desk: Desk,
+	picks: Picked[],
+	prepare: (picked: Picked) => Promise<TrayItem>,
+): Promise<void> {
+	const problems: unknown[] = [];
+	for (const picked of picks) {
+		try {
+			if (itemsOn(desk).length >= MAX_TRAY_ITEMS) throw new AppError("tray_full");
+			const item = await prepare(picked);
+			arrange(desk, [...itemsOn(desk), item]);
+			if (item.uri === picked.uri) continue;
+		} catch (error) {
+			problems.push(error);
+		}
+		desk.device.plainFiles.remove(picked.uri);
+	}
+	if (problems.length > 0) throw problems[0];
+}
+
+export function addPhotos(desk: Desk, uris: string[]): Promise<void> {
+	const picks = uris.map((uri) => ({ uri }));
+	return addAll(desk, picks, ({ uri }) => preparePhoto(desk.device, uri));
+}
+
+export function addDocuments(desk: Desk, picks: PickedFile[]): Promise<void> {
+	return addAll(desk, picks, (picked) => prepareDocument(desk.device, picked));
+}
+
+export function removeFromTray(desk: Desk, { uri }: TrayItem): void {
+	const others = itemsOn(desk).filter((item) => item.uri !== uri);
+	arrange(desk, others);
+	desk.device.plainFiles.remove(uri);
+}
+
+/** Whether it would go with its location and other metadata. */
+export function isPhotoAsDocument({ details }: TrayItem): boolean {
+	return details.type === "file" && /^image\/(?!svg)/.test(details.mime);
+}
+
+export async function turnIntoPhotos(desk: Desk): Promise<void> {
+	for (const { uri } of itemsOn(desk).filter(isPhotoAsDocument)) {
+		const photo = await preparePhoto(desk.device, uri);
+		const items = itemsOn(desk).map((item) => (item.uri === uri ? photo : item));
+		arrange(desk, items);
+		// The document may have been taken off the tray meanwhile.
+		const unused = items.includes(photo) ? uri : photo.uri;
+		if (photo.uri !== uri) desk.device.plainFiles.remove(unused);
+	}
+}
+
+/** Sends each as a message of its own. The caption and the quote go with the last. */
+export async function sendTray(
+	desk: Desk,
+	typed: string,
+	traits: ChosenTraits = {},
+): Promise<void> {
+	const { context, device, conversationId } = desk;
+	const text = typed.trim() && checkInput(messageText, typed);
+	context.typing.report(conversationId, false);
+	const items = itemsOn(desk);
+	for (const item of items) {
+		const details = item === items.at(-1) ? { ...item.details, ...traits, text } : item.details;
+		await sendFile(context, device.plainFiles, conversationId, { uri: item.uri, details });
+		removeFromTray(desk, item);
+	}
+}
+
+export function keepTake({ context, conversationId }: Desk, take: Take): void {
+	context.store.put(takes, conversationId, take);
+}
+
+export function discardTake({ context: { store }, device, conversationId }: Desk): void {
+	const take = store.get(takes, conversationId);
+	store.put(takes, conversationId, undefined);
+	if (take) device.plainFiles.remove(take.uri);
+}
+
+/** If this fails, the take is still there to try again. */
+export async function sendTake(desk: Desk, traits: ChosenTraits = {}): Promise<void> {
+	const { context, device, conversationId } = desk;
+	const take = context.store.get(takes, conversationId);
+	if (!take) return;
+	const details = { ...take.details, ...traits };
+	await sendFile(context, device.plainFiles, conversationId, { uri: take.uri, details });
+	discardTake(desk);
+}
