@@ -2,7 +2,6 @@ import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { mountApp } from "@/components/root";
-import { createAvatarPicker } from "@/device/avatar-picker";
 import { backgroundConnection } from "@/device/background-connection";
 import { biometrics } from "@/device/biometrics";
 import { telephony } from "@/device/calls/telephony";
@@ -10,7 +9,6 @@ import { webrtc } from "@/device/calls/webrtc";
 import { clipboard, haptics, launcher, sharing } from "@/device/interaction";
 import { mediaPorts } from "@/device/media";
 import { createNotifier } from "@/device/notifier";
-import { deletePhotoCopies } from "@/device/photo-copies";
 import { openPushGateway } from "@/device/push-gateway";
 import { screenGuard } from "@/device/screen-guard";
 import { secrets } from "@/device/secrets";
@@ -49,7 +47,6 @@ const device: Device = {
 	haptics,
 	launcher,
 	...mediaPorts,
-	avatarPicker: createAvatarPicker(deletePhotoCopies),
 };
 
 mountApp(device, views);

@@ -1,6 +1,5 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
 import sodium from "libsodium-wrappers-sumo";
-import { createAvatarPicker } from "@/device/avatar-picker";
 import { clipboard, launcher } from "@/device/interaction";
 import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
 import type { Device } from "@/src/ports/device";
@@ -39,8 +38,7 @@ export async function createBrowserDevice(): Promise<Device> {
 		log,
 		lifecycle,
 		clipboard,
-		avatarPicker: createAvatarPicker(() => {}),
-		...createBrowserMedia({ ...launcher, openSettings: permission.openSettings }),
+		...createBrowserMedia(name, { ...launcher, openSettings: permission.openSettings }),
 		secrets: createSecrets(name),
 		biometrics,
 		screenGuard,

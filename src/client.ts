@@ -4,6 +4,7 @@ import { createLink } from "./api/link";
 import { type Credentials, createRest } from "./api/rest";
 import { startCalls } from "./calls";
 import { scopedLogger } from "./logger";
+import { startFiles } from "./media";
 import { clockSkew, serverGeneration, sessionStatus } from "./stores/connection";
 import { trackSharedNames } from "./stores/namesakes";
 import { identityFrom, openStore, type ProfilePorts, requireSecrets } from "./stores/profile-data";
@@ -84,6 +85,7 @@ export async function createClient(
 			await requeueUndelivered(context, tx);
 			await republishRosters(context, tx);
 		}),
+		files: startFiles(context, ports, credentials),
 		typing: startTyping(context),
 		calls: startCalls(context, ports),
 		close() {

@@ -18,6 +18,17 @@ const FAILURES = {
 	no_relay:
 		"This server can't relay calls. To connect directly, turn off Always relay calls in Settings.",
 	microphone_unavailable: "The microphone couldn't be started. Another app may be using it.",
+	in_call: "Voice notes have to wait until the call ends.",
+	take_too_short: "Hold to record, release to send.",
+	take_empty: "Nothing was recorded. Another app may be using the microphone.",
+	unplayable: "This voice note can't be played on this phone.",
+	tray_full: "You can send up to 10 files at a time.",
+	file_unreadable: "That file couldn't be read. Pick it again.",
+	photo_unreadable: "That picture couldn't be read. You can still send it as a document.",
+	file_unfetched: "Download this file first.",
+	file_damaged: "This file is damaged. Ask for it to be sent again.",
+	file_expired: "This file is no longer available.",
+	disk_full: "There isn't enough space on this phone for this file.",
 	closed: "This account is no longer open.",
 } as const;
 
@@ -29,6 +40,7 @@ const RETRYABLE: ReadonlySet<ErrorCode> = new Set([
 	"bad_response",
 	"storage_failed",
 	"rate_limited",
+	"upload_incomplete",
 	"unknown_epoch",
 	"internal",
 ]);

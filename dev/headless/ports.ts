@@ -2,6 +2,7 @@ import { randomBytes, randomFillSync } from "node:crypto";
 import sodium from "libsodium-wrappers-sumo";
 import type { ClientPorts } from "@/src/ports/device";
 import type { KeyValueStorage } from "@/src/ports/storage";
+import { memoryFolders } from "./memory-files";
 import { memoryStorage, secretsIn } from "./memory-storage";
 import { noWebRtc } from "./no-webrtc";
 
@@ -22,6 +23,7 @@ export async function headlessPorts(
 			opened.set(name, storage);
 			return storage;
 		},
+		openSealedFiles: memoryFolders(),
 		secrets: secretsIn(newStorage("secrets")),
 		network: { onChange: () => () => undefined },
 		webrtc: noWebRtc,

@@ -1,4 +1,5 @@
 import type { Calls } from "../calls";
+import type { FileVault } from "../media/file-vault";
 import type { Connection } from "../sync/connection";
 import type { SyncContext } from "../sync/context";
 import type { Inbox } from "../sync/inbox";
@@ -9,6 +10,7 @@ export interface ActionContext extends SyncContext {
 	serverUrl: string;
 	connection: Connection;
 	inbox: Inbox;
+	files: FileVault;
 	typing: Typing;
 	calls: Calls;
 }

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { document, photo, voice } from "./attachments";
 import type { ContentType } from "./content-type";
 import { edit } from "./edit";
 import { reaction } from "./reaction";
@@ -8,7 +9,17 @@ import { text } from "./text";
 import { timer } from "./timer";
 
 /** Every kind of sealed content, under its `type`. A new one is a file beside these and a name here. */
-const CONTENT_TYPES = { text, edit, reaction, timer, roster, retract };
+const CONTENT_TYPES = {
+	text,
+	image: photo,
+	file: document,
+	voice,
+	edit,
+	reaction,
+	timer,
+	roster,
+	retract,
+};
 
 const CONTENT_VERSION = 1;
 

@@ -2,6 +2,7 @@ import { AppError } from "../errors";
 import type { Reader } from "../stores/engine/definitions";
 import type { Message, NoticeBody } from "../stores/messages";
 import { timerName } from "../text/timers";
+import { minutesAndSeconds } from "../text/times";
 import { groupChangeWording } from "./group-wording";
 
 const UNSHARED = {
@@ -38,6 +39,12 @@ export function wordingOf({ body }: Message, reader?: Reader): string {
 	switch (body.type) {
 		case "text":
 			return body.text;
+		case "image":
+			return body.text || "Photo";
+		case "file":
+			return body.text || body.name;
+		case "voice":
+			return `Voice note (${minutesAndSeconds(body.durationMs)})`;
 		case "retracted":
 			return "This message was deleted";
 		case "unreadable":

@@ -1,3 +1,4 @@
+import type { SealedFiles } from "./files";
 import type { AvatarPicker, Clipboard, Haptics, Launcher, Sharing } from "./interaction";
 import type { MediaPorts } from "./media";
 import type { BackgroundConnection, Notifier, PushGateway, WakeSource } from "./notifications";
@@ -15,6 +16,7 @@ export interface ClientPorts {
 	/** For ids only. Keys and nonces come from sodium. */
 	randomBytes(length: number): Uint8Array;
 	openStorage(name: string): KeyValueStorage;
+	openSealedFiles(folder: string): SealedFiles;
 	secrets: SecretStorage;
 	network: NetworkMonitor;
 	webrtc: WebRtc;

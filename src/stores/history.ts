@@ -9,6 +9,7 @@ import { type Message, type MessageRef, messageKey } from "./messages";
 import { pageAt, savePage, walkBack } from "./pages";
 import { findMessage, places } from "./places";
 import { refreshTimeline } from "./timeline";
+import { trackFile } from "./transfers";
 
 const PREVIEW_CHARACTERS = 120;
 
@@ -111,6 +112,7 @@ export async function addMessage(tx: Transaction, message: Message): Promise<voi
 /** `stored` is the message as `findMessage` gave it in this transaction. */
 export async function removeMessage(tx: Transaction, stored: Message): Promise<void> {
 	markKnown(tx, stored);
+	trackFile(tx, stored);
 	countUnread(tx, stored, -1);
 	await editPage(tx, stored, (messages) => messages.filter(({ id }) => id !== stored.id));
 }
@@ -123,6 +125,7 @@ export async function updateMessage(
 ): Promise<void> {
 	const stored = await findMessage(tx, ref);
 	if (!stored) return;
+	trackFile(tx, stored);
 	const updated = { ...stored, ...fields };
 	if (updated.stamp !== stored.stamp) {
 		await removeMessage(tx, stored);

@@ -1,10 +1,12 @@
 import type { CallKind } from "@alcove/protocol/calls";
 import type { ErrorCode } from "../errors";
+import type { FileBody } from "./attachments";
 import type { GroupChange } from "./groups";
 
 /** What someone wrote, or what stands in its place. A person's own words are always in `text`. */
 export type PostBody =
 	| { type: "text"; text: string }
+	| FileBody
 	| { type: "retracted" }
 	| { type: "unreadable" }
 	| { type: "unsupported" };

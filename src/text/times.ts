@@ -27,3 +27,9 @@ export function dayName(time: number, today: number): string {
 export function timeOrDay(time: number, today: number): string {
 	return differenceInCalendarDays(today, time) <= 0 ? clockTime(time) : dayName(time, today);
 }
+
+/** A length of time, as in "0:07". */
+export function minutesAndSeconds(milliseconds: number): string {
+	const seconds = Math.round(milliseconds / 1000);
+	return `${Math.floor(seconds / 60)}:${`${seconds % 60}`.padStart(2, "0")}`;
+}

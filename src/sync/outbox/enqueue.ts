@@ -6,6 +6,7 @@ import type { Message, MessageOrigin, MessageRef } from "../../stores/messages";
 import { joinQueue, parcels, queueOf } from "../../stores/outbox";
 import { walkBack } from "../../stores/pages";
 import { withTimer } from "../../stores/timers";
+import { uploadFirst } from "../../stores/transfers";
 import type { SyncContext } from "../context";
 
 export function pack(tx: Transaction, { id, conversationId }: MessageRef, content: Content): void {
@@ -19,8 +20,9 @@ export async function enqueue(
 	tx: Transaction,
 	conversationId: string,
 	content: Content,
+	id = newId(),
 ): Promise<MessageRef> {
-	const ref = { conversationId, id: newId() };
+	const ref = { conversationId, id };
 	const origin: MessageOrigin = {
 		...ref,
 		authorId: identity.id,
@@ -36,8 +38,9 @@ export async function enqueue(
 }
 
 /** Puts a message whose parcel is still there back at the end of the queue. */
-export function requeue(tx: Transaction, ref: MessageRef): Promise<void> {
-	return updateMessage(tx, ref, { stamp: joinQueue(tx, ref), unsent: { state: "queued" } });
+export async function requeue(tx: Transaction, ref: MessageRef): Promise<void> {
+	await updateMessage(tx, ref, { stamp: joinQueue(tx, ref), unsent: { state: "queued" } });
+	await uploadFirst(tx, ref);
 }
 
 /** Queues again all that a restored server may have lost. It answers what it still has as before. */
