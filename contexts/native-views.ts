@@ -8,9 +8,16 @@ export interface CallVideoProps {
 	isInset: boolean;
 }
 
+export interface QrScannerProps {
+	/** Called again and again while a code is in view. */
+	onScan: (text: string) => void;
+	onFailure: () => void;
+}
+
 /** The components with a native half, which an entry point hands in. Each fills its parent. */
 export interface NativeViews {
 	CallVideo: ComponentType<CallVideoProps>;
+	QrScanner: ComponentType<QrScannerProps>;
 }
 
 export const NativeViewsContext = createContext<NativeViews | null>(null);

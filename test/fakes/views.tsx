@@ -3,4 +3,5 @@ import type { NativeViews } from "@/contexts/native-views";
 
 export const fakeViews: NativeViews = {
 	CallVideo: () => <View testID="call-video" />,
+	QrScanner: (props) => <View testID="qr-scanner" {...props} />,
 };
