@@ -79,7 +79,7 @@ export class Member {
 	}
 
 	/** Finds someone by Secure ID, adds them and returns their chat's id. */
-	async add(other: Member): Promise<string> {
+	async add(other: { secureId: string }): Promise<string> {
 		return addAndMessage(this.client, await lookUp(this.client, other.secureId));
 	}
 

@@ -50,3 +50,8 @@ export async function send({ page }: Phone, text: string): Promise<void> {
 	await page.getByRole("button", { name: "Send", exact: true }).click();
 	await expect(composer).toHaveValue("");
 }
+
+/** Presses the buttons with exactly these names, one after another. */
+export async function tap({ page }: Phone, ...names: string[]): Promise<void> {
+	for (const name of names) await page.getByRole("button", { name, exact: true }).click();
+}
