@@ -17,6 +17,8 @@ export interface ProfileForm {
 	setName(name: string): void;
 	pickAvatar: Attempt<[]>;
 	removeAvatar(): void;
+	hasChanges: boolean;
+	discard(): void;
 	save: Attempt<[]>;
 }
 
@@ -34,6 +36,11 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 		client.store.set(profileDraft, { ...client.store.value(profileDraft), ...change });
 	}
 
+	function discard(): void {
+		setNameProblem(undefined);
+		client.store.set(profileDraft, {});
+	}
+
 	const pickAvatar = useAction(async () => {
 		const picked = await avatarPicker.pick();
 		if (picked) edit({ avatar: picked });
@@ -42,7 +49,7 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 		const problem = displayNameSchema.safeParse(displayName).error?.issues[0]?.message;
 		if (problem) return setNameProblem(problem);
 		await saveProfile(client, { displayName, avatar });
-		client.store.set(profileDraft, {});
+		discard();
 		onSaved?.();
 	});
 
@@ -56,6 +63,8 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
 		},
 		pickAvatar,
 		removeAvatar: () => edit({ avatar: null }),
+		hasChanges: Object.keys(draft).length > 0,
+		discard,
 		save,
 	};
 }

@@ -14,13 +14,21 @@ import { PinDots } from "./pin-dots";
 
 interface PinEntryProps {
 	title: string;
-	hint?: string;
+	hint: string;
 	/** Called with the sixth digit. If it rejects, its reason shows under the dots. */
 	onEntered: (pin: string) => unknown;
 	corner?: ReactNode;
+	/** Goes under the keys. */
+	children?: ReactNode;
 }
 
-export function PinEntry({ title, hint, onEntered, corner }: PinEntryProps): ReactElement {
+export function PinEntry({
+	title,
+	hint,
+	onEntered,
+	corner,
+	children,
+}: PinEntryProps): ReactElement {
 	const { lockedFor } = useObserved(useShell().lock.settings);
 	const [digits, setDigits] = useState("");
 	const [problem, setProblem] = useState<string>();
@@ -40,7 +48,7 @@ export function PinEntry({ title, hint, onEntered, corner }: PinEntryProps): Rea
 	}
 
 	return (
-		<>
+		<View style={styles.entry}>
 			<View style={styles.prompt}>
 				<Logo size={size.control} />
 				<Text role="heading" variant="title" centered>
@@ -68,11 +76,13 @@ export function PinEntry({ title, hint, onEntered, corner }: PinEntryProps): Rea
 				disabled={isLockedOut}
 				corner={corner}
 			/>
-		</>
+			{children}
+		</View>
 	);
 }
 
 const styles = StyleSheet.create({
+	entry: { flexGrow: 1, gap: space.sm },
 	prompt: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.sm },
 	message: { minHeight: size.target, maxWidth: 290 },
 });

@@ -23,7 +23,7 @@ export function Gate(): ReactElement {
 				<Unlock />
 			) : (
 				<ProfileGate>
-					{(profileId) => <Navigator profileId={profileId} keptRef={keptRef} />}
+					<Navigator keptRef={keptRef} />
 				</ProfileGate>
 			)}
 		</FeedbackProvider>

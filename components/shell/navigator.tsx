@@ -1,19 +1,23 @@
 import { Stack, usePathname, useRouter } from "expo-router";
 import { type ReactElement, type RefObject, useEffect } from "react";
+import { useProfile } from "@/contexts/profile";
 import { useShell } from "@/contexts/shell";
 import { type KeptScreens, useKeptScreens } from "@/hooks/useKeptScreens";
 import { useObserved } from "@/hooks/useObserved";
 import { useTheme } from "@/theme";
 
 interface NavigatorProps {
-	profileId: string;
 	keptRef: RefObject<KeptScreens | null>;
 }
 
 /** The routes of the profile in front. */
-export function Navigator({ profileId, keptRef }: NavigatorProps): ReactElement | null {
+export function Navigator({ keptRef }: NavigatorProps): ReactElement | null {
+	const { id: profileId } = useProfile();
+	const { notifications } = useShell();
 	const { colors } = useTheme();
-	if (!useKeptScreens(profileId, keptRef)) return null;
+	useEffect(() => notifications.askOnce(), [notifications]);
+
+	if (!useKeptScreens(keptRef)) return null;
 	return (
 		<>
 			<Stack

@@ -1,8 +1,10 @@
+import { type ServerDetails, serverUrlFrom } from "../text/server-address";
 import { clearTray } from "./notifications/tray";
 import type { ShellParts } from "./parts";
 import type { LocalProfile } from "./profile";
 import type { NewProfile } from "./profiles";
 import type { Preferences } from "./records";
+import { checkServer } from "./servers";
 
 /** The profile whose screens show. */
 export function frontOf(
@@ -22,8 +24,25 @@ export async function switchProfile(
 	await preferences.update({ frontProfileId: profileId });
 }
 
-export async function addProfile(shell: ShellParts, settings: NewProfile): Promise<void> {
-	await switchProfile(shell, await shell.profiles.add(settings));
+/** `next` is the route to open once the profile is set up. */
+export type ProfileExtras = Pick<NewProfile, "label" | "color"> & { next?: string };
+
+export async function addProfile(
+	shell: ShellParts,
+	{ next, ...profile }: NewProfile & ProfileExtras,
+): Promise<void> {
+	await switchProfile(shell, await shell.profiles.add(profile), next);
+}
+
+/** Adds a profile on a server that the user has named. */
+export async function joinServer(
+	shell: ShellParts,
+	{ address, joinCode }: ServerDetails,
+	extras?: ProfileExtras,
+): Promise<void> {
+	const serverUrl = serverUrlFrom(address, shell.device.allowsHttp);
+	await checkServer(serverUrl, joinCode);
+	await addProfile(shell, { serverUrl, joinCode, ...extras });
 }
 
 /** With no profile left, the phone is as after a fresh install. */

@@ -1,10 +1,12 @@
+import { nameUpTo } from "@alcove/protocol/text";
+import { z } from "zod";
 import { inspectProfile } from "../actions/enrolment";
 import { type Client, createClient } from "../client";
 import { hasCode } from "../errors";
 import { account } from "../stores/account";
 import type { ProfilePorts } from "../stores/profile-data";
 import type { Timing } from "../support/timing";
-import type { ProfileSettings } from "./records";
+import { PROFILE_COLORS, type ProfileSettings } from "./records";
 
 const STORE_TROUBLES = ["store_damaged", "store_too_new", "migration_failed"] as const;
 
@@ -32,4 +34,15 @@ export async function openProfile(ports: ProfilePorts, timing: Timing): Promise<
 /** What the user calls it. */
 export function labelOf({ id, settings, client }: LocalProfile): string {
 	return settings.label ?? client?.store.value(account).displayName ?? `Profile ${id}`;
+}
+
+/** A label as it is typed. Blank means none. */
+export const profileLabel = z
+	.string()
+	.transform((typed) => typed.trim() || null)
+	.pipe(nameUpTo(20).nullable());
+
+export function spareColor(profiles: LocalProfile[]): ProfileSettings["color"] {
+	const taken = profiles.map(({ settings }) => settings.color);
+	return PROFILE_COLORS.find((color) => !taken.includes(color)) ?? PROFILE_COLORS[0];
 }

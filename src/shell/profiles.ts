@@ -12,6 +12,7 @@ import { type LocalProfile, type Opening, openProfile } from "./profile";
 import { NEW_PROFILE, type ProfileSettings, profileRecord } from "./records";
 
 export const MAX_PROFILES = 5;
+export const PROFILE_LIMIT_NOTE = `Alcove holds up to ${MAX_PROFILES} profiles.`;
 
 // Profiles live in numbered slots, so there is no list of them that could be lost or go stale.
 interface Slot {
@@ -92,10 +93,7 @@ export function createProfiles(device: Device, timing: Timing): Profiles {
 		add: ({ joinCode, ...settings }) =>
 			inTurn(async () => {
 				const slot = slots.find(({ opening }) => !opening);
-				if (!slot) {
-					const message = `Alcove holds up to ${MAX_PROFILES} profiles.`;
-					throw new AppError("invalid_input", { message });
-				}
+				if (!slot) throw new AppError("invalid_input", { message: PROFILE_LIMIT_NOTE });
 				await slot.record.update({ ...NEW_PROFILE, ...settings });
 				await createAccount(portsOf(slot), joinCode).finally(() => open(slot));
 				return slot.id;

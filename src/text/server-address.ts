@@ -50,3 +50,11 @@ export function serverUrlFrom(typed: string, allowsHttp: boolean): string {
 export function hostOf(serverUrl: string): string {
 	return new URL(serverUrl).host;
 }
+
+export function isAddressOf(serverUrl: string | null, typed = ""): boolean {
+	try {
+		return serverUrlFrom(typed, true) === serverUrlFrom(serverUrl ?? "", true);
+	} catch {
+		return false;
+	}
+}

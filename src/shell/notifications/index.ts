@@ -8,6 +8,8 @@ import { startAnnouncer } from "./announcer";
 export interface Notifications {
 	permission: Observable<PermissionStatus>;
 	requestPermission(): Promise<void>;
+	/** Asks for the permission, unless the app has done so before. */
+	askOnce(): void;
 	/** Once the profiles are open: answers taps, and keeps the background connection as wanted. */
 	start(): void;
 }
@@ -29,6 +31,11 @@ export function createNotifications(shell: ShellParts): Notifications {
 		else if (lifecycle.phase() === "active") await backgroundConnection?.start();
 	});
 
+	async function requestPermission(): Promise<void> {
+		await notifier.requestPermission();
+		await preferences.update({ hasAskedToNotify: true });
+	}
+
 	function open(tapped: string): void {
 		const { profileId, href } = parsePlace(tapped);
 		if (profiles.find(profileId))
@@ -37,10 +44,10 @@ export function createNotifications(shell: ShellParts): Notifications {
 
 	return {
 		permission,
-		async requestPermission() {
-			await preferences.update({ hasAskedToNotify: true });
-			await notifier.requestPermission();
-			review();
+		requestPermission,
+		askOnce() {
+			if (!preferences.get().hasAskedToNotify)
+				tasks.detach("asking to notify", requestPermission());
 		},
 		start() {
 			tasks.onStop(notifier.onTap(open));

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { Logo } from "@/components/ui/logo";
 import { useAppPhase } from "@/hooks/useAppPhase";
 import { themedStyles } from "@/theme";
+import { Logo } from "./logo";
 
 /** What the app switcher shows in place of a chat. */
 export function SwitcherCover(): ReactElement | null {

@@ -1,0 +1,46 @@
+import { type ReactElement, useState } from "react";
+import { Icon } from "@/components/ui/icon";
+import { LinkRow, Row } from "@/components/ui/row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Sheet } from "@/components/ui/sheet";
+import { usePreference } from "@/hooks/usePreference";
+import { RouteRow } from "./route-row";
+
+const APPEARANCES = [
+	{ value: "system", label: "Automatic", icon: "contrast" },
+	{ value: "light", label: "Light", icon: "sunny" },
+	{ value: "dark", label: "Dark", icon: "moon" },
+] as const;
+
+export function AboutGroup(): ReactElement {
+	const appearance = usePreference("appearance");
+	const [isChoosing, setChoosing] = useState(false);
+	return (
+		<RowGroup label="App">
+			<LinkRow
+				icon="contrast"
+				label="Appearance"
+				value={APPEARANCES.find(({ value }) => value === appearance.value)?.label}
+				onPress={() => setChoosing(true)}
+			/>
+			<RouteRow icon="heart" label="Credits" href="/settings/credits" />
+			{isChoosing && (
+				<Sheet title="Appearance" onClose={() => setChoosing(false)}>
+					<RowGroup>
+						{APPEARANCES.map(({ value, ...row }) => (
+							<Row
+								key={value}
+								{...row}
+								trailing={value === appearance.value && <Icon name="checkmark" />}
+								onPress={() => {
+									appearance.onChange(value);
+									setChoosing(false);
+								}}
+							/>
+						))}
+					</RowGroup>
+				</Sheet>
+			)}
+		</RowGroup>
+	);
+}
