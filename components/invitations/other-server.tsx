@@ -18,7 +18,7 @@ export function OtherServer({ invitation }: { invitation: Invitation }): ReactEl
 				onPress={() =>
 					router.replace({
 						pathname: "/profiles/add",
-						params: { server: invitation.serverUrl, next: invitationPath(invitation) },
+						params: { at: invitation.serverUrl, next: invitationPath(invitation) },
 					})
 				}
 			/>
