@@ -5,8 +5,7 @@ import { CountBadge } from "@/components/ui/count-badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { useRows } from "@/hooks/useRows";
-import { chats } from "@/src/stores/chats";
+import { useUnreadTotal } from "@/hooks/useUnreadTotal";
 import { column, radius, space, themedStyles } from "@/theme";
 
 const TABS = [
@@ -17,7 +16,7 @@ const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
 	const styles = useStyles();
-	const unread = useRows(chats).reduce((sum, chat) => sum + chat.unread, 0);
+	const unread = useUnreadTotal();
 	return (
 		<View style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			<View role="tablist" style={styles.tabs}>

@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "@/theme";
+import { SwitcherCover } from "./switcher-cover";
 
 const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
 const RISE = { bottom: 160, center: 16 };
@@ -58,6 +59,8 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
 					<Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
 				</Animated.View>
 			</KeyboardAvoidingView>
+			{/* A modal is drawn above the root's cover. */}
+			<SwitcherCover />
 		</Modal>
 	);
 }
