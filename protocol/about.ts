@@ -10,5 +10,7 @@ export const aboutServer = {
 		product: z.literal("alcove"),
 		version: z.int(),
 		needsJoinCode: z.boolean(),
+		/** The server's clock, in milliseconds. */
+		now: z.number(),
 	}),
 } satisfies Endpoint;

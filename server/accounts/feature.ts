@@ -43,6 +43,7 @@ export const accounts: Feature = {
 			product: "alcove" as const,
 			version: WIRE_VERSION,
 			needsJoinCode: settings.joinCode !== undefined,
+			now: Date.now(),
 		})),
 
 		route(eraseAccount, async (services, { userId }) => {
