@@ -63,6 +63,6 @@ export function Chats(): ReactElement {
 
 const styles = StyleSheet.create({
 	area: { ...column, flex: 1 },
-	search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+	search: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.sm },
 	fab: { position: "absolute", end: space.lg, bottom: space.lg },
 });
