@@ -16,6 +16,7 @@ import {
 	openStore,
 	type ProfilePorts,
 	requireSecrets,
+	sealedFilesOf,
 	storageOf,
 } from "../stores/profile-data";
 import {
@@ -114,5 +115,6 @@ export async function deleteAccount(ports: ProfilePorts): Promise<void> {
 /** Close the profile's client first. The keys go first, which makes the rest unreadable at once. */
 export async function wipeProfile(ports: ProfilePorts): Promise<void> {
 	await eraseSecrets(ports.secrets, ports.profileId);
+	await sealedFilesOf(ports).clear();
 	await storageOf(ports).clear();
 }

@@ -53,6 +53,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 			throw error;
 		}
 		guardCapture(parts);
+		tasks.chore("clearing plain files", async () => device.plainFiles.clear())();
 		notifications.start();
 		startup.set("ready");
 	});

@@ -2,6 +2,7 @@ import { fromBase64 } from "../crypto/bytes";
 import { deriveIdentityKeys, type Identity } from "../crypto/identity";
 import { AppError } from "../errors";
 import type { ClientPorts } from "../ports/device";
+import type { SealedFiles } from "../ports/files";
 import type { KeyValueStorage } from "../ports/storage";
 import { Store } from "./engine/store";
 import { migrations } from "./migrations";
@@ -14,6 +15,10 @@ export interface ProfilePorts extends ClientPorts {
 
 export function storageOf(ports: ProfilePorts): KeyValueStorage {
 	return ports.openStorage(`alcove-${ports.profileId}`);
+}
+
+export function sealedFilesOf(ports: ProfilePorts): SealedFiles {
+	return ports.openSealedFiles(ports.profileId);
 }
 
 export async function requireSecrets(ports: ProfilePorts): Promise<AccountSecrets> {
