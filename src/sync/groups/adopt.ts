@@ -13,7 +13,7 @@ import {
 	type Roster,
 } from "../../stores/groups";
 import { addMessage } from "../../stores/history";
-import { followMembers } from "../../stores/member-ticks";
+import { followMembers, memberTicks } from "../../stores/member-ticks";
 import type { MessageOrigin } from "../../stores/messages";
 import { missedRosters } from "../../stores/missed-rosters";
 import { proposals, settleProposal } from "../../stores/proposals";
