@@ -37,6 +37,7 @@ export async function depart(
 	const staying = afterDeparture(group.seats, userId);
 	if (staying.length === 0) {
 		retireGroupAvatar(services, commit, group);
+		for (const feature of services.features) await feature.eraseGroup?.(services, commit, groupId);
 		return deleteGroup(db, groupId);
 	}
 	await saveSeats(db, groupId, staying);
