@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Touchable } from "@/components/ui/touchable";
 import { useSpokenActions } from "@/hooks/useSpokenActions";
+import { hasFile } from "@/src/stores/attachments";
 import type { DeliveryStatus } from "@/src/stores/chats";
 import { radius, size, space, themedStyles } from "@/theme";
 import type { BodyProps } from "./bodies/body-props";
@@ -33,6 +34,8 @@ export function Bubble({
 	return (
 		<Touchable
 			role="article"
+			// As one element it would hide a file's controls from a screen reader.
+			accessible={!hasFile(message)}
 			accessibilityHint={`From ${author}`}
 			{...spokenActions}
 			onPress={onPress}

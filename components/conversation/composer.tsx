@@ -2,6 +2,9 @@ import { MAX_TEXT_LENGTH, textLength } from "@alcove/protocol/text";
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 import { TimerBadge } from "@/components/disappearing/timer-badge";
+import { RecorderRow } from "@/components/media/recorder/recorder-row";
+import { AttachButton } from "@/components/media/tray/attach-button";
+import { Tray } from "@/components/media/tray/tray";
 import { IconButton } from "@/components/ui/icon-button";
 import { space } from "@/theme";
 import { ComposerInput } from "./composer-input";
@@ -21,10 +24,11 @@ interface ComposerProps {
 export function Composer({ conversationId, onSent, ref }: ComposerProps): ReactElement {
 	const inputRef = useRef<TextInput>(null);
 	const composition = useComposition(conversationId, onSent);
-	const { text, subject, type, submit } = composition;
+	const { text, subject, hasFiles, type, submit } = composition;
 	const isEditing = subject?.intent === "edit";
 	const length = textLength(text.trim());
-	const canSubmit = length > 0 && length <= MAX_TEXT_LENGTH;
+	const hasContent = length > 0 || hasFiles;
+	const canSubmit = hasContent && length <= MAX_TEXT_LENGTH;
 
 	// A frame later, because a menu that is closing still holds the focus.
 	const focus = (): void => void requestAnimationFrame(() => inputRef.current?.focus());
@@ -39,11 +43,28 @@ export function Composer({ conversationId, onSent, ref }: ComposerProps): ReactE
 		},
 	}));
 
+	const sendButton = (
+		<IconButton
+			label={isEditing ? "Save" : "Send"}
+			icon={isEditing ? "checkmark" : "arrow-up"}
+			variant="primary"
+			size="md"
+			disabled={!canSubmit}
+			loading={hasFiles && composition.isSubmitting}
+			onPress={submit}
+		/>
+	);
+
 	return (
 		<View style={styles.composer}>
 			{subject && <ComposerSubject {...subject} onCancel={composition.dropSubject} />}
 			<LengthNote length={length} />
-			<View style={styles.controls}>
+			{!isEditing && <Tray conversationId={conversationId} />}
+			<RecorderRow
+				{...composition.posting}
+				sendButton={hasContent || isEditing ? sendButton : null}
+			>
+				{!isEditing && <AttachButton conversationId={conversationId} />}
 				<ComposerInput
 					ref={inputRef}
 					value={text}
@@ -52,20 +73,11 @@ export function Composer({ conversationId, onSent, ref }: ComposerProps): ReactE
 				>
 					{!isEditing && <TimerBadge conversationId={conversationId} />}
 				</ComposerInput>
-				<IconButton
-					label={isEditing ? "Save" : "Send"}
-					icon={isEditing ? "checkmark" : "arrow-up"}
-					variant="primary"
-					size="md"
-					disabled={!canSubmit}
-					onPress={submit}
-				/>
-			</View>
+			</RecorderRow>
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
 	composer: { gap: space.sm },
-	controls: { flexDirection: "row", alignItems: "flex-end", gap: space.sm },
 });

@@ -2,7 +2,7 @@ import { createContext, use } from "react";
 import type { Message } from "@/src/stores/messages";
 
 export type MessageSheetName =
-	"menu" | "emoji" | "reactions" | "receipts" | "deleteForMe" | "deleteForEveryone";
+	"menu" | "photo" | "emoji" | "reactions" | "receipts" | "deleteForMe" | "deleteForEveryone";
 
 /** What a row can ask of the conversation around it. It changes rarely, so it redraws no bubble. */
 export interface MessageControls {

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { ReceiptsSheet } from "@/components/groups/receipts-sheet";
+import { PhotoViewer } from "@/components/media/viewer/photo-viewer";
 import { EmojiSheet } from "@/components/reactions/emoji-sheet";
 import { ReactionsSheet } from "@/components/reactions/reactions-sheet";
 import { Dialog } from "@/components/ui/dialog";
@@ -48,6 +49,8 @@ export function MessageSheet({
 	switch (name) {
 		case "menu":
 			return <MessageMenu message={message} onReact={onReact} onClose={onClose} />;
+		case "photo":
+			return <PhotoViewer message={message} onClose={onClose} />;
 		case "emoji":
 			return <EmojiSheet onPick={onReact} onClose={onClose} />;
 		case "reactions":

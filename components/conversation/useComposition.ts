@@ -1,12 +1,15 @@
 import { useState } from "react";
+import { useDesk } from "@/components/media/useDesk";
 import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
 import { useDraft } from "@/hooks/useDraft";
 import { useRow } from "@/hooks/useRow";
 import { draftReply } from "@/src/actions/drafts";
 import { editMessage, sendText } from "@/src/actions/messages";
+import { sendTray } from "@/src/actions/tray";
 import { replyDrafts } from "@/src/stores/drafts";
 import type { Message, MessageRef } from "@/src/stores/messages";
+import { trays } from "@/src/stores/tray";
 
 /** The message that the composer's text is about. */
 export interface Subject {
@@ -18,6 +21,9 @@ interface Composition {
 	text: string;
 	subject: Subject | undefined;
 	type(text: string): void;
+	/** Files wait on the tray, and the text is their caption. */
+	hasFiles: boolean;
+	isSubmitting: boolean;
 	submit(): void;
 	reply(message: Message): void;
 	edit(message: Message): void;
@@ -32,6 +38,8 @@ export function useComposition(conversationId: string, onPosted: () => void): Co
 	const [draft, setDraft] = useDraft(conversationId);
 	const [editing, setEditing] = useState<{ message: MessageRef; text: string }>();
 	const replyTo = useRow(replyDrafts, conversationId);
+	const desk = useDesk(conversationId);
+	const hasFiles = useRow(trays, conversationId) !== undefined && !editing;
 	const quote = useAction((id?: string) => draftReply(client, conversationId, id));
 
 	function onSent(): void {
@@ -44,7 +52,8 @@ export function useComposition(conversationId: string, onPosted: () => void): Co
 			await editMessage(client, editing.message, editing.text);
 			return setEditing(undefined);
 		}
-		await sendText(client, conversationId, draft, { replyTo });
+		if (hasFiles) await sendTray(desk, draft, { replyTo });
+		else await sendText(client, conversationId, draft, { replyTo });
 		// What was typed while the message was being stored stays.
 		setDraft((current) => (current.startsWith(draft) ? current.slice(draft.length) : current));
 		onSent();
@@ -63,6 +72,8 @@ export function useComposition(conversationId: string, onPosted: () => void): Co
 			setDraft(text);
 			client.typing.report(conversationId, text !== "");
 		},
+		hasFiles,
+		isSubmitting: submit.isBusy,
 		submit: submit.run,
 		reply({ id }) {
 			setEditing(undefined);

@@ -1,11 +1,13 @@
 import { AppError } from "../errors";
+import { hasFile } from "../stores/attachments";
 import { findMessage } from "../stores/history";
 import type { Message, MessageRef } from "../stores/messages";
+import { forwardAttachment } from "./attachments";
 import type { ActionContext } from "./context";
 import { sendText } from "./messages";
 
 export function canForward(_context: ActionContext, { body }: Message): boolean {
-	return body.type === "text";
+	return body.type === "text" || ("file" in body && body.presence === "here");
 }
 
 /** Sends a copy that names neither the author nor the chat that it came from. */
@@ -15,6 +17,7 @@ export async function forwardMessage(
 	conversationId: string,
 ): Promise<void> {
 	const message = await context.store.transact((tx) => findMessage(tx, ref));
+	if (hasFile(message)) return void (await forwardAttachment(context, message, conversationId));
 	if (message?.body.type !== "text")
 		throw new AppError("invalid_input", { message: "This message is no longer here to forward." });
 	await sendText(context, conversationId, message.body.text, { isForwarded: true });
