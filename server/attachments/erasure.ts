@@ -64,18 +64,30 @@ export async function release(services: Services, userId: string, id: string): P
 	await erase(services, unsent);
 }
 
+async function eraseWhere(
+	services: Services,
+	commit: Commit,
+	column: "owner_id" | "conversation_id",
+	id: string,
+): Promise<void> {
+	const condemned = await commit.transaction.db
+		.updateTable("attachments")
+		.set(CONDEMNED)
+		.where(column, "=", id)
+		.returningAll()
+		.execute();
+	commit.afterwards(() => erase(services, condemned));
+}
+
 export async function eraseAccount(
 	services: Services,
 	commit: Commit,
 	userId: string,
 ): Promise<void> {
-	const { db } = commit.transaction;
-	await stopAwaiting(db, userId);
-	const owned = await db
-		.updateTable("attachments")
-		.set(CONDEMNED)
-		.where("owner_id", "=", userId)
-		.returningAll()
-		.execute();
-	commit.afterwards(() => erase(services, owned));
+	await stopAwaiting(commit.transaction.db, userId);
+	await eraseWhere(services, commit, "owner_id", userId);
+}
+
+export function eraseGroup(services: Services, commit: Commit, groupId: string): Promise<void> {
+	return eraseWhere(services, commit, "conversation_id", groupId);
 }

@@ -9,14 +9,14 @@ import type { Transaction } from "../db/transaction";
 import { type Feature, route, type Verdict } from "../feature";
 import { Refusal } from "../refusal";
 import { readAttachment } from "./download";
-import { eraseAccount, eraseDue, release } from "./erasure";
+import { eraseAccount, eraseDue, eraseGroup, release } from "./erasure";
 import { attachmentFor, attachToMessage, condemnByMessage, lockFinishedUpload } from "./queries";
 import { startUpload, storeChunk } from "./upload";
 
 async function checkSend(
 	transaction: Transaction,
 	senderId: string,
-	{ id, attachmentId, retracts, envelopes }: SealedMessage,
+	{ id, conversationId, attachmentId, retracts, envelopes }: SealedMessage,
 ): Promise<Verdict> {
 	if (attachmentId && !(await transaction.lookUp(lockFinishedUpload, attachmentId, senderId))) {
 		return { refusal: new Refusal("upload_incomplete") };
@@ -26,7 +26,7 @@ async function checkSend(
 			if (retracts) transaction.defer(condemnByMessage, retracts);
 			if (!attachmentId) return;
 			const recipientIds = envelopes.map(({ recipientId }) => recipientId);
-			transaction.defer(attachToMessage, attachmentId, id, recipientIds.join());
+			transaction.defer(attachToMessage, attachmentId, id, conversationId, recipientIds.join());
 		},
 	};
 }
@@ -52,6 +52,7 @@ export const attachments: Feature = {
 	],
 	checkSend,
 	eraseAccount,
+	eraseGroup,
 	async sweep(services) {
 		await eraseDue(services);
 	},

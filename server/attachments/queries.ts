@@ -13,6 +13,7 @@ export interface AttachmentsTable {
 	missing_chunks: number[];
 	/** Null until it is sent. */
 	message_id: string | null;
+	conversation_id: string | null;
 	recipient_ids: Generated<string[]>;
 	/** The recipients who haven't released it. */
 	awaited_ids: Generated<string[]>;
@@ -55,18 +56,21 @@ export const lockFinishedUpload: Bulk<[id: string, ownerId: string], object> = {
 };
 
 /** The recipients are joined by commas, because `unnest` would flatten nested arrays. */
-export const attachToMessage: Bulk<[id: string, messageId: string, recipientIds: string]> = {
+export const attachToMessage: Bulk<
+	[id: string, messageId: string, conversationId: string, recipientIds: string]
+> = {
 	name: "attach_to_message",
 	text: `
 		with sent as (
-			select id, message_id, string_to_array(recipients, ',')::uuid[] as recipient_ids
-			from unnest($1::uuid[], $2::uuid[], $3::text[]) as given (id, message_id, recipients)
+			select id, message_id, conversation_id, string_to_array(recipients, ',')::uuid[] as recipient_ids
+			from unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[])
+				as given (id, message_id, conversation_id, recipients)
 		), marked as (
 			update messages set attachment_id = sent.id from sent where messages.id = sent.message_id
 		)
 		update attachments
 		set message_id = sent.message_id, recipient_ids = sent.recipient_ids,
-			awaited_ids = sent.recipient_ids,
+			awaited_ids = sent.recipient_ids, conversation_id = sent.conversation_id,
 			erase_at = case when sent.recipient_ids = '{}' then ${IN_A_DAY} else 'infinity' end
 		from sent where attachments.id = sent.id`,
 };

@@ -9,6 +9,7 @@ export const attachments = `
 		duration_ms integer,
 		missing_chunks integer[] not null,
 		message_id uuid,
+		conversation_id uuid,
 		recipient_ids uuid[] not null default '{}',
 		awaited_ids uuid[] not null default '{}',
 		created_at timestamptz not null default now(),
@@ -16,6 +17,7 @@ export const attachments = `
 	);
 	create index on attachments (owner_id);
 	create index on attachments (message_id);
+	create index on attachments (conversation_id);
 	create index on attachments (erase_at);
 	create index on attachments using gin (awaited_ids);
 `;
