@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 import { space } from "@/theme";
 import { Quote } from "./quote";
 import type { Subject } from "./useComposition";
@@ -13,12 +15,16 @@ export function ComposerSubject({
 	return (
 		<View style={styles.subject}>
 			<View style={styles.quote}>
-				<Quote
-					original={message}
-					surface="card"
-					title={intent === "edit" ? "Editing" : undefined}
-					lines={1}
-				/>
+				{intent === "reply" ? (
+					<Quote original={message} surface="card" lines={1} />
+				) : (
+					<View style={styles.editing}>
+						<Icon name="create" size="sm" color="accent" />
+						<Text variant="detailStrong" color="accent">
+							Editing message
+						</Text>
+					</View>
+				)}
 			</View>
 			<IconButton
 				label={`Cancel ${intent}`}
@@ -33,5 +39,6 @@ export function ComposerSubject({
 
 const styles = StyleSheet.create({
 	subject: { flexDirection: "row", alignItems: "center", gap: space.sm },
+	editing: { flexDirection: "row", alignItems: "center", gap: space.sm, paddingStart: space.lg },
 	quote: { flex: 1, minWidth: 0 },
 });

@@ -44,7 +44,9 @@ export function MessageMenu({ message, onReact, onClose }: MessageMenuProps): Re
 		return (
 			<Touchable key={label} onPress={onPress} pressedScale={0.95} style={styles.tile}>
 				<Icon name={icon} />
-				<Text variant="note">{label}</Text>
+				<Text variant="note" numberOfLines={1} adjustsFontSizeToFit>
+					{label}
+				</Text>
 			</Touchable>
 		);
 	}
@@ -93,14 +95,12 @@ export function MessageMenu({ message, onReact, onClose }: MessageMenuProps): Re
 const useStyles = themedStyles((colors) => ({
 	tiles: {
 		flexDirection: "row",
-		flexWrap: "wrap",
 		gap: space.xxs,
 		overflow: "hidden",
 		borderRadius: radius.card,
 	},
 	tile: {
-		flexGrow: 1,
-		minWidth: "23%",
+		flex: 1,
 		alignItems: "center",
 		gap: space.xs,
 		paddingHorizontal: space.xs,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { ReceiptsSheet } from "@/components/groups/receipts-sheet";
 import { PhotoViewer } from "@/components/media/viewer/photo-viewer";
 import { EmojiSheet } from "@/components/reactions/emoji-sheet";
@@ -44,6 +44,9 @@ export function MessageSheet({
 		onClose();
 		return react(client, subject, emoji);
 	});
+	useEffect(() => {
+		if (!message) onClose();
+	}, [message, onClose]);
 	if (!message) return null;
 
 	switch (name) {

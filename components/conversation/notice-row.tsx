@@ -5,6 +5,7 @@ import { GroupNotice } from "@/components/groups/group-notice";
 import type { IconName } from "@/components/ui/icon";
 import { failureWordingOf, wordingOf } from "@/src/content/wording";
 import type { Message, NoticeBody } from "@/src/stores/messages";
+import { timerName } from "@/src/text/timers";
 import { Notice } from "./notice";
 import { SendFailure } from "./send-failure";
 import { useAuthorName } from "./useAuthorName";
@@ -13,6 +14,12 @@ const ICONS: Partial<Record<NoticeBody["event"], IconName>> = {
 	key_changed: "shield",
 	timer_set: "timer",
 };
+
+function timerChange(author: string, seconds: number | null): string {
+	return seconds
+		? `${author} set disappearing messages to ${timerName(seconds)}`
+		: `${author} turned disappearing messages off`;
+}
 
 interface NoticeRowProps {
 	message: Message;
@@ -26,7 +33,7 @@ export function NoticeRow({ message, notice }: NoticeRowProps): ReactElement {
 		return <Notice icon="shield" text={`${wordingOf(message)} with ${author}`} />;
 	const failure = failureWordingOf(message);
 	const text =
-		notice.event === "timer_set" ? `${wordingOf(message)} by ${author}` : wordingOf(message);
+		notice.event === "timer_set" ? timerChange(author, notice.seconds) : wordingOf(message);
 	return (
 		<View style={styles.row}>
 			<Notice icon={ICONS[notice.event] ?? "information-circle"} text={text} />

@@ -16,13 +16,11 @@ const TINTS = {
 interface QuoteProps {
 	original: MessageRef;
 	surface: keyof typeof TINTS;
-	/** Takes the place of the author's name. */
-	title?: string;
 	lines: number;
 }
 
 /** Draws the original as it is now, so a quote follows its edits and goes when it does. */
-export function Quote({ original, surface, title, lines }: QuoteProps): ReactElement {
+export function Quote({ original, surface, lines }: QuoteProps): ReactElement {
 	const { colors } = useTheme();
 	const tints = TINTS[surface];
 	const message = useRow(shownMessages, messageKey(original));
@@ -37,7 +35,7 @@ export function Quote({ original, surface, title, lines }: QuoteProps): ReactEle
 			<View style={styles.words}>
 				{stands && (
 					<Text variant="caption" color={tints.mark} numberOfLines={1}>
-						{title ?? author}
+						{author}
 					</Text>
 				)}
 				<Text variant="detail" color={tints.words} numberOfLines={lines}>

@@ -42,7 +42,7 @@ function Dot({ delay }: { delay: number }): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-	line: { flexDirection: "row", alignItems: "flex-end" },
+	line: { flexDirection: "row", alignItems: "flex-end", paddingHorizontal: space.md },
 	bubble: {
 		flexDirection: "row",
 		alignSelf: "flex-start",

@@ -49,7 +49,7 @@ const useStyles = themedStyles((colors) => ({
 		alignItems: "center",
 		gap: space.xxs + 1,
 		minHeight: HEIGHT,
-		marginTop: -space.sm,
+		marginTop: -space.xs - space.xxs,
 		marginHorizontal: space.sm,
 		paddingHorizontal: space.sm - 1,
 		borderRadius: radius.pill,
