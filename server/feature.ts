@@ -45,6 +45,8 @@ export interface Feature {
 	 * their account. Their mailbox and every other member's is locked.
 	 */
 	leaveGroup?(services: Services, commit: Commit, groupId: string, userId: string): Promise<void>;
+	/** Runs in the commit in which a group's last member leaves. */
+	eraseGroup?(services: Services, commit: Commit, groupId: string): Promise<void>;
 	/** Runs in the commit that deletes an account, while the account's rows are still there. */
 	eraseAccount?(services: Services, commit: Commit, userId: string): Promise<void>;
 	/** Runs about once a minute, on one node at a time. Do a bounded amount, found by an index. */
