@@ -101,6 +101,7 @@ test("check 10: a blocked sender sees Cannot deliver, and nothing arrives", asyn
 test("a message that fails can be retried, copied and deleted", async ({
 	newPerson,
 	newMember,
+	server,
 }) => {
 	const [ava, ben] = await Promise.all([newPerson("Ava"), newMember("Ben")]);
 	const { page } = ava;
