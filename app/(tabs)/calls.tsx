@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { EmptyState } from "@/components/ui/empty-state";
+import { CallHistory } from "@/components/calls/call-history";
+import { ClearHistoryButton } from "@/components/calls/clear-history-button";
+import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { LargeHeader } from "@/components/ui/header";
-import { Screen } from "@/components/ui/screen";
+import { ScreenFrame } from "@/components/ui/screen";
 
 export default function CallsRoute(): ReactElement {
 	return (
-		<Screen inTabs header={<LargeHeader title="Calls" />}>
-			<EmptyState
-				icon="call"
-				title="No calls yet"
-				message="This version of Alcove can’t make calls. Send a message from Chats instead."
-			/>
-		</Screen>
+		<ScreenFrame>
+			<LargeHeader title="Calls" actions={<ClearHistoryButton />} />
+			<ConnectionBanner />
+			<CallHistory />
+		</ScreenFrame>
 	);
 }

@@ -2,7 +2,7 @@ import { type Admission, type CallKind, callAccept, callInvite } from "@alcove/p
 import { openDirectConversation } from "@alcove/protocol/conversations";
 import { updateCall } from "../calls/context";
 import { AppError } from "../errors";
-import { clearCallLog, showMoreCalls, unseenMissedIds } from "../stores/call-log";
+import { eraseCalls, showMoreCalls, unseenMissedIds } from "../stores/call-log";
 import {
 	alwaysRelay,
 	type CurrentCall,
@@ -102,5 +102,5 @@ export function markCallsSeen({ store }: ActionContext): Promise<void> {
 }
 
 export function clearCallHistory({ store }: ActionContext): Promise<void> {
-	return store.transact(clearCallLog);
+	return store.transact(eraseCalls);
 }

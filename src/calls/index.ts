@@ -25,6 +25,8 @@ const SHOW_REASON_MS = 8000;
 export interface CallGate {
 	mayRing(): boolean;
 	mayCall(): boolean;
+	/** Resolves once nothing else is using the microphone. */
+	makeWay(): Promise<unknown>;
 }
 
 export interface Calls {
@@ -43,7 +45,7 @@ export function startCalls(syncContext: SyncContext, { webrtc, network }: CallPo
 	const board = startBoard(syncContext);
 	const context: CallContext = { ...syncContext, webrtc, network, board, videos: new Map() };
 	const declinedIds = new Set<string>();
-	let gate: CallGate = { mayRing: () => true, mayCall: () => true };
+	let gate: CallGate = { mayRing: () => true, mayCall: () => true, async makeWay() {} };
 	let session: Tasks | undefined;
 	let hasFailed = false;
 	let cancelHiding: Unsubscribe | undefined;
@@ -114,6 +116,7 @@ export function startCalls(syncContext: SyncContext, { webrtc, network }: CallPo
 		}
 
 		try {
+			await gate.makeWay();
 			await runSession({ ...context, tasks: own }, enterChecked, end);
 		} catch (error) {
 			if (own.isStopped) return;

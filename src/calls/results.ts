@@ -1,5 +1,6 @@
 import type { CallResult } from "@alcove/protocol/calls";
 import { logCall } from "../stores/call-log";
+import { resurface } from "../stores/chat-marks";
 import { chats } from "../stores/chats";
 import type { Transaction } from "../stores/engine/transaction";
 import type { SyncContext } from "../sync/context";
@@ -17,6 +18,7 @@ export async function applyCallResult(
 	if (!tx.get(chats, conversationId)) return;
 	await logCall(tx, call);
 	if (outcome !== "missed") return;
+	resurface(tx, conversationId, context.clock.serverNow());
 	const place = { conversationId, authorId: startedBy };
 	await addNotice(context, tx, place, { type: "notice", event: "missed_call", kind });
 }

@@ -1,4 +1,5 @@
 import type { CallResult } from "@alcove/protocol/calls";
+import { inChunks } from "../support/lists";
 import { liveValue, savedValue, shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 
@@ -66,9 +67,19 @@ export async function logCall(tx: Transaction, call: LoggedCall): Promise<void> 
 	if (shown) await showNewest(tx, shown.length + 1);
 }
 
-export function clearCallLog(tx: Transaction): void {
-	for (const pageId of pageIdsFor(tx, Number.POSITIVE_INFINITY)) tx.write(pages, pageId, undefined);
-	tx.set(loggedCallCount, 0);
-	tx.set(unseenMissedIds, []);
-	tx.set(shownCalls, []);
+/** Erases one chat's calls, or with none named, all of them. */
+export async function eraseCalls(tx: Transaction, conversationId?: string): Promise<void> {
+	const pageIds = pageIdsFor(tx, Number.POSITIVE_INFINITY).reverse();
+	const all = conversationId ? await tx.readMany(pages, pageIds) : [];
+	const kept = all.flatMap((page = []) =>
+		page.filter((call) => call.conversationId !== conversationId),
+	);
+	if (kept.length === tx.value(loggedCallCount)) return;
+
+	const keptPages = inChunks(kept, CALLS_PER_PAGE);
+	for (const [index, pageId] of pageIds.entries()) tx.write(pages, pageId, keptPages[index]);
+	const isKept = (id: string): boolean => kept.some(({ callId }) => callId === id);
+	tx.set(unseenMissedIds, tx.value(unseenMissedIds).filter(isKept));
+	tx.set(loggedCallCount, kept.length);
+	await showNewest(tx, CALLS_PER_PAGE);
 }

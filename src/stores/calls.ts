@@ -37,6 +37,8 @@ export interface CurrentCall {
 export const currentCall = liveValue<CurrentCall | null>("currentCall", null);
 
 export interface EndedCall {
+	/** Set when it was answering this call that failed. It may still be ringing. */
+	callId?: string;
 	conversationId: string;
 	/** Null for a call that simply finished. */
 	reason: { title: string; advice?: string } | null;
