@@ -6,6 +6,8 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useUnreadTotal } from "@/hooks/useUnreadTotal";
+import { useValue } from "@/hooks/useValue";
+import { unseenMissedIds } from "@/src/stores/call-log";
 import { column, radius, space, themedStyles } from "@/theme";
 
 const TABS = [
@@ -17,26 +19,28 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
 	const styles = useStyles();
 	const unread = useUnreadTotal();
+	const counts = { index: unread, calls: useValue(unseenMissedIds).length, settings: 0 };
 	return (
 		<View style={[styles.bar, { paddingBottom: insets.bottom }]}>
 			<View role="tablist" style={styles.tabs}>
 				{TABS.map(({ route, label, icon }) => {
 					const isSelected = state.routes[state.index]?.name === route;
-					const count = route === "index" ? unread : 0;
+					const count = counts[route];
+					const counted = route === "calls" ? "missed" : "unread";
 					return (
 						<Touchable
 							key={route}
 							role="tab"
 							aria-label={label}
 							aria-selected={isSelected}
-							accessibilityHint={count > 0 ? `${count} unread` : undefined}
+							accessibilityHint={count > 0 ? `${count} ${counted}` : undefined}
 							pressedScale={0.94}
 							onPress={() => navigation.navigate(route)}
 							style={styles.tab}
 						>
 							<View style={[styles.pill, isSelected && styles.selected]}>
 								<Icon name={icon} color={isSelected ? "text" : "muted"} />
-								<CountBadge count={count} label="unread" style={styles.badge} />
+								<CountBadge count={count} label={counted} style={styles.badge} />
 							</View>
 							<Text
 								variant="caption"
