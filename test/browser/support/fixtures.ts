@@ -12,6 +12,8 @@ interface PhoneOptions extends BrowserContextOptions {
 	camera?: "granted" | "denied";
 	/** Another phone's, so that both know the server by one address, as an invitation needs. */
 	cable?: Cable;
+	/** Servers beside the usual one that the phone may contact. */
+	otherServerUrls?: string[];
 	/** Lets the test move the phone's time with `page.clock`. */
 	hasFakeClock?: boolean;
 }
@@ -55,12 +57,14 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 				camera = "granted",
 				hasFakeClock,
 				cable: sharedCable,
+				otherServerUrls = [],
 				...contextOptions
 			} = options;
 			const context = await browser.newContext({ baseURL: previewUrl, ...contextOptions });
 			const cable = sharedCable ?? (await layCable(server.url));
 			opened.push(context, ...(sharedCable ? [] : [cable]));
-			watchForProblems(context, { previewUrl, serverUrl: cable.url }, problems);
+			const serverUrls = [cable.url, ...otherServerUrls];
+			watchForProblems(context, { previewUrl, serverUrls }, problems);
 			if (hasFakeClock) await context.clock.install();
 
 			const phone = await createPhone(context, cable);

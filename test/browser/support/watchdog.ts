@@ -3,11 +3,11 @@ import type { BrowserContext } from "@playwright/test";
 /** Adds to `problems` each uncaught error, console error, and request to a third party. */
 export function watchForProblems(
 	context: BrowserContext,
-	{ previewUrl, serverUrl }: { previewUrl: string; serverUrl: string },
+	{ previewUrl, serverUrls }: { previewUrl: string; serverUrls: string[] },
 	problems: string[],
 ): void {
-	const serverHost = new URL(serverUrl).host;
-	const ownHosts = [new URL(previewUrl).host, serverHost];
+	const serverHosts = serverUrls.map((url) => new URL(url).host);
+	const ownHosts = [new URL(previewUrl).host, ...serverHosts];
 
 	function checkAddress(address: string): void {
 		const { host } = new URL(address);
@@ -22,7 +22,7 @@ export function watchForProblems(
 		// Chromium itself logs each refusal and lost connection, which the app expects and handles.
 		const isNetworkLog =
 			message.args().length === 0 &&
-			`${message.location().url} ${message.text()}`.includes(serverHost);
+			serverHosts.some((host) => `${message.location().url} ${message.text()}`.includes(host));
 		if (!isNetworkLog) problems.push(`Console error: ${message.text()}`);
 	});
 }
