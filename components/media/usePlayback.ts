@@ -2,7 +2,8 @@ import { useEffect, useRef, useState } from "react";
 import { useDevice } from "@/contexts/device";
 import { useAction } from "@/hooks/useAction";
 import { useValue } from "@/hooks/useValue";
-import { type Playback, play, playbackRate, type Sound } from "@/src/media/playback";
+import type { PlainCopy } from "@/src/media/plain-file";
+import { type Playback, play, playbackRate } from "@/src/media/playback";
 
 interface PlaybackControls {
 	isPlaying: boolean;
@@ -13,7 +14,7 @@ interface PlaybackControls {
 }
 
 /** Plays a voice note for as long as its component is there. */
-export function usePlayback(sound: Sound): PlaybackControls {
+export function usePlayback(sound: PlainCopy): PlaybackControls {
 	const device = useDevice();
 	const rate = useValue(playbackRate);
 	const [positionMs, setPositionMs] = useState(0);

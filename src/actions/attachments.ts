@@ -2,12 +2,13 @@ import { chunkIndexes, MAX_FILE_BYTES } from "@alcove/protocol/attachments";
 import type { ChosenTraits } from "../content/traits";
 import { joinBytes, toBase64 } from "../crypto/bytes";
 import { contentSpan, sealedSize } from "../crypto/file";
-import { AppError } from "../errors";
+import { AppError, hasCode } from "../errors";
 import { setPresence } from "../media/download";
 import type { FileContent } from "../media/file-vault";
 import { handOver } from "../media/hand-over";
+import type { PlainCopy } from "../media/plain-file";
 import { withPlainFile, writePlainCopy } from "../media/plain-file";
-import { playbackRate, type Sound } from "../media/playback";
+import { playbackRate } from "../media/playback";
 import type { FileLabel, PlainFiles } from "../ports/files";
 import type { HandOver } from "../ports/media";
 import { type FileDetails, type FileMessage, hasFile } from "../stores/attachments";
@@ -101,9 +102,20 @@ export function stopFetching({ store }: ActionContext, ref: MessageRef): Promise
 	});
 }
 
-async function* unseal({ files }: ActionContext, message: FileMessage): AsyncIterable<Uint8Array> {
+async function* unseal(
+	{ files, store }: ActionContext,
+	message: FileMessage,
+): AsyncIterable<Uint8Array> {
 	const { size, chunk } = files.open(message, message.body.file);
-	for (const index of chunkIndexes(sealedSize(size))) yield await chunk(index);
+	try {
+		for (const index of chunkIndexes(sealedSize(size))) yield await chunk(index);
+	} catch (error) {
+		if (hasCode(error, "file_damaged")) {
+			await files.remove(message);
+			await store.transact((tx) => setPresence(tx, message, "file_damaged"));
+		}
+		throw error;
+	}
 }
 
 function labelOf({ body }: FileMessage): FileLabel {
@@ -127,14 +139,14 @@ export async function photoUriOf(context: ActionContext, message: FileMessage): 
 	return `data:${message.body.mime};base64,${toBase64(context.sodium, joinBytes(...chunks))}`;
 }
 
-export function soundOf(
+export function plainCopyOf(
 	context: ActionContext,
 	plainFiles: PlainFiles,
 	message: FileMessage,
-): Sound {
-	return async (play) => {
+): PlainCopy {
+	return async (use) => {
 		const uri = await writePlainCopy(plainFiles, labelOf(message), unseal(context, message));
-		await play(uri).finally(() => plainFiles.remove(uri));
+		await use(uri).finally(() => plainFiles.remove(uri));
 	};
 }
 

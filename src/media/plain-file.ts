@@ -1,6 +1,9 @@
 import { AppError } from "../errors";
 import type { Chunks, FileLabel, OpenFile, PlainFiles } from "../ports/files";
 
+/** Runs `use` with a plain file that needs to last no longer than that. */
+export type PlainCopy = (use: (uri: string) => Promise<void>) => Promise<void>;
+
 export async function withPlainFile<Result>(
 	plainFiles: PlainFiles,
 	uri: string,

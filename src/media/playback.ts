@@ -1,11 +1,9 @@
 import { AppError } from "../errors";
 import type { MediaPorts, Player, PlayerStatus } from "../ports/media";
 import { liveValue } from "../stores/engine/definitions";
+import type { PlainCopy } from "./plain-file";
 
 export const playbackRate = liveValue("playbackRate", 1);
-
-/** Runs `play` with a plain audio file, which needs to last no longer than that. */
-export type Sound = (play: (uri: string) => Promise<void>) => Promise<void>;
 
 interface Cue {
 	positionMs: number;
@@ -23,7 +21,7 @@ export interface Playback {
 /** Plays once. A pause is a stop, so that no plain file waits for someone to come back to it. */
 export function play(
 	{ audioFocus, openPlayer }: MediaPorts,
-	sound: Sound,
+	sound: PlainCopy,
 	from: Cue,
 	onPosition: (positionMs: number) => void,
 ): Playback {

@@ -1,7 +1,7 @@
 import { openUpload } from "@alcove/protocol/attachments";
 import { sealedSize } from "../crypto/file";
 import { AppError, hasCode } from "../errors";
-import { queue } from "../stores/outbox";
+import { parcels, queue } from "../stores/outbox";
 import { giveUp } from "../sync/outbox/outcomes";
 import type { Direction } from "./context";
 import { moveChunks } from "./move-chunks";
@@ -22,8 +22,10 @@ export const upload: Direction = {
 			throw hasCode(error, "not_found") ? new AppError("upload_incomplete") : error;
 		});
 	},
-	// Under the stamp that it already has, so that its bubble stays where it is.
 	async succeed(tx, { id, conversationId, stamp }) {
+		// An earlier try may have been acknowledged meanwhile.
+		if (!(await tx.read(parcels, id))) return;
+		// Under the stamp that it already has, so that its bubble stays where it is.
 		tx.put(queue, id, { id, conversationId, stamp });
 	},
 	giveUp,

@@ -23,6 +23,7 @@ export function FileBody({ message, ...rest }: BodyProps): ReactElement | null {
 function Contents(bubble: FileBodyProps): ReactElement {
 	const { body } = bubble.message;
 	const { control, problem } = useTransfer(bubble.message);
+	const warning = bubble.isOwn ? "onInk" : "danger";
 	const width = Math.min(WIDEST, useWindowDimensions().width * SHARE_OF_SCREEN);
 	return (
 		<View style={[styles.contents, { width }]}>
@@ -31,8 +32,8 @@ function Contents(bubble: FileBodyProps): ReactElement {
 			{body.type === "voice" && <VoiceCard {...bubble} note={body} transfer={control} />}
 			{problem ? (
 				<View style={styles.problem}>
-					<Icon name="alert-circle" size="sm" color="danger" />
-					<Text variant="note" color="danger" style={styles.words}>
+					<Icon name="alert-circle" size="sm" color={warning} />
+					<Text variant="note" color={warning} style={styles.words}>
 						{problem}
 					</Text>
 				</View>

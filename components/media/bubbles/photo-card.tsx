@@ -24,7 +24,11 @@ export function PhotoCard({ photo, transfer, ...bubble }: PhotoCardProps): React
 		<View
 			style={[styles.frame, { aspectRatio: clamp(photo.width / photo.height, TALLEST, WIDEST) }]}
 		>
-			<Picture source={`data:image/jpeg;base64,${photo.thumbnail}`} alt="" blurRadius={2} />
+			<Picture
+				source={`data:image/jpeg;base64,${photo.thumbnail}`}
+				accessibilityLabel=""
+				blurRadius={2}
+			/>
 			{uri && (
 				<BubblePart
 					{...bubble}
@@ -33,7 +37,7 @@ export function PhotoCard({ photo, transfer, ...bubble }: PhotoCardProps): React
 					onPress={() => controls.open("photo", bubble.message)}
 					style={StyleSheet.absoluteFill}
 				>
-					<Picture source={uri} alt="Photo" />
+					<Picture source={uri} accessibilityLabel="Photo" />
 				</BubblePart>
 			)}
 			{transfer && <RoundControl {...bubble} control={transfer} />}

@@ -4,7 +4,7 @@ import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/client";
 import { useDevice } from "@/contexts/device";
 import { useValue } from "@/hooks/useValue";
-import { changePlaybackRate, soundOf } from "@/src/actions/attachments";
+import { changePlaybackRate, plainCopyOf } from "@/src/actions/attachments";
 import { playbackRate } from "@/src/media/playback";
 import type { VoiceDetails } from "@/src/stores/attachments";
 import { minutesAndSeconds } from "@/src/text/times";
@@ -23,7 +23,7 @@ export function VoiceCard({ note, transfer, ...bubble }: VoiceCardProps): ReactE
 	const { message, isOwn } = bubble;
 	const client = useClient();
 	const rate = useValue(playbackRate);
-	const sound = soundOf(client, useDevice().plainFiles, message);
+	const sound = plainCopyOf(client, useDevice().plainFiles, message);
 	const { isPlaying, positionMs, start, pause, seek } = usePlayback(sound);
 	const isAwaited = useRef(false);
 	const { presence } = message.body;
@@ -47,7 +47,7 @@ export function VoiceCard({ note, transfer, ...bubble }: VoiceCardProps): ReactE
 	}
 
 	return (
-		<View>
+		<>
 			<View style={styles.line}>
 				<RoundControl {...bubble} control={controlOf()} />
 				<SeekBar note={note} positionMs={positionMs} color={color} onSeek={seek} />
@@ -65,7 +65,7 @@ export function VoiceCard({ note, transfer, ...bubble }: VoiceCardProps): ReactE
 			<Text variant="caption" color={isOwn ? "mutedOnInk" : "muted"} style={styles.time}>
 				{minutesAndSeconds(positionMs || note.durationMs)}
 			</Text>
-		</View>
+		</>
 	);
 }
 

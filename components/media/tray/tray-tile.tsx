@@ -21,7 +21,7 @@ export function TrayTile({ item, onRemove }: TrayTileProps): ReactElement {
 	return (
 		<View style={styles.tile}>
 			{details.type === "image" ? (
-				<Picture source={item.uri} alt="Photo to send" />
+				<Picture source={item.uri} accessibilityLabel="Photo to send" />
 			) : (
 				<View style={styles.document}>
 					<Icon name="document-text" />

@@ -54,7 +54,7 @@ function Contents({ message, photo, onClose }: ContentsProps): ReactElement {
 		<>
 			<Header title={useAuthorName(message.authorId)} onBack={onClose} />
 			<Zoom aspectRatio={photo.width / photo.height}>
-				{uri && <Picture source={uri} alt="Photo" />}
+				{uri && <Picture source={uri} accessibilityLabel="Photo" />}
 			</Zoom>
 			<View style={styles.footer}>
 				{photo.text ? (

@@ -3,6 +3,7 @@ import type { PermissionKind, Permissions } from "@/src/ports/media";
 import { tabSetting } from "../../tab-setting";
 import { systemPrompt } from "../system-prompt";
 
+const KINDS: PermissionKind[] = ["microphone", "camera", "gallery"];
 const ALLOW = "Allow";
 
 /**
@@ -13,13 +14,12 @@ export function createPermissions(launcher: Launcher): {
 	permissions: Permissions;
 	launcher: Launcher;
 } {
-	const allowedSince = new Set<PermissionKind>();
+	const denied = new Set(KINDS.filter((kind) => tabSetting(kind) === "denied"));
 	let lastRefused: PermissionKind | undefined;
 
 	async function request(kind: PermissionKind): Promise<boolean> {
-		const isGranted = allowedSince.has(kind) || tabSetting(kind) !== "denied";
-		if (!isGranted) lastRefused = kind;
-		return isGranted;
+		if (denied.has(kind)) lastRefused = kind;
+		return !denied.has(kind);
 	}
 
 	async function openSettings(): Promise<void> {
@@ -28,7 +28,7 @@ export function createPermissions(launcher: Launcher): {
 		lastRefused = undefined;
 		const question = `Allow Alcove to use the ${kind}?`;
 		const choice = await systemPrompt("Phone settings", question, ["Don't allow", ALLOW]);
-		if (choice === ALLOW) allowedSince.add(kind);
+		if (choice === ALLOW) denied.delete(kind);
 	}
 
 	return { permissions: { request }, launcher: { ...launcher, openSettings } };

@@ -1,0 +1,122 @@
+import { randomBytes } from "node:crypto";
+import { deleteChat } from "@/src/actions/chat-list";
+import { setBlocked } from "@/src/actions/contacts";
+import { setTimer } from "@/src/actions/disappearing";
+import { deleteAccount, wipeProfile } from "@/src/actions/enrolment";
+import { deleteForEveryone, deleteForMe } from "@/src/actions/messages";
+import { eventually } from "@/test/harness/eventually";
+import { expectTexts, expectTicks } from "@/test/harness/world";
+import { gate, MEGABYTE, setUpMediaWorld } from "./support";
+
+const { join, contacts, rowOf, blobsOf } = setUpMediaWorld();
+
+const expectNoFiles = ({ sealedFiles }: { sealedFiles: Map<string, unknown> }) =>
+	eventually(() => expect(sealedFiles.size).toBe(0));
+
+async function delivered() {
+	const people = await contacts();
+	const message = await people.ava.sendDocument(people.chat, randomBytes(3000));
+	await people.ben.opened(message);
+	await expectTicks(people.ava, people.chat, ["delivered"]);
+	return { ...people, message };
+}
+
+test("delete for me, delete chat and wiping a profile each take the file off that phone only", async () => {
+	const first = await delivered();
+	await deleteForMe(first.ben.client, first.message);
+	await expectNoFiles(first.ben);
+	expect(first.ava.sealedFiles.size).toBe(1);
+	await deleteChat(first.ava.client, first.chat);
+	await expectNoFiles(first.ava);
+
+	const { ben } = await delivered();
+	await ben.client.close();
+	await wipeProfile(ben.phone.ports);
+	expect(ben.sealedFiles.size).toBe(0);
+});
+
+test("delete for everyone takes it off both phones and the server", async () => {
+	const { ava, ben, message } = await delivered();
+	const row = await rowOf(message);
+	expect(await blobsOf(row)).toHaveLength(1);
+	await deleteForEveryone(ava.client, await ava.message(message));
+	await Promise.all([ava, ben].map(expectNoFiles));
+	await eventually(async () => expect(await rowOf(message)).toBeUndefined());
+	expect(await blobsOf(row)).toEqual([]);
+	for (const { phone } of [ava, ben])
+		expect(phone.disk.unsealedText()).not.toContain(message.body.file.key);
+});
+
+test("a disappearing message takes its file along", async () => {
+	const { ava, ben, chat } = await contacts();
+	await setTimer(ava.client, chat, 1);
+	const message = await ava.sendDocument(chat, randomBytes(3000));
+	await eventually(async () =>
+		expect(await rowOf(message)).toMatchObject({ recipient_ids: [ben.id], awaited_ids: [] }),
+	);
+	await Promise.all([ava, ben].map(expectNoFiles));
+});
+
+test("a cancelled upload leaves nothing on the phone or the server", async () => {
+	const { ava, ben, chat } = await contacts();
+	const { trap, open } = gate(1);
+	ava.traps.upload = trap;
+	const message = await ava.sendDocument(chat, randomBytes(2 * MEGABYTE));
+	await eventually(async () => expect((await rowOf(message))?.missing_chunks).toEqual([1]));
+	const row = await rowOf(message);
+	await deleteForMe(ava.client, message);
+	open();
+
+	await expectNoFiles(ava);
+	await eventually(async () => expect(await blobsOf(row)).toEqual([]));
+	await ava.say(chat, "Never mind");
+	await expectTexts(ben, chat, ["Never mind"]);
+});
+
+test("a chunk that lands after its message was deleted goes too", async () => {
+	const { ava, ben, chat } = await contacts();
+	const { trap, open, reaches } = gate(1);
+	ben.traps.write = trap;
+	const message = await ava.sendDocument(chat, randomBytes(2 * MEGABYTE));
+	await Promise.all([0, 1].map(reaches));
+	await deleteForMe(ben.client, message);
+	open();
+	await expectNoFiles(ben);
+});
+
+test("chunks that were being sealed when the app stopped are gone after the next start", async () => {
+	const { ava, chat } = await contacts();
+	const { trap, reaches } = gate(1);
+	ava.traps.write = trap;
+	void ava.sendDocument(chat, randomBytes(2 * MEGABYTE));
+	await reaches(1);
+	expect(ava.sealedFiles.size).toBe(1);
+	await ava.restart();
+	await expectNoFiles(ava);
+});
+
+test("deleting a stranger's file unfetched lets the server drop it", async () => {
+	const [ava, ben] = await Promise.all([join("Ava"), join("Ben")]);
+	const message = await ava.sendDocument(await ava.add(ben), randomBytes(3000));
+	await deleteForMe(ben.client, await ben.fileIs(message, "unfetched"));
+	await eventually(async () => expect((await rowOf(message))?.awaited_ids).toEqual([]));
+});
+
+test("a file for someone who blocks its sender doesn't stay on the server", async () => {
+	const { ava, ben, chat } = await contacts();
+	await setBlocked(ben.client, ava.id, true);
+	const message = await ava.sendDocument(chat, randomBytes(3000));
+	await expectTicks(ava, chat, ["refused"]);
+	await eventually(async () => expect(await rowOf(message)).toBeUndefined());
+});
+
+test("the unfetched file of a deleted account is no longer available", async () => {
+	const { ava, ben, chat } = await contacts();
+	await ben.goOffline();
+	const message = await ava.sendDocument(chat, randomBytes(3000));
+	await expectTicks(ava, chat, ["sent"]);
+	await deleteAccount(ava.phone.ports);
+	await ben.goOnline();
+	await ben.fileIs(message, "file_expired");
+	await eventually(async () => expect(await rowOf(message)).toBeUndefined());
+});
