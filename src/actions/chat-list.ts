@@ -1,3 +1,4 @@
+import { eraseCalls } from "../stores/call-log";
 import { chatMarks, FOREVER, markChat } from "../stores/chat-marks";
 import { chats } from "../stores/chats";
 import { drafts } from "../stores/drafts";
@@ -75,6 +76,7 @@ export async function deleteChat({ store }: ActionContext, conversationId: strin
 	let isDone = await store.transact(async (tx) => {
 		end = await stampAtEnd(tx, conversationId);
 		tx.put(drafts, conversationId, undefined);
+		await eraseCalls(tx, conversationId);
 		return eraseSome(tx, conversationId, end);
 	});
 	while (!isDone) isDone = await store.transact((tx) => eraseSome(tx, conversationId, end));
