@@ -3,11 +3,11 @@ import { FlatList, StyleSheet } from "react-native";
 import type { ChatListing } from "@/hooks/useChatList";
 import { useToday } from "@/hooks/useToday";
 import { size, space } from "@/theme";
-import type { ChatPrompt } from "./chat-actions";
 import { ChatMenu } from "./chat-menu";
 import { DeleteChatDialog } from "./delete-chat-dialog";
 import { MuteSheet } from "./mute-sheet";
 import { SwipeableChatRow } from "./swipeable-chat-row";
+import type { ChatPrompt } from "./useChatActions";
 
 interface ChatListProps {
 	listings: ChatListing[];

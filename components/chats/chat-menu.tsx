@@ -3,7 +3,7 @@ import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useChatTitle } from "@/hooks/useChatTitle";
-import { type ChatActionsProps, useChatActions } from "./chat-actions";
+import { type ChatActionsProps, useChatActions } from "./useChatActions";
 
 export function ChatMenu(props: ChatActionsProps): ReactElement {
 	const title = useChatTitle(props.conversationId);

@@ -9,6 +9,7 @@ import { wordingOf } from "@/src/content/wording";
 import { type Chat, typists } from "@/src/stores/chats";
 import { drafts } from "@/src/stores/drafts";
 import { isStandingPost } from "@/src/stores/messages";
+import { distinctNameOf } from "@/src/stores/namesakes";
 import { nameOf, people } from "@/src/stores/people";
 import { type ColorName, space } from "@/theme";
 
@@ -18,18 +19,22 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
 	const draft = useRow(drafts, chat.id);
 	const { last, unread } = chat;
 	const isGroup = chat.peerId === null;
-	const author = useRow(people, isGroup && last && isStandingPost(last) ? last.authorId : null);
-	const words = useNamingText((reader) => (last ? wordingOf(last, reader) : ""));
+	const words = useNamingText((reader) => {
+		if (!last) return "Nothing here yet";
+		const wording = wordingOf(last, reader);
+		// The user's own has a tick in place of a name.
+		const needsName = isGroup && isStandingPost(last) && !status;
+		return needsName ? `${distinctNameOf(reader, last.authorId)}: ${wording}` : wording;
+	});
 
 	if (typist) {
 		return <Line text={isGroup ? `${nameOf(typist)} is typing…` : "typing…"} color="accent" />;
 	}
 	if (draft && unread === 0)
 		return <Line text={draft} lead={<Text variant="detailStrong">Draft:</Text>} />;
-	if (!last) return <Line text="Nothing here yet" />;
 	return (
 		<Line
-			text={author ? `${nameOf(author)}: ${words}` : words}
+			text={words}
 			color={unread > 0 ? "text" : "muted"}
 			lead={status && <Tick status={status} surface="card" />}
 		/>

@@ -46,7 +46,11 @@ export function ChatRow(props: ChatRowProps): ReactElement {
 			) : null}
 			<View style={styles.line}>
 				<ChatPreview chat={chat} />
-				{pinnedAt !== undefined && <Sign icon="pin" label="Pinned" />}
+				{pinnedAt !== undefined && (
+					<View role="img" aria-label="Pinned" style={styles.pin}>
+						<Icon name="pin" size="sm" />
+					</View>
+				)}
 				<CountBadge
 					count={chat.unread}
 					label="unread"
@@ -73,4 +77,5 @@ function Sign({ icon, label, color = "muted" }: SignProps): ReactElement {
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+	pin: { transform: [{ rotate: "40deg" }] },
 });

@@ -1,14 +1,16 @@
 import type { ReactElement } from "react";
 import { Dialog } from "@/components/ui/dialog";
 import { useClient } from "@/contexts/client";
+import { useDevice } from "@/contexts/device";
 import { useChatTitle } from "@/hooks/useChatTitle";
 import { useHasLeft } from "@/hooks/useHasLeft";
 import { useRow } from "@/hooks/useRow";
 import { deleteChat } from "@/src/actions/chat-list";
+import { clearDesk } from "@/src/actions/tray";
 import { groups } from "@/src/stores/groups";
 
 const LOSS =
-	"Its messages and files are erased from this phone for good. Others keep their copies.";
+	"Its messages, files and calls are erased from this phone for good. Others keep their copies.";
 
 interface DeleteChatDialogProps {
 	conversationId: string;
@@ -17,6 +19,7 @@ interface DeleteChatDialogProps {
 
 export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogProps): ReactElement {
 	const client = useClient();
+	const device = useDevice();
 	const title = useChatTitle(conversationId);
 	const isGroup = useRow(groups, conversationId) !== undefined;
 	const hasLeft = useHasLeft(conversationId);
@@ -29,7 +32,10 @@ export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogPr
 			confirm={{
 				label: "Delete chat",
 				danger: true,
-				run: () => deleteChat(client, conversationId),
+				run() {
+					clearDesk({ context: client, device, conversationId });
+					return deleteChat(client, conversationId);
+				},
 			}}
 			onClose={onClose}
 		/>

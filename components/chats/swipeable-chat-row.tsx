@@ -7,8 +7,8 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ChatListing } from "@/hooks/useChatList";
 import { size, space } from "@/theme";
-import { type ChatActionsProps, useChatActions } from "./chat-actions";
 import { ChatRow } from "./chat-row";
+import { type ChatActionsProps, useChatActions } from "./useChatActions";
 
 const TRAY_WIDTH = 240;
 

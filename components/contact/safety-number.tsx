@@ -11,7 +11,7 @@ import { useAction } from "@/hooks/useAction";
 import { clearVerified, markVerified, safetyNumberWith } from "@/src/actions/safety";
 import { latestKeyOf, type Person } from "@/src/stores/people";
 import { inChunks } from "@/src/support/lists";
-import { typography } from "@/theme";
+import { radius, space, typography } from "@/theme";
 
 const GROUPS_PER_LINE = 4;
 const EN_SPACE = "\u2002";
@@ -34,7 +34,7 @@ export function SafetyNumber({ person }: { person: Person }): ReactElement | nul
 				label="Safety number"
 				note="Compare it with the one on their phone, in person if you can. If they match, nobody is between you."
 			>
-				<Card>
+				<Card style={styles.card}>
 					<Text variant="code" centered selectable style={styles.digits}>
 						{lines.join("\n")}
 					</Text>
@@ -56,5 +56,6 @@ export function SafetyNumber({ person }: { person: Person }): ReactElement | nul
 }
 
 const styles = StyleSheet.create({
+	card: { paddingHorizontal: space.sm, borderRadius: radius.sm },
 	digits: { fontSize: typography.body.fontSize, letterSpacing: 0.3 },
 });

@@ -2,12 +2,14 @@ import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { ChatCard } from "@/components/chats/chat-card";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import { useChatTitle } from "@/hooks/useChatTitle";
+import { useNamingText } from "@/hooks/useNamingText";
 import { useRow } from "@/hooks/useRow";
 import { searchedTextOf } from "@/src/actions/search";
 import { groups } from "@/src/stores/groups";
 import type { Message } from "@/src/stores/messages";
-import { nameOf, people } from "@/src/stores/people";
+import { distinctNameOf } from "@/src/stores/namesakes";
 import { excerptOf, type Query } from "@/src/text/query";
 import { timeOrDay } from "@/src/text/times";
 
@@ -22,8 +24,8 @@ export function FoundMessage({ message, query, today }: FoundMessageProps): Reac
 	const router = useRouter();
 	const title = useChatTitle(conversationId);
 	const isGroup = useRow(groups, conversationId) !== undefined;
-	// The user has no row among `people`.
-	const author = useRow(people, authorId);
+	const isOwn = authorId === useClient().identity.id;
+	const author = useNamingText((reader) => (isOwn ? "You" : distinctNameOf(reader, authorId)));
 	return (
 		<ChatCard
 			conversationId={conversationId}
@@ -32,7 +34,7 @@ export function FoundMessage({ message, query, today }: FoundMessageProps): Reac
 			onPress={() => router.navigate(`/chat/${conversationId}?message=${id}`)}
 		>
 			<Text variant="detail" color="muted" numberOfLines={2}>
-				{author ? isGroup && `${nameOf(author)}: ` : "You: "}
+				{(isOwn || isGroup) && `${author}: `}
 				{excerptOf(query, searchedTextOf(message)).map(({ start, text, isMatch }) =>
 					isMatch ? (
 						<Text key={start} variant="detailStrong">
