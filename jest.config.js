@@ -15,6 +15,8 @@ const screens = (platform) => ({
 
 const inNode = {
 	testEnvironment: "node",
+	// ML-KEM calls Math.imul in its inner loops, and a global is slow to reach from Jest's sandbox.
+	sandboxInjectedGlobals: ["Math"],
 	transform: { "\\.[jt]s$": "@swc/jest" },
 	transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
 	moduleNameMapper: ALIAS,
