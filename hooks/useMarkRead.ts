@@ -1,10 +1,9 @@
-import { useIsFocused } from "expo-router";
 import { useEffect, useRef } from "react";
 import { useClient } from "@/contexts/client";
 import { markRead } from "@/src/actions/chats";
 import { chats } from "@/src/stores/chats";
-import { useAppPhase } from "./useAppPhase";
 import { useDerived } from "./useDerived";
+import { useIsSeen } from "./useIsSeen";
 
 const TABLES = [chats];
 
@@ -14,8 +13,7 @@ const TABLES = [chats];
  */
 export function useMarkRead(conversationId: string, isAtEnd: boolean): void {
 	const client = useClient();
-	const isFocused = useIsFocused();
-	const isSeen = useAppPhase() === "active" && isFocused;
+	const isSeen = useIsSeen();
 	const wasSeen = useRef(false);
 	const unreadUpTo = useDerived(TABLES, (reader) => {
 		const chat = reader.get(chats, conversationId);

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { JoinBar } from "@/components/calls/join-bar";
 import { GroupStanding } from "@/components/groups/group-standing";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
 import { ChatSearchBar } from "@/components/search/chat-search-bar";
@@ -59,9 +60,15 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 					onClose={() => router.setParams({ search: undefined })}
 				/>
 			) : (
-				<ConversationHeader peer={peer} group={group} onShowInfo={showInfo} />
+				<ConversationHeader
+					conversationId={chat.id}
+					peer={peer}
+					group={group}
+					onShowInfo={showInfo}
+				/>
 			)}
 			<ConnectionBanner />
+			{group && <JoinBar groupId={group.id} />}
 			<AboveKeyboard>
 				<MessageControlsContext value={controls}>
 					<MessageList ref={listRef} conversationId={chat.id} messageId={messageId} />

@@ -13,6 +13,7 @@ import { useAuthorName } from "./useAuthorName";
 const ICONS: Partial<Record<NoticeBody["event"], IconName>> = {
 	key_changed: "shield",
 	timer_set: "timer",
+	missed_call: "call",
 };
 
 function timerChange(author: string, seconds: number | null): string {
