@@ -1,6 +1,6 @@
-import { useRouter } from "expo-router";
+import { Stack, useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { JoinBar } from "@/components/calls/join-bar";
 import { GroupStanding } from "@/components/groups/group-standing";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
@@ -36,7 +36,10 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 	const isWritable = useIsWritable(chat.id);
 	const controls: MessageControls = {
 		isWritable,
-		open: (name, subject) => setSheet({ name, subject }),
+		open(name, subject) {
+			Keyboard.dismiss();
+			setSheet({ name, subject });
+		},
 		reply: (message) => composerRef.current?.reply(message),
 		edit: (message) => composerRef.current?.edit(message),
 	};
@@ -54,6 +57,8 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 	);
 	return (
 		<ScreenFrame>
+			{/* From iOS 26 a swipe anywhere would go back, and none could reply. */}
+			<Stack.Screen options={{ fullScreenGestureEnabled: false }} />
 			{isSearching ? (
 				<ChatSearchBar
 					conversationId={chat.id}

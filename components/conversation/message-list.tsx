@@ -61,7 +61,7 @@ function Messages({
 }: MessageListProps & { timeline: Timeline }): ReactElement {
 	const jump = useRow(jumps, conversationId);
 	const unread = useRow(unreadMarks, conversationId);
-	const { listRef, endRef, listProps, isAtEnd, isHidden, pendingJump, land, goToEnd } =
+	const { listRef, frameRef, endRef, listProps, isAtEnd, isHidden, pendingJump, land, goToEnd } =
 		useScrolling(conversationId, timeline, jump);
 	useMarkRead(conversationId, isAtEnd);
 	useImperativeHandle(ref, () => ({ goToEnd }));
@@ -88,7 +88,7 @@ function Messages({
 	}
 
 	return (
-		<View style={[styles.fill, isHidden && styles.hidden]}>
+		<View ref={frameRef} collapsable={false} style={[styles.fill, isHidden && styles.hidden]}>
 			<GiftedChat
 				messages={timeline.items.map(toEntry)}
 				// The library's type predates refs that start as null.

@@ -19,6 +19,8 @@ const LANDING = { highlighted: 0.35, plain: 0.08 };
 
 interface Scrolling {
 	listRef: RefObject<FlatList<IMessage> | null>;
+	/** For the view around the list. */
+	frameRef: RefObject<View | null>;
 	/** For a view under the newest message, from which places in the list are measured. */
 	endRef: RefObject<View | null>;
 	listProps: {
@@ -43,6 +45,7 @@ export function useScrolling(
 ): Scrolling {
 	const client = useClient();
 	const listRef = useRef<FlatList<IMessage>>(null);
+	const frameRef = useRef<View>(null);
 	const endRef = useRef<View>(null);
 	// The list is inverted: its offset is zero at the newest message.
 	const metrics = useRef({ offset: 0, viewport: 0, content: 0 });
@@ -82,6 +85,7 @@ export function useScrolling(
 
 	return {
 		listRef,
+		frameRef,
 		endRef,
 		listProps: {
 			onLayout: ({ nativeEvent }) => measure({ viewport: nativeEvent.layout.height }),
@@ -97,11 +101,13 @@ export function useScrolling(
 		isHidden,
 		pendingJump,
 		land(row) {
-			if (!pendingJump || !endRef.current) return;
+			if (!pendingJump || !endRef.current || !frameRef.current) return;
 			const distance =
 				endRef.current.getBoundingClientRect().bottom - row.getBoundingClientRect().top;
 			const share = pendingJump.isHighlighted ? LANDING.highlighted : LANDING.plain;
-			scrollTo(Math.max(0, distance - metrics.current.viewport * (1 - share)));
+			scrollTo(
+				Math.max(0, distance - frameRef.current.getBoundingClientRect().height * (1 - share)),
+			);
 			setLandedSerial(pendingJump.serial);
 		},
 		goToEnd: goToEnd.run,

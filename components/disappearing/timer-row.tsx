@@ -1,7 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute, secondsInWeek } from "date-fns/constants";
 import { type ReactElement, useState } from "react";
-import { Icon } from "@/components/ui/icon";
-import { LinkRow, Row } from "@/components/ui/row";
+import { RadioRow } from "@/components/ui/choice-rows";
+import { LinkRow } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { useClient } from "@/contexts/client";
@@ -13,7 +13,15 @@ import { timerName } from "@/src/text/timers";
 import { useTimer } from "./useTimer";
 
 const TITLE = "Disappearing messages";
-const CHOICES = [null, 4 * secondsInWeek, secondsInWeek, secondsInDay, secondsInHour, 5 * secondsInMinute, 30];
+const CHOICES = [
+	null,
+	4 * secondsInWeek,
+	secondsInWeek,
+	secondsInDay,
+	secondsInHour,
+	5 * secondsInMinute,
+	30,
+];
 
 const labelOf = (timer: Timer): string => (timer ? timerName(timer) : "Off");
 
@@ -31,15 +39,20 @@ export function TimerRow({ conversationId }: { conversationId: string }): ReactE
 
 	return (
 		<>
-			<LinkRow label={TITLE} icon="timer" value={labelOf(timer)} onPress={() => setChoosing(true)} />
+			<LinkRow
+				label={TITLE}
+				icon="timer"
+				value={labelOf(timer)}
+				onPress={() => setChoosing(true)}
+			/>
 			{isChoosing && (
 				<Sheet title={TITLE} onClose={() => setChoosing(false)}>
 					<RowGroup note="New messages are erased for everyone this long after they are sent, read or not. Anyone in the chat can change this, or copy a message first.">
 						{CHOICES.map((choice) => (
-							<Row
+							<RadioRow
 								key={choice}
 								label={labelOf(choice)}
-								trailing={choice === timer && <Icon name="checkmark" />}
+								isChecked={choice === timer}
 								onPress={() => choose.run(choice)}
 							/>
 						))}

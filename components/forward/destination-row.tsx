@@ -1,9 +1,7 @@
 import { formatSecureId } from "@alcove/protocol/secure-id";
 import type { ReactElement } from "react";
 import { ChatAvatar } from "@/components/groups/chat-avatar";
-import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/row";
-import { Touchable } from "@/components/ui/touchable";
+import { CheckRow } from "@/components/ui/choice-rows";
 import { useRow } from "@/hooks/useRow";
 import { chats } from "@/src/stores/chats";
 import { people } from "@/src/stores/people";
@@ -23,19 +21,12 @@ export function DestinationRow({
 }: DestinationRowProps): ReactElement {
 	const profile = useRow(people, useRow(chats, id)?.peerId)?.profile;
 	return (
-		<Touchable role="checkbox" aria-checked={isPicked} onPress={onPress}>
-			<Row
-				label={title}
-				detail={profile ? formatSecureId(profile.secureId) : "Group"}
-				leading={<ChatAvatar conversationId={id} size="md" />}
-				trailing={
-					<Icon
-						name={isPicked ? "checkmark-circle" : "ellipse"}
-						size="lg"
-						color={isPicked ? "accent" : "outline"}
-					/>
-				}
-			/>
-		</Touchable>
+		<CheckRow
+			label={title}
+			detail={profile ? formatSecureId(profile.secureId) : "Group"}
+			leading={<ChatAvatar conversationId={id} size="md" />}
+			isChecked={isPicked}
+			onPress={onPress}
+		/>
 	);
 }

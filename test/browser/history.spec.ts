@@ -50,7 +50,13 @@ test("a long chat opens at the first unread, pages both ways, and jumps to a quo
 	await expect(bubble(ava, "line 1")).toBeInViewport();
 	await send(ava, "back again");
 	await expect(bubble(ava, "back again")).toBeInViewport();
+
+	await page.getByRole("button", { name: "Back", exact: true }).click();
+	await ben.say(chat, "one more");
+	await openChat(ava, { name: "one more" });
+	await expect(page.getByRole("heading", { name: "1 unread message" })).toBeInViewport();
 	await expect(toLatest).toBeHidden();
+	await expect(bubble(ava, "one more")).toBeInViewport({ ratio: 1 });
 });
 
 test("a keystroke draws no bubble again, and a new message only its own", async ({

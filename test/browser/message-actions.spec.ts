@@ -100,7 +100,7 @@ test("disappearing messages leave the chat, the list and the tray, also while th
 	await ava.page.getByRole("button", { name: "Contact info" }).click();
 	await ava.page.getByRole("button", { name: "Disappearing messages" }).click();
 	await expectAccessible(ava.page);
-	await ava.page.getByText("1 hour").click();
+	await ava.page.getByRole("radio", { name: "1 hour" }).click();
 	await ava.page.getByRole("button", { name: "Back" }).click();
 	await expect(ben.page.getByText("Ava set disappearing messages to 1 hour")).toBeVisible();
 	await ben.page.getByRole("button", { name: "Back" }).click();
