@@ -11,7 +11,7 @@ import { useClient } from "@/contexts/client";
 import { useHasLeft } from "@/hooks/useHasLeft";
 import type { Group } from "@/src/stores/groups";
 import { space } from "@/theme";
-import { AdminRows } from "./admin-rows";
+import { AdminButtons } from "./admin-buttons";
 import { GroupAvatar } from "./group-avatar";
 import { ReadOnlyBanner } from "./group-standing";
 import { LeaveRow } from "./leave-row";
@@ -33,9 +33,9 @@ export function GroupInfo({ group }: { group: Group }): ReactElement {
 				<Text variant="title" centered style={styles.name}>
 					{group.name}
 				</Text>
+				{isAdmin(group.members, identity.id) && <AdminButtons group={group} />}
 			</View>
 			{hasLeft && <ReadOnlyBanner />}
-			{isAdmin(group.members, identity.id) && <AdminRows group={group} />}
 			<RowGroup label="Chat">
 				<ChatSettingsRows conversationId={group.id} />
 			</RowGroup>
