@@ -1,4 +1,4 @@
-import { type ComponentType, createContext, use } from "react";
+import { type ComponentType, createContext, type Ref, use } from "react";
 import type { MediaTrack } from "@/src/ports/webrtc";
 
 export interface CallVideoProps {
@@ -6,6 +6,18 @@ export interface CallVideoProps {
 	isMirrored: boolean;
 	/** Drawn on top of another video, which Android has to be told. */
 	isInset: boolean;
+}
+
+export interface Shutter {
+	/** Gives the photo's URI. */
+	capture(): Promise<string | undefined>;
+}
+
+export interface PhotoCameraProps {
+	ref: Ref<Shutter>;
+	facing: "back" | "front";
+	onReady(): void;
+	onFailure(): void;
 }
 
 export interface QrScannerProps {
@@ -16,6 +28,7 @@ export interface QrScannerProps {
 
 /** The components with a native half, which an entry point hands in. Each fills its parent. */
 export interface NativeViews {
+	PhotoCamera: ComponentType<PhotoCameraProps>;
 	CallVideo: ComponentType<CallVideoProps>;
 	QrScanner: ComponentType<QrScannerProps>;
 }
