@@ -1,0 +1,98 @@
+import type { Phone } from "./phone";
+
+interface Seen {
+	connections: Set<RTCPeerConnection>;
+	tracks: MediaStreamTrack[];
+}
+
+/** What one connection has carried so far. */
+export interface Traffic {
+	framesDecoded: number;
+	audioEnergy: number;
+	/** With RTP and DTLS headers, but not those of UDP and IP. */
+	bytesSent: number;
+	packetsSent: number;
+	sentLines: number;
+	/** Of the pair in use: this side's, then the other's. */
+	candidateTypes: string[];
+	/** It changes when ICE restarts. */
+	iceUsername: string;
+}
+
+/** Looks at the browser's WebRTC from underneath the app. */
+export interface CallProbe {
+	traffic(): Promise<Traffic[]>;
+	/** "audio" for each open microphone and "video" for each open camera. */
+	inUse(): Promise<string[]>;
+	/** The types of all candidates that the others have sent this phone. */
+	candidatesHeard(): Promise<string[]>;
+}
+
+/** Also keeps the phone's calls on loopback and, to save CPU, its picture small unless told not to. */
+export async function probeCalls({ page }: Phone, isFullSize = false): Promise<CallProbe> {
+	const seen = await page.evaluateHandle((keepsSize): Seen => {
+		const found: Seen = { connections: new Set(), tracks: [] };
+		const { addTrack, addIceCandidate, setRemoteDescription } = RTCPeerConnection.prototype;
+		const isOutside = (line = ""): boolean => /candidate:(\S+ ){4}(?!127\.0\.0\.1 )/.test(line);
+		Object.assign(RTCPeerConnection.prototype, {
+			addTrack(this: RTCPeerConnection, track: MediaStreamTrack, stream: MediaStream) {
+				found.connections.add(this);
+				return addTrack.call(this, track, stream);
+			},
+			async addIceCandidate(given: RTCIceCandidateInit) {
+				if (!isOutside(given.candidate)) await Reflect.apply(addIceCandidate, this, [given]);
+			},
+			setRemoteDescription({ type, sdp = "" }: RTCSessionDescriptionInit) {
+				const lines = sdp.split("\r\n").filter((line) => !isOutside(line));
+				return Reflect.apply(setRemoteDescription, this, [{ type, sdp: lines.join("\r\n") }]);
+			},
+		});
+
+		const capture = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+		navigator.mediaDevices.getUserMedia = async (request) => {
+			const small = { video: { width: 160, height: 120, frameRate: 8 } };
+			const stream = await capture(request?.video && !keepsSize ? small : request);
+			found.tracks.push(...stream.getTracks());
+			return stream;
+		};
+		return found;
+	}, isFullSize);
+
+	return {
+		traffic: () => seen.evaluate(readTraffic),
+		inUse: () =>
+			seen.evaluate(({ tracks }) =>
+				tracks.filter(({ readyState }) => readyState === "live").map(({ kind }) => kind),
+			),
+		candidatesHeard: () =>
+			seen.evaluate(({ connections }) =>
+				[...connections].flatMap(
+					({ remoteDescription }) => remoteDescription?.sdp.match(/(?<= typ )\w+/g) ?? [],
+				),
+			),
+	};
+}
+
+function readTraffic({ connections }: Seen): Promise<Traffic[]> {
+	const open = [...connections].filter(({ connectionState }) => connectionState !== "closed");
+	return Promise.all(
+		open.map(async (connection) => {
+			const stats = await connection.getStats();
+			const find = (type: string, kind?: string) =>
+				[...stats.values()].find((report) => report.type === type && report.kind === kind);
+			const transport = find("transport");
+			const pair = stats.get(transport?.selectedCandidatePairId);
+			return {
+				framesDecoded: find("inbound-rtp", "video")?.framesDecoded ?? 0,
+				audioEnergy: find("inbound-rtp", "audio")?.totalAudioEnergy ?? 0,
+				bytesSent: transport?.bytesSent ?? 0,
+				packetsSent: transport?.packetsSent ?? 0,
+				sentLines: find("outbound-rtp", "video")?.frameHeight ?? 0,
+				candidateTypes: [pair?.localCandidateId, pair?.remoteCandidateId].map(
+					(id) => stats.get(id)?.candidateType,
+				),
+				iceUsername: transport?.iceLocalUsernameFragment,
+			};
+		}),
+	);
+}
