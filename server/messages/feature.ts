@@ -1,5 +1,6 @@
 import { messageSend } from "@alcove/protocol/messages";
 import pg from "pg";
+import { eraseDue } from "../attachments/erasure";
 import { type Feature, limited, onEvent } from "../feature";
 import { Refusal } from "../refusal";
 import { checkRetraction } from "./retraction";
@@ -11,13 +12,16 @@ function explainTakenId(error: unknown): never {
 	throw isTaken ? new Refusal("conflict") : error;
 }
 
-const send = onEvent(messageSend, async ({ mail, features }, senderId, message) => {
+const send = onEvent(messageSend, async (services, senderId, message) => {
+	const { mail, features } = services;
 	const sending = mail.share({
 		userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
 		claims: message.retracts ? [message.id, message.retracts] : [message.id],
 		prepare: (transaction) => prepareSend(features, transaction, senderId, message),
 	});
-	return { stamp: await sending.catch(explainTakenId) };
+	const stamp = await sending.catch(explainTakenId);
+	if (message.retracts) await eraseDue(services, { message_id: message.retracts });
+	return { stamp };
 });
 
 export const messages: Feature = {
