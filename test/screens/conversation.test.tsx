@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
-import { PIN, setUpApps } from "@/test/shell/support/app";
+import { PIN, setUpApps } from "@/test/shell/support/apps";
 import { renderApp } from "./support/render-app";
 
 const world = setUpWorld();
