@@ -27,7 +27,8 @@ export default defineConfig({
 	use: {
 		viewport: { width: 390, height: 844 },
 		locale: "en-US",
-		permissions: ["clipboard-read", "clipboard-write"],
+		// A page that may use the microphone gets loopback candidates, and none hidden behind mDNS.
+		permissions: ["clipboard-read", "clipboard-write", "microphone", "camera"],
 		actionTimeout: 30_000,
 		screenshot: "only-on-failure",
 		launchOptions: {
