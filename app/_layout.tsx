@@ -3,6 +3,7 @@ import { hide as hideSplash, preventAutoHideAsync } from "expo-splash-screen";
 import { type ReactElement, useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
+import { CallLayer } from "@/components/calls/call-layer";
 import { Gate } from "@/components/shell/gate";
 import { SystemBars } from "@/components/shell/system-bars";
 import { SwitcherCover } from "@/components/ui/switcher-cover";
@@ -34,7 +35,9 @@ export default function RootLayout(): ReactElement | null {
 			<KeyboardProvider>
 				<ThemeProvider appearance={appearance}>
 					<SystemBars />
-					<Gate />
+					<CallLayer>
+						<Gate />
+					</CallLayer>
 					<SwitcherCover />
 				</ThemeProvider>
 			</KeyboardProvider>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { SecureIdCard } from "@/components/account/secure-id-card";
+import { RelayRow } from "@/components/calls/relay-row";
 import { AboutGroup } from "@/components/settings/about-group";
 import { AccountEndGroup } from "@/components/settings/account-end-group";
 import { LockGroup } from "@/components/settings/lock-group";
@@ -17,6 +18,7 @@ export default function SettingsRoute(): ReactElement {
 			<LockGroup />
 			<NotificationsGroup />
 			<PrivacyGroup />
+			<RelayRow />
 			<AboutGroup />
 			<AccountEndGroup />
 		</Screen>

@@ -4,6 +4,7 @@ import type { Device } from "../ports/device";
 import { type Observable, observable } from "../support/observable";
 import { Tasks } from "../support/tasks";
 import { DEFAULT_TIMING, type Timing } from "../support/timing";
+import { createSwitchboard, type Switchboard } from "./calls/switchboard";
 import { guardCapture } from "./capture-guard";
 import { createLock } from "./lock";
 import { createNotifications, type Notifications } from "./notifications";
@@ -20,6 +21,7 @@ export type Startup = "starting" | "waiting" | "too_new" | "ready";
 export interface Shell extends ShellParts {
 	startup: Observable<Startup>;
 	notifications: Notifications;
+	switchboard: Switchboard;
 	close(): Promise<void>;
 }
 
@@ -38,6 +40,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 	const { lock, preferences, profiles } = parts;
 	const startup = observable<Startup>("starting");
 	const notifications = createNotifications(parts);
+	const switchboard = createSwitchboard(parts, notifications);
 	profiles.onOpened(({ id, client }) => guardSession(parts, id, client));
 
 	const start = tasks.chore("starting", async () => {
@@ -71,6 +74,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 		...parts,
 		startup,
 		notifications,
+		switchboard,
 		close() {
 			tasks.stop();
 			return profiles.close();
