@@ -10,6 +10,7 @@ import { createLock } from "./lock";
 import { createNotifications, type Notifications } from "./notifications";
 import type { ShellParts } from "./parts";
 import type { Place } from "./place";
+import { clearPlainFiles, dropUnsentOnClose } from "./plain-files";
 import { resetIfEmpty } from "./profile-actions";
 import { createProfiles } from "./profiles";
 import { preferencesRecord } from "./records";
@@ -42,6 +43,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 	const notifications = createNotifications(parts);
 	const switchboard = createSwitchboard(parts, notifications);
 	profiles.onOpened(({ id, client }) => guardSession(parts, id, client));
+	profiles.onOpened(({ client }) => dropUnsentOnClose(parts, client));
 
 	const start = tasks.chore("starting", async () => {
 		if (startup.get() === "ready") return;
@@ -56,7 +58,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 			throw error;
 		}
 		guardCapture(parts);
-		tasks.chore("clearing plain files", async () => device.plainFiles.clear())();
+		clearPlainFiles(parts);
 		notifications.start();
 		startup.set("ready");
 	});
