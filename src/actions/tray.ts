@@ -112,3 +112,9 @@ export async function sendTake(desk: Desk, traits: ChosenTraits = {}): Promise<v
 	await sendFile(context, device.plainFiles, conversationId, { uri: take.uri, details });
 	discardTake(desk);
 }
+
+/** Discards all that was picked or recorded but not sent. */
+export function clearDesk(desk: Desk): void {
+	for (const item of itemsOn(desk)) removeFromTray(desk, item);
+	discardTake(desk);
+}
