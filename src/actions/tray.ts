@@ -6,6 +6,7 @@ import type { MediaPorts, PickedFile } from "../ports/media";
 import { type Take, type TrayItem, takes, trays } from "../stores/tray";
 import { sendFile } from "./attachments";
 import type { ActionContext } from "./context";
+import { deleteForMe } from "./messages";
 
 export const MAX_TRAY_ITEMS = 10;
 
@@ -86,10 +87,16 @@ export async function sendTray(
 	const text = typed.trim() && checkInput(messageText, typed);
 	context.typing.report(conversationId, false);
 	const items = itemsOn(desk);
+	// Sealing a large file takes long enough for the user to take one back.
+	const isStillWanted = ({ uri }: TrayItem): boolean =>
+		itemsOn(desk).some((item) => item.uri === uri);
 	for (const item of items) {
-		const details = item === items.at(-1) ? { ...item.details, ...traits, text } : item.details;
-		await sendFile(context, device.plainFiles, conversationId, { uri: item.uri, details });
-		removeFromTray(desk, item);
+		if (!isStillWanted(item)) continue;
+		const isLast = item === items.findLast(isStillWanted);
+		const details = isLast ? { ...item.details, ...traits, text } : item.details;
+		const ref = await sendFile(context, device.plainFiles, conversationId, { ...item, details });
+		if (isStillWanted(item)) removeFromTray(desk, item);
+		else await deleteForMe(context, ref);
 	}
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { BodyProps } from "@/components/conversation/bodies/body-props";
 import { TextBody } from "@/components/conversation/bodies/text-body";
 import { Icon } from "@/components/ui/icon";
@@ -12,9 +12,6 @@ import { PhotoCard } from "./photo-card";
 import { useTransfer } from "./useTransfer";
 import { VoiceCard } from "./voice-card";
 
-const WIDEST = 280;
-const SHARE_OF_SCREEN = 0.66;
-
 /** What the bubble of a photo, a document or a voice note holds. */
 export function FileBody({ message, ...rest }: BodyProps): ReactElement | null {
 	return hasFile(message) ? <Contents message={message} {...rest} /> : null;
@@ -24,9 +21,8 @@ function Contents(bubble: FileBodyProps): ReactElement {
 	const { body } = bubble.message;
 	const { control, problem } = useTransfer(bubble.message);
 	const warning = bubble.isOwn ? "onInk" : "danger";
-	const width = Math.min(WIDEST, useWindowDimensions().width * SHARE_OF_SCREEN);
 	return (
-		<View style={[styles.contents, { width }]}>
+		<View style={styles.contents}>
 			{body.type === "image" && <PhotoCard {...bubble} photo={body} transfer={control} />}
 			{body.type === "file" && <DocumentCard {...bubble} name={body.name} transfer={control} />}
 			{body.type === "voice" && <VoiceCard {...bubble} note={body} transfer={control} />}
@@ -44,7 +40,7 @@ function Contents(bubble: FileBodyProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	contents: { maxWidth: "100%", gap: space.sm, paddingBottom: space.xxs },
+	contents: { gap: space.sm, paddingBottom: space.xxs },
 	problem: { flexDirection: "row", gap: space.xs },
 	words: { flex: 1 },
 });

@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
 		position: "absolute",
 		top: "100%",
 		start: size.control,
-		paddingTop: space.xxs + 1,
+		paddingTop: 1,
 		fontVariant: ["tabular-nums"],
 	},
 });

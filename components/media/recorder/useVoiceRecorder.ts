@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
 import { useDevice } from "@/contexts/device";
 import { useFeedback } from "@/contexts/feedback";
 import { useAction } from "@/hooks/useAction";
@@ -80,7 +81,7 @@ export function useVoiceRecorder(
 	const capturing = useAttempt(capture, ({ message }) => toast(message));
 	const sending = useAction(deliver);
 
-	useEffect(() => () => conclude(session.current, "keep"), []);
+	useFocusEffect(useCallback(() => () => conclude(session.current, "keep"), []));
 
 	return {
 		grip: capturing.isBusy ? grip : undefined,

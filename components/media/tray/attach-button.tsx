@@ -47,11 +47,7 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
 				onPress={() => setOpen("menu")}
 			/>
 			{open === "menu" && (
-				<Sheet
-					title="Attach"
-					subtitle="Encrypted on this phone, up to 100 MB each."
-					onClose={close}
-				>
+				<Sheet title="Attach" subtitle="Up to 100 MB a file" onClose={close}>
 					<RowGroup>
 						<Row label="Photo" icon="images" onPress={() => run(pickPhotos)} />
 						<Row label="Camera" icon="camera" onPress={() => run(openCamera)} />

@@ -4,6 +4,7 @@ import { setBlocked } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
 import { deleteAccount, wipeProfile } from "@/src/actions/enrolment";
 import { deleteForEveryone, deleteForMe } from "@/src/actions/messages";
+import { clearDesk } from "@/src/actions/tray";
 import { eventually } from "@/test/harness/eventually";
 import { expectTexts, expectTicks } from "@/test/harness/world";
 import { gate, MEGABYTE, setUpMediaWorld } from "./support";
@@ -71,6 +72,18 @@ test("a cancelled upload leaves nothing on the phone or the server", async () =>
 	await eventually(async () => expect(await blobsOf(row)).toEqual([]));
 	await ava.say(chat, "Never mind");
 	await expectTexts(ben, chat, ["Never mind"]);
+});
+
+test("a file taken off the tray while it is being sealed isn't sent", async () => {
+	const { ava, chat } = await contacts();
+	const { trap, open, reaches } = gate();
+	ava.traps.write = trap;
+	const sending = ava.sendDocument(chat, randomBytes(3000));
+	await reaches(0);
+	clearDesk(ava.desk(chat));
+	open();
+	await expect(sending).rejects.toThrow("No file was sent");
+	await expectNoFiles(ava);
 });
 
 test("a chunk that lands after its message was deleted goes too", async () => {
