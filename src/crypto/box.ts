@@ -4,7 +4,7 @@ import { equalBytes, joinBytes } from "./bytes";
 import { boxKeyOf, type Identity, type Peer } from "./identity";
 
 const BOX_VERSION = 1;
-const PURPOSES = { message: 1, call: 2 } as const;
+const PURPOSES = { message: 1, call: 2, resendRequest: 3 } as const;
 
 export interface CryptoContext {
 	sodium: Sodium;

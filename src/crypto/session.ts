@@ -6,13 +6,7 @@ import { fromBase64, toBase64 } from "./bytes";
 import { acceptHandshake, type FindPrekey, offerHandshake } from "./handshake";
 import type { Peer } from "./identity";
 import type { KeySlip } from "./key-slip";
-import {
-	newRatchet,
-	nextSendingKey,
-	type Ratchet,
-	type RatchetHeader,
-	receivingKey,
-} from "./ratchet";
+import { newRatchet, nextSendingKey, type Ratchet, receivingKey } from "./ratchet";
 
 /** One ratchet between two people, shared by all of their conversations. */
 export interface Session {
@@ -89,15 +83,21 @@ export function joinSession(
 	return { session, oneTimeId: accepted.oneTimeId };
 }
 
-function labelOf(sodium: Sodium, binding: Binding, header: RatchetHeader): string {
+function labelOf(
+	sodium: Sodium,
+	binding: Binding,
+	{ sessionId, header, handshake }: Omit<KeySlip, "sealedKey">,
+): string {
 	return [
 		"alcove/key/1",
 		binding.conversationId,
 		binding.messageId,
 		toBase64(sodium, binding.digest),
+		sessionId,
 		header.ratchetKey,
 		header.previousLength,
 		header.index,
+		toBase64(sodium, handshake),
 	].join("\n");
 }
 
@@ -111,17 +111,18 @@ export function wrapKey(
 	contentKey: Uint8Array,
 ): { session: Session; slip: KeySlip } {
 	const { ratchet, header, messageKey } = nextSendingKey(sodium, session.ratchet);
+	const handshake = session.handshake ? fromBase64(sodium, session.handshake) : new Uint8Array();
+	const slip = { sessionId: session.id, header, handshake };
 	const sealedKey = sodium.crypto_aead_xchacha20poly1305_ietf_encrypt(
 		contentKey,
-		labelOf(sodium, binding, header),
+		labelOf(sodium, binding, slip),
 		null,
 		nonceOf(binding),
 		messageKey,
 	);
-	const handshake = session.handshake ? fromBase64(sodium, session.handshake) : new Uint8Array();
 	return {
 		session: { ...session, ratchet },
-		slip: { sessionId: session.id, header, sealedKey, handshake },
+		slip: { ...slip, sealedKey },
 	};
 }
 
@@ -130,14 +131,14 @@ export function unwrapKey(
 	sodium: Sodium,
 	session: Session,
 	binding: Binding,
-	{ header, sealedKey }: KeySlip,
+	slip: KeySlip,
 ): { session: Session; contentKey: Uint8Array } | null {
-	const step = receivingKey(sodium, session.ratchet, header);
+	const step = receivingKey(sodium, session.ratchet, slip.header);
 	if (!step) return null;
 	const contentKey = sodium.crypto_aead_xchacha20poly1305_ietf_decrypt(
 		null,
-		sealedKey,
-		labelOf(sodium, binding, header),
+		slip.sealedKey,
+		labelOf(sodium, binding, slip),
 		nonceOf(binding),
 		step.messageKey,
 	);

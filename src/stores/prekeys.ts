@@ -1,4 +1,6 @@
 import type { CryptoContext } from "../crypto/box";
+import { fromBase64 } from "../crypto/bytes";
+import type { FindPrekey } from "../crypto/handshake";
 import type { PrekeyKind } from "../crypto/prekeys";
 import { shelf } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
@@ -38,4 +40,12 @@ export async function editKeyring(
 		after.length === before.length && after.every((key, index) => key === before[index]);
 	if (!isSame) tx.write(keyrings, context.identity.publicKey, after);
 	return after;
+}
+
+export async function prekeyFinder(context: CryptoContext, tx: Transaction): Promise<FindPrekey> {
+	const keyring = await readKeyring(context, tx);
+	return (kind, id) => {
+		const prekey = keyring.find((each) => each.kind === kind && each.id === id);
+		return prekey && fromBase64(context.sodium, prekey.seed);
+	};
 }

@@ -1,11 +1,11 @@
 import { stampToTime } from "@alcove/protocol/fields";
 import type { IncomingMessage } from "@alcove/protocol/messages";
-import { fromBase64, fromUtf8 } from "../../crypto/bytes";
+import { fromUtf8 } from "../../crypto/bytes";
 import { openMessage, type Unopened } from "../../crypto/message";
 import { withoutLapsed, withSessionFirst } from "../../crypto/session-list";
 import type { Transaction } from "../../stores/engine/transaction";
-import { editKeyring, readKeyring } from "../../stores/prekeys";
-import { sessions, sessionsWith } from "../../stores/sessions";
+import { editKeyring, prekeyFinder } from "../../stores/prekeys";
+import { saveSession, sessions, sessionsWith } from "../../stores/sessions";
 import type { SyncContext } from "../context";
 
 /** Gives a message's encoded content and erases the keys that opened it. A failure changes nothing. */
@@ -15,20 +15,27 @@ export async function openIncoming(
 	message: IncomingMessage,
 ): Promise<{ plain: string } | Unopened> {
 	const known = await sessionsWith(tx, message.senderId);
-	const keyring = await readKeyring(context, tx);
-	const opened = openMessage(context, message, {
-		sessions: known,
-		findPrekey(kind, id) {
-			const prekey = keyring.find((each) => each.kind === kind && each.id === id);
-			return prekey && fromBase64(context.sodium, prekey.seed);
-		},
-	});
+	const findPrekey = await prekeyFinder(context, tx);
+	const opened = openMessage(context, message, { sessions: known, findPrekey });
 	if (typeof opened === "string") return opened;
 
 	const { session, oneTimeId, content } = opened;
 	const others = withoutLapsed(known, stampToTime(message.stamp));
 	tx.write(sessions, message.senderId, withSessionFirst(others, session));
-	if (oneTimeId)
-		await editKeyring(context, tx, (keys) => keys.filter(({ id }) => id !== oneTimeId));
+	await editKeyring(context, tx, (keys) => keys.filter(({ id }) => id !== oneTimeId));
 	return { plain: fromUtf8(content) };
+}
+
+/**
+ * For a message that is known already, but may have been sealed a second time: that key must not
+ * stay behind as a skipped one. It starts no session, so a replay can't revive one.
+ */
+export async function spendKey(
+	context: SyncContext,
+	tx: Transaction,
+	message: IncomingMessage,
+): Promise<void> {
+	const known = await sessionsWith(tx, message.senderId);
+	const opened = openMessage(context, message, { sessions: known, findPrekey: () => undefined });
+	if (typeof opened !== "string") await saveSession(tx, message.senderId, opened.session);
 }

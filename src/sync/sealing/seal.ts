@@ -1,16 +1,18 @@
-import { isGroupId } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import { toUtf8 } from "../../crypto/bytes";
 import { isSamePeer, type Peer } from "../../crypto/identity";
 import { addressing, sealContent } from "../../crypto/message";
-import { AppError } from "../../errors";
 import type { Transaction } from "../../stores/engine/transaction";
 import type { MessageRef } from "../../stores/messages";
-import { type Parcel, parcels, type Sealing } from "../../stores/outbox";
+import { discardParcel, type Parcel, parcels, type Sealing } from "../../stores/outbox";
 import { saveSession } from "../../stores/sessions";
 import type { SyncContext } from "../context";
 import { audienceOf, isHeld } from "../outbox/audience";
 import { prepareSessions, sendingSessions } from "./prepare";
+import { objectToUnverified } from "./unverified";
+
+const isAmong = (peers: Peer[], peer: Peer): boolean =>
+	peers.some((each) => isSamePeer(each, peer));
 
 /** Stores the new envelopes together with the sessions that they advanced. */
 async function addEnvelopes(
@@ -34,27 +36,36 @@ async function addEnvelopes(
 	return sealed;
 }
 
-/** Until `isPrepared`, it gives the people who lack a session in place of sealing without one. */
+function isMeantFor({ onlyFor, resend }: Parcel, { id, publicKey }: Peer): boolean {
+	return (!onlyFor || onlyFor.includes(id)) && (!resend || resend.publicKey === publicKey);
+}
+
+/** Gives the people who need a session first, unless starting one with them was `tried` already. */
 async function trySealing(
 	context: SyncContext,
 	tx: Transaction,
 	ref: MessageRef,
-	isPrepared: boolean,
+	tried: Peer[],
 ): Promise<{ message?: SealedMessage; needy?: Peer[] }> {
 	const parcel = await tx.read(parcels, ref.id);
 	if (!parcel || isHeld(tx, ref)) return {};
-	const { recipients, ...terms } = audienceOf(tx, ref);
+	const { recipients: everyone, ...terms } = audienceOf(tx, ref);
+	const recipients = everyone.filter((peer) => isMeantFor(parcel, peer));
+	if (parcel.resend && recipients.length === 0) {
+		discardParcel(tx, ref.id);
+		return {};
+	}
 	// Those who have an envelope keep it. A second would leave them a spare key to this message.
-	const added = recipients.filter(
-		(peer) => !parcel.sealed?.envelopes.some(({ to }) => isSamePeer(to, peer)),
-	);
-	const lacksSession = (await sendingSessions(context, tx, added)).includes(undefined);
-	if (lacksSession && !isPrepared) return { needy: added };
+	const addressed = parcel.sealed?.envelopes.map(({ to }) => to) ?? [];
+	const added = recipients.filter((peer) => !isAmong(addressed, peer));
+	const current = await sendingSessions(context, tx, added);
+	const needy = added.filter((peer, index) => !current[index] && !isAmong(tried, peer));
+	if (needy.length > 0) return { needy };
 
 	const sealed = await addEnvelopes(context, tx, parcel, added);
 	const { nonce, ciphertext } = sealed.content;
 	const envelopes = sealed.envelopes
-		.filter(({ to }) => recipients.some((peer) => isSamePeer(to, peer)))
+		.filter(({ to }) => isAmong(recipients, to))
 		.map(({ to, envelope }) => ({ recipientId: to.id, envelope }));
 	return { message: { ...parcel.label, ...terms, nonce, ciphertext, envelopes } };
 }
@@ -63,15 +74,14 @@ async function trySealing(
 export async function sealParcel(
 	context: SyncContext,
 	ref: MessageRef,
+	tried: Peer[] = [],
 ): Promise<SealedMessage | undefined> {
 	const { store } = context;
-	const { message, needy } = await store.transact((tx) => trySealing(context, tx, ref, false));
+	const { message, needy } = await store.transact((tx) => trySealing(context, tx, ref, tried));
 	if (!needy) return message;
 
 	const unverified = await prepareSessions(context, needy);
-	// In a group they are only left out, or one member could silence it.
-	if (unverified.length > 0 && !isGroupId(ref.conversationId)) {
-		throw new AppError("bad_prekeys");
-	}
-	return (await store.transact((tx) => trySealing(context, tx, ref, true))).message;
+	await store.transact((tx) => objectToUnverified(context, tx, ref.conversationId, unverified));
+	// The audience may have grown meanwhile.
+	return sealParcel(context, ref, [...tried, ...needy]);
 }
