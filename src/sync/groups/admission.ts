@@ -17,6 +17,8 @@ export interface OpenedMessage {
 	origin: MessageOrigin;
 	senderKey: string;
 	content: Content | "unsupported" | "unreadable";
+	/** It didn't open the first time, and may have a placeholder to replace. */
+	isResent?: boolean;
 }
 
 const waitingForRoster = shelf<OpenedMessage>("waiting-for-roster");
