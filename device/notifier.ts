@@ -24,8 +24,8 @@ async function ensureChannel(): Promise<void> {
 /** Local notifications only: it never asks Apple or Google for a push token. */
 export function createNotifier(): Notifier {
 	Notifications.setNotificationHandler({
-		handleNotification: async () => ({
-			shouldShowBanner: true,
+		handleNotification: async ({ request }) => ({
+			shouldShowBanner: !request.content.data?.isSilent,
 			shouldShowList: true,
 			shouldPlaySound: true,
 			shouldSetBadge: false,
@@ -38,11 +38,11 @@ export function createNotifier(): Notifier {
 			await ensureChannel();
 			return (await Notifications.requestPermissionsAsync()).granted ? "granted" : "denied";
 		},
-		async show({ id, title, body, href, isSilent }) {
+		async show({ id, title, body, href, isSilent = false }) {
 			await ensureChannel();
 			await Notifications.scheduleNotificationAsync({
 				identifier: id,
-				content: { title, body, sound: !isSilent, data: { href } },
+				content: { title, body, sound: !isSilent, data: { href, isSilent } },
 				trigger: { channelId: CHANNEL_ID },
 			});
 		},

@@ -14,7 +14,7 @@ export function ProfileSetup(): ReactElement {
 	const [isDiscarding, setDiscarding] = useState(false);
 	return (
 		<Screen
-			glow="full"
+			glow="faint"
 			header={<LargeHeader title="Profile setup" />}
 			footer={
 				<>

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { CountBadge } from "@/components/ui/count-badge";
 import { Icon } from "@/components/ui/icon";
@@ -61,7 +62,11 @@ function RunningRow({ profile, onPress }: ProfileRowProps): ReactElement {
 			trailing={
 				<>
 					<CountBadge count={unread} label="unread" />
-					{isInFront && <Icon name="checkmark" />}
+					{isInFront && (
+						<View role="img" aria-label="In use">
+							<Icon name="checkmark" />
+						</View>
+					)}
 				</>
 			}
 			onPress={onPress}

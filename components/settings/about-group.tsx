@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { Icon } from "@/components/ui/icon";
-import { LinkRow, Row } from "@/components/ui/row";
+import { RadioRow } from "@/components/ui/choice-rows";
+import { LinkRow } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { usePreference } from "@/hooks/usePreference";
@@ -28,10 +28,10 @@ export function AboutGroup(): ReactElement {
 				<Sheet title="Appearance" onClose={() => setChoosing(false)}>
 					<RowGroup>
 						{APPEARANCES.map(({ value, ...row }) => (
-							<Row
+							<RadioRow
 								key={value}
 								{...row}
-								trailing={value === appearance.value && <Icon name="checkmark" />}
+								isChecked={value === appearance.value}
 								onPress={() => {
 									appearance.onChange(value);
 									setChoosing(false);

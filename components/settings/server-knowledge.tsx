@@ -25,7 +25,7 @@ export function ServerKnowledge(): ReactElement {
 	const copy = useCopy();
 	return (
 		<>
-			<RowGroup label="Your server">
+			<RowGroup>
 				<Row
 					icon="server"
 					label={hostOf(serverUrl)}

@@ -12,11 +12,11 @@ import { expectEpoch } from "../stores/missed-rosters";
 import { people, strangerWith } from "../stores/people";
 import { privacy } from "../stores/privacy";
 import {
+	clearProfileData,
 	identityFrom,
 	openStore,
 	type ProfilePorts,
 	requireSecrets,
-	sealedFilesOf,
 	storageOf,
 } from "../stores/profile-data";
 import {
@@ -115,6 +115,5 @@ export async function deleteAccount(ports: ProfilePorts): Promise<void> {
 /** Close the profile's client first. The keys go first, which makes the rest unreadable at once. */
 export async function wipeProfile(ports: ProfilePorts): Promise<void> {
 	await eraseSecrets(ports.secrets, ports.profileId);
-	await sealedFilesOf(ports).clear();
-	await storageOf(ports).clear();
+	await clearProfileData(ports);
 }

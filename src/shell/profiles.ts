@@ -2,7 +2,7 @@ import { createAccount, deleteAccount, recoverAccount, wipeProfile } from "../ac
 import type { Client } from "../client";
 import { AppError } from "../errors";
 import type { Device } from "../ports/device";
-import { type ProfilePorts, storageOf } from "../stores/profile-data";
+import { clearProfileData, type ProfilePorts } from "../stores/profile-data";
 import type { SecretRecord } from "../stores/secret-record";
 import { type Observable, observable } from "../support/observable";
 import { createSignal, type Subscribe } from "../support/signal";
@@ -95,13 +95,16 @@ export function createProfiles(device: Device, timing: Timing): Profiles {
 				const slot = slots.find(({ opening }) => !opening);
 				if (!slot) throw new AppError("invalid_input", { message: PROFILE_LIMIT_NOTE });
 				await slot.record.update({ ...NEW_PROFILE, ...settings });
-				await createAccount(portsOf(slot), joinCode).finally(() => open(slot));
+				await createAccount(portsOf(slot), joinCode).finally(async () => {
+					await open(slot);
+					if (!slot.opening) await slot.record.erase();
+				});
 				return slot.id;
 			}),
 		update: (id, settings) => change(id, ({ record }) => record.update(settings)),
 		recover: (id) =>
 			change(id, async (slot) => {
-				await storageOf(portsOf(slot)).clear();
+				await clearProfileData(portsOf(slot));
 				await recoverAccount(portsOf(slot)).finally(() => open(slot));
 			}),
 		deleteOnServer: (id) =>

@@ -21,6 +21,11 @@ export function sealedFilesOf(ports: ProfilePorts): SealedFiles {
 	return ports.openSealedFiles(ports.profileId);
 }
 
+export async function clearProfileData(ports: ProfilePorts): Promise<void> {
+	await sealedFilesOf(ports).clear();
+	await storageOf(ports).clear();
+}
+
 export async function requireSecrets(ports: ProfilePorts): Promise<AccountSecrets> {
 	const secrets = await readSecrets(ports.secrets, ports.profileId);
 	if (!secrets) throw new AppError("store_damaged");
