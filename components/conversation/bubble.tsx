@@ -42,13 +42,14 @@ export function Bubble({
 			onLongPress={onLongPress}
 			style={[
 				styles.bubble,
+				hasFile(message) && styles.card,
 				isOwn ? styles.own : styles.other,
 				continuesRun && (isOwn ? styles.ownInRun : styles.otherInRun),
 			]}
 		>
 			{hasHeading && <BubbleHeading message={message} isOwn={isOwn} onLongPress={onLongPress} />}
 			<View style={styles.lines}>
-				<View style={styles.body}>{children}</View>
+				<View style={hasFile(message) ? styles.cardBody : styles.body}>{children}</View>
 				<BubbleStamp message={message} isOwn={isOwn} status={status} />
 			</View>
 		</Touchable>
@@ -72,4 +73,6 @@ const useStyles = themedStyles((colors) => ({
 	// The time shares a short message's line, and wraps under a longer one.
 	lines: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", columnGap: space.sm },
 	body: { maxWidth: "100%" },
+	card: { width: 288 },
+	cardBody: { width: "100%" },
 }));
