@@ -14,6 +14,7 @@ export const RATES = {
 	/** One-time prekeys that one account gets of another. After that it gets the last-resort key. */
 	prekeysOfOnePerson: { most: 5, seconds: DAY },
 	sends: { most: 1200, seconds: MINUTE },
+	resendRequests: { most: 300, seconds: MINUTE },
 	receipts: { most: 6000, seconds: MINUTE },
 	typing: { most: 240, seconds: MINUTE },
 	groupChanges: { most: 600, seconds: HOUR },

@@ -2,6 +2,7 @@ import { type PlacedEntry, receiptDelivered } from "@alcove/protocol/mailbox";
 import { mailboxCursor } from "../../stores/connection";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
+import { askForResends } from "../resends/ask";
 
 export const RECEIPTS_PER_CONFIRMATION = 50;
 
@@ -10,15 +11,17 @@ export const RECEIPTS_PER_CONFIRMATION = 50;
  * what was just stored. Nobody waits to hear that a receipt arrived, so those wait for a heartbeat.
  */
 export function startConfirming(
-	{ store, link, tasks }: SyncContext,
+	context: SyncContext,
 	connection: Connection,
 ): (stored: PlacedEntry[]) => void {
+	const { store, link, tasks } = context;
 	let confirmed = 0;
 	const unconfirmed = (): number => Math.abs(store.value(mailboxCursor).position - confirmed);
 
 	const confirm = tasks.chore("confirming delivery", async () => {
 		const cursor = store.value(mailboxCursor);
 		if (!link.isUp() || cursor.position === 0) return;
+		await askForResends(context);
 		await link.request(receiptDelivered, cursor);
 		confirmed = cursor.position;
 	});

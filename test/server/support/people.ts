@@ -95,10 +95,10 @@ export async function openChat(from: Person, to: Person): Promise<string> {
 }
 
 /** One server for a test file. Each test signs up people of its own. */
-export function serverForThisFile() {
+export function serverForThisFile(...options: Parameters<typeof startTestServer>) {
 	let server: TestServer;
 	beforeAll(async () => {
-		server = await startTestServer();
+		server = await startTestServer(...options);
 	});
 	afterAll(() => server?.stop());
 
