@@ -62,7 +62,7 @@ export interface Feature {
 export interface Verdict {
 	refusal?: Refusal;
 	/** What to store with the message, if no feature refuses it. */
-	onAccept?(commit: Commit): void;
+	onAccept?(commit: Commit, services: Services): void;
 }
 
 interface UncheckedRequest {

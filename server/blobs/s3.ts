@@ -1,10 +1,12 @@
 import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { NoSuchKey, S3 } from "@aws-sdk/client-s3";
+import { NoSuchKey, S3, S3ServiceException } from "@aws-sdk/client-s3";
 import type { S3Settings } from "../settings";
 import { type BlobStore, checkedKey } from "./blob-store";
 
-const TIMEOUT_MS = 30_000;
+const TIMEOUT_MS = 120_000;
+// A download holds its connection for as long as the phone takes, which must not stall others.
+const AGENT = { maxSockets: 10_000 };
 
 export async function openBucket({
 	endpoint,
@@ -17,12 +19,23 @@ export async function openBucket({
 		region,
 		credentials,
 		forcePathStyle: true,
-		requestHandler: { connectionTimeout: TIMEOUT_MS, socketTimeout: TIMEOUT_MS },
+		requestHandler: {
+			connectionTimeout: TIMEOUT_MS,
+			socketTimeout: TIMEOUT_MS,
+			httpAgent: AGENT,
+			httpsAgent: AGENT,
+		},
 		// Many self-hosted stores lack the newer checksums. The signature covers the bytes anyway.
 		requestChecksumCalculation: "WHEN_REQUIRED",
 		responseChecksumValidation: "WHEN_REQUIRED",
 	});
-	await s3.headBucket({ Bucket: bucket });
+	await s3.headBucket({ Bucket: bucket }).catch((error) => {
+		// An answer to HEAD has no body, so its status is all that there is to go by.
+		const status = error instanceof S3ServiceException && error.$metadata.httpStatusCode;
+		throw status
+			? new Error(`the store answered ${status}. Check the bucket and its keys.`)
+			: error;
+	});
 	const objectOf = (key: string): { Bucket: string; Key: string } => ({
 		Bucket: bucket,
 		Key: checkedKey(key),

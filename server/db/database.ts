@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
-import { BulkReader } from "./bulk";
+import { BulkReader } from "./bulk-reader";
 import type { Db } from "./tables";
 import { Transaction } from "./transaction";
 
@@ -46,7 +46,8 @@ export class Database extends BulkReader {
 
 	constructor(url: string, log: Logger) {
 		const pool = createPool(url, log);
-		super(pool);
+		// A lane for each statement, so that a slow one holds up no other.
+		super(pool, (statement) => statement.name);
 		this.pool = pool;
 		this.db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 	}

@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect } from "kysely";
 import type { PoolClient, QueryConfig, QueryResultRow } from "pg";
-import { type AnyBulk, type Bulk, BulkReader, bulkQuery } from "./bulk";
+import { type AnyBulk, type Bulk, fuseWrites } from "./bulk";
+import { BulkReader } from "./bulk-reader";
 import type { Db } from "./tables";
 
 /** Its connection is pipelined: queries run in the order asked, without waiting for each reply. */
@@ -10,7 +11,7 @@ export class Transaction extends BulkReader {
 	private builder: Db | undefined;
 
 	constructor(client: PoolClient) {
-		super(client);
+		super(client, () => "all");
 		this.client = client;
 	}
 
@@ -36,9 +37,7 @@ export class Transaction extends BulkReader {
 	}
 
 	async commit(): Promise<void> {
-		const writes = [...this.deferred].map(([statement, calls]) =>
-			this.client.query(bulkQuery(statement, calls)),
-		);
+		const writes = fuseWrites([...this.deferred]).map((write) => this.client.query(write));
 		const results = await Promise.all([...writes, this.client.query("commit")]);
 		// After any failed query, PostgreSQL answers COMMIT with ROLLBACK and no error.
 		if (results.at(-1)?.command !== "COMMIT") throw new Error("The transaction was rolled back");

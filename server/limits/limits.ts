@@ -8,11 +8,14 @@ import {
 import { Throttled } from "../refusal";
 import { LIMITS, type LimitName, type LimitOverrides, RATES, type RateName } from "./table";
 
-/** With Redis, all nodes count together. While it is away, each counts for itself. */
+const BUSY_WAIT_MS = 1000;
+
+/** With Redis, all nodes count rates together. While it is away, each counts for itself. */
 export class Limits {
 	private readonly overrides: LimitOverrides;
 	private readonly redis: Redis | undefined;
 	private readonly limiters = new Map<RateName, RateLimiterAbstract>();
+	private readonly unanswered = new Map<string, number>();
 
 	constructor(overrides: LimitOverrides, redis: Redis | undefined) {
 		this.overrides = overrides;
@@ -30,6 +33,18 @@ export class Limits {
 		} catch (result) {
 			throw result instanceof RateLimiterRes ? new Throttled(result.msBeforeNext) : result;
 		}
+	}
+
+	/** Counts a user's request as unanswered on this node, until the returned function is called. */
+	occupy(userId: string): () => void {
+		const count = this.unanswered.get(userId) ?? 0;
+		if (count >= this.most("unansweredRequests")) throw new Throttled(BUSY_WAIT_MS);
+		this.unanswered.set(userId, count + 1);
+		return () => {
+			const left = (this.unanswered.get(userId) ?? 0) - 1;
+			if (left > 0) this.unanswered.set(userId, left);
+			else this.unanswered.delete(userId);
+		};
 	}
 
 	private openLimiter(name: RateName): RateLimiterAbstract {

@@ -28,7 +28,7 @@ export const RATES = {
 /** How much may be held at once. */
 const CAPS = {
 	sockets: { most: 4 },
-	unansweredEvents: { most: 256 },
+	unansweredRequests: { most: 256 },
 	unsentBytes: { most: 4 * MIB },
 	waitingMessages: { most: 20_000 },
 	waitingBytes: { most: 64 * MIB },
@@ -42,5 +42,5 @@ export type LimitOverrides = Partial<Record<LimitName, number>>;
 
 /** For tests and benchmarks, which do in a second what people do in a week. */
 export const UNTHROTTLED: LimitOverrides = Object.fromEntries(
-	[...Object.keys(RATES), "unansweredEvents"].map((name) => [name, Number.MAX_SAFE_INTEGER]),
+	[...Object.keys(RATES), "unansweredRequests"].map((name) => [name, Number.MAX_SAFE_INTEGER]),
 );

@@ -3,14 +3,7 @@ import type { Cursor, MailboxEntry, News } from "@alcove/protocol/mailbox";
 import type { Transaction } from "../db/transaction";
 import type { Limits } from "../limits/limits";
 import { Backlogs } from "./backlogs";
-import {
-	insertEntry,
-	lockMailboxes,
-	type Mailbox,
-	noteConfirmation,
-	readClock,
-	saveMailbox,
-} from "./queries";
+import { insertEntry, lockMailboxes, type Mailbox, noteConfirmation, saveMailbox } from "./queries";
 
 const TAG_LIMIT = 2 ** 31;
 const HOUR_IN_STAMPS = 3_600_000_000;
@@ -34,13 +27,10 @@ export class Commit {
 		userIds: Set<string>,
 		limits: Limits,
 	): Promise<Commit> {
-		const [mailboxes, now] = await Promise.all([
-			lockMailboxes(transaction, [...userIds]),
-			readClock(transaction),
-		]);
+		const mailboxes = await lockMailboxes(transaction, [...userIds]);
 		const backlogs = new Backlogs(transaction, limits);
 		await backlogs.load(mailboxes);
-		return new Commit(transaction, backlogs, userIds, mailboxes, now);
+		return new Commit(transaction, backlogs, userIds, mailboxes);
 	}
 
 	private constructor(
@@ -48,13 +38,12 @@ export class Commit {
 		backlogs: Backlogs,
 		userIds: Set<string>,
 		mailboxes: Mailbox[],
-		now: number,
 	) {
 		this.transaction = transaction;
 		this.backlogs = backlogs;
 		this.userIds = userIds;
 		this.mailboxes = new Map(mailboxes.map((mailbox) => [mailbox.userId, mailbox]));
-		this.lastStamp = mailboxes.reduce((last, { lastStamp }) => Math.max(last, lastStamp), now);
+		this.lastStamp = mailboxes.reduce((last, { lastStamp }) => Math.max(last, lastStamp), 0);
 	}
 
 	/** Later than every stamp that these mailboxes have seen, even if the clock was set back. */
@@ -68,16 +57,10 @@ export class Commit {
 		const mailbox = this.mailboxes.get(userId);
 		if (!mailbox) return undefined;
 		const position = ++mailbox.lastPosition;
-		const tag = randomInt(1, TAG_LIMIT);
-		const [messageId, envelope, json] =
-			news.type === "message"
-				? [news.messageId, news.envelope, null]
-				: [null, null, JSON.stringify(news)];
-		this.transaction.defer(insertEntry, userId, position, tag, messageId, envelope, json);
-
-		const entries = this.appended.get(userId) ?? [];
-		entries.push({ position, tag, ...news });
-		this.appended.set(userId, entries);
+		const entry = { position, tag: randomInt(1, TAG_LIMIT), ...news };
+		const entries = this.appended.get(userId);
+		if (entries) entries.push(entry);
+		else this.appended.set(userId, [entry]);
 		return position;
 	}
 
@@ -110,9 +93,22 @@ export class Commit {
 		this.followUps.push(followUp);
 	}
 
-	saveCounters(): void {
+	private saveEntry(userId: string, entry: MailboxEntry): void {
+		const { transaction } = this;
+		if (entry.type === "message") {
+			const { position, tag, messageId, envelope } = entry;
+			transaction.defer(insertEntry, userId, position, tag, messageId, envelope, null);
+		} else {
+			const { position, tag, ...news } = entry;
+			transaction.defer(insertEntry, userId, position, tag, null, null, JSON.stringify(news));
+		}
+	}
+
+	save(): void {
 		this.backlogs.save();
 		for (const mailbox of this.mailboxes.values()) {
+			for (const entry of this.appended.get(mailbox.userId) ?? [])
+				this.saveEntry(mailbox.userId, entry);
 			this.transaction.defer(
 				saveMailbox,
 				mailbox.userId,

@@ -58,7 +58,7 @@ export class PostOffice {
 			const userIds = await whom(transaction.db);
 			if (!userIds.every((userId) => locked.has(userId))) return undefined;
 			const result = await work(commit, userIds);
-			commit.saveCounters();
+			commit.save();
 			return { commit, result };
 		});
 		if (!done) return this.transact(whom, work);
@@ -76,7 +76,7 @@ export class PostOffice {
 					Promise.all(jobs.map((job) => job.prepare(transaction))),
 				]);
 				const results = decisions.map((decide) => decide(commit));
-				commit.saveCounters();
+				commit.save();
 				return { commit, results };
 			});
 			await this.announce(commit);

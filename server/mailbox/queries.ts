@@ -11,6 +11,7 @@ export function messageWithId(column: string): string {
 export interface Mailbox {
 	userId: string;
 	lastPosition: number;
+	/** The last stamp that it saw, or the clock's if that is later. */
 	lastStamp: number;
 	acknowledgedPosition: number;
 	acknowledgedTag: number;
@@ -23,7 +24,8 @@ export function lockMailboxes(transaction: Transaction, userIds: string[]): Prom
 	return transaction.rows<Mailbox>({
 		name: "lock_mailboxes",
 		text: `
-			select user_id as "userId", last_position as "lastPosition", last_stamp as "lastStamp",
+			select user_id as "userId", last_position as "lastPosition",
+				greatest(last_stamp, ${CLOCK_STAMP}) as "lastStamp",
 				acknowledged_position as "acknowledgedPosition", acknowledged_tag as "acknowledgedTag",
 				confirmation_stamp as "confirmationStamp"
 			from mailboxes where user_id = any($1::uuid[])
@@ -56,6 +58,7 @@ export const insertEntry: Bulk<
 	]
 > = {
 	name: "insert_entry",
+	isIndependent: true,
 	text: `
 		insert into mailbox_entries (user_id, position, tag, message_id, envelope, news)
 		select unnest($1::uuid[]), unnest($2::bigint[]), unnest($3::integer[]), unnest($4::uuid[]),
@@ -73,6 +76,7 @@ export const saveMailbox: Bulk<
 	]
 > = {
 	name: "save_mailbox",
+	isIndependent: true,
 	text: `
 		update mailboxes
 		set last_position = saved.last_position, last_stamp = saved.last_stamp,
@@ -85,5 +89,6 @@ export const saveMailbox: Bulk<
 
 export const noteConfirmation: Bulk<[userId: string, positionBefore: number]> = {
 	name: "note_confirmation",
+	isIndependent: true,
 	text: "insert into confirmations select unnest($1::uuid[]), unnest($2::bigint[])",
 };

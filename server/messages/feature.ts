@@ -1,6 +1,5 @@
 import { messageSend } from "@alcove/protocol/messages";
 import pg from "pg";
-import { eraseDue } from "../attachments/erasure";
 import { type Feature, limited, onEvent } from "../feature";
 import { Refusal } from "../refusal";
 import { checkRetraction } from "./retraction";
@@ -13,15 +12,12 @@ function explainTakenId(error: unknown): never {
 }
 
 const send = onEvent(messageSend, async (services, senderId, message) => {
-	const { mail, features } = services;
-	const sending = mail.share({
+	const sending = services.mail.share({
 		userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
 		claims: message.retracts ? [message.id, message.retracts] : [message.id],
-		prepare: (transaction) => prepareSend(features, transaction, senderId, message),
+		prepare: (transaction) => prepareSend(services, transaction, senderId, message),
 	});
-	const stamp = await sending.catch(explainTakenId);
-	if (message.retracts) await eraseDue(services, { message_id: message.retracts });
-	return { stamp };
+	return { stamp: await sending.catch(explainTakenId) };
 });
 
 export const messages: Feature = {

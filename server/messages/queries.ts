@@ -42,6 +42,7 @@ export const insertMessage: Bulk<
 	]
 > = {
 	name: "insert_message",
+	isIndependent: true,
 	text: `
 		insert into messages (id, conversation_id, sender_id, sender_key, stamp, kind, nonce,
 			ciphertext, recipient_ids, positions)

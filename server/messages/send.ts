@@ -1,7 +1,7 @@
 import { isGroupId } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import type { Transaction } from "../db/transaction";
-import type { Feature } from "../feature";
+import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import type { Decision } from "../mailbox/post-office";
 import { Refusal } from "../refusal";
@@ -11,7 +11,7 @@ const NO_POSITION = 0;
 
 /** Needs the locks of the sender's and the recipients' mailboxes. The decision gives the stamp. */
 export async function prepareSend(
-	features: readonly Feature[],
+	services: Services,
 	transaction: Transaction,
 	senderId: string,
 	message: SealedMessage,
@@ -19,7 +19,9 @@ export async function prepareSend(
 	const [sender, known, ...verdicts] = await Promise.all([
 		transaction.lookUp(senderById, senderId),
 		transaction.lookUp(messageById, message.id),
-		...features.flatMap((feature) => feature.checkSend?.(transaction, senderId, message) ?? []),
+		...services.features.flatMap(
+			(feature) => feature.checkSend?.(transaction, senderId, message) ?? [],
+		),
 	]);
 
 	return (commit) => {
@@ -31,7 +33,7 @@ export async function prepareSend(
 		if (isTurnedAway(commit, senderId, message)) return new Refusal("mailbox_full");
 
 		const stamp = store(commit, senderId, sender.publicKey, message);
-		for (const verdict of verdicts) verdict.onAccept?.(commit);
+		for (const verdict of verdicts) verdict.onAccept?.(commit, services);
 		return stamp;
 	};
 }

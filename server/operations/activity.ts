@@ -8,13 +8,15 @@ export class Activity {
 	observer: Observer | undefined;
 	private onIdle: (() => void) | undefined;
 
-	/** Returns the function that ends it. */
-	begin(name: string): (outcome: string) => void {
+	/** Returns the function that ends it, which gives the milliseconds that it took. */
+	begin(name: string): (outcome: string) => number {
 		const start = performance.now();
 		this.underWay++;
 		return (outcome) => {
-			this.observer?.(name, outcome, performance.now() - start);
+			const milliseconds = performance.now() - start;
+			this.observer?.(name, outcome, milliseconds);
 			if (--this.underWay === 0) this.onIdle?.();
+			return milliseconds;
 		};
 	}
 

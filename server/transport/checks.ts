@@ -1,6 +1,7 @@
 import { WIRE_VERSION } from "@alcove/protocol/version";
 import type { Logger } from "pino";
 import type { z } from "zod";
+import { isOutage } from "../db/outage";
 import { Refusal } from "../refusal";
 
 /** The value as its schema reads it, or a refusal that names the first field at fault. */
@@ -25,5 +26,5 @@ export function checkVersion(version: unknown): void {
 export function asRefusal(error: unknown, log: Logger, during: string | undefined): Refusal {
 	if (error instanceof Refusal) return error;
 	log.error({ error, during }, "failed");
-	return new Refusal("internal");
+	return new Refusal(isOutage(error) ? "unavailable" : "internal");
 }

@@ -4,8 +4,7 @@ import type { Services } from "../feature";
 import { Refusal } from "../refusal";
 import { asRefusal, checked, checkVersion } from "./checks";
 import type { UserSocket } from "./sockets";
-
-type Connection = UserSocket["conn"];
+import { manageWrites } from "./writes";
 
 const greeting = handshake.partial();
 
@@ -19,23 +18,7 @@ async function admit(
 	await limits.spend("connections", userId);
 	if (offered.generation && offered.generation !== (await generation()))
 		throw new Refusal("restored");
-	socket.data = { userId, unanswered: 0 };
-}
-
-/** Closes a connection whose reader has fallen too far behind. Its mail waits in the mailbox. */
-function dropSlowReaders({ sockets, limits }: Services): void {
-	const unsent = new WeakMap<Connection, number>();
-
-	function count(this: Connection, { data }: { data?: string }): void {
-		const before = unsent.get(this) ?? 0;
-		if (before > limits.most("unsentBytes")) this.close(true);
-		else if (!this.transport.writable) unsent.set(this, before + (data?.length ?? 0));
-	}
-
-	sockets.io.engine.on("connection", (connection: Connection) =>
-		connection.on("packetCreate", count),
-	);
-	sockets.io.engine.on("flush", (connection: Connection) => unsent.delete(connection));
+	socket.data.userId = userId;
 }
 
 /** Decides who may hold a socket, and tells the features when one opens or closes. */
@@ -52,12 +35,7 @@ export function guardConnections(services: Services): void {
 		if (reason !== "server shutting down") tellFeatures("onDisconnect", this.data.userId);
 	}
 
-	dropSlowReaders(services);
-
-	// Socket.IO would otherwise keep each connection's HTTP request for as long as it lasts.
-	sockets.io.engine.on("connection", (connection: { request: unknown }) => {
-		connection.request = null;
-	});
+	manageWrites(services);
 
 	sockets.io.use(async (socket, next) => {
 		try {

@@ -1,12 +1,9 @@
 import type { Ack } from "@alcove/protocol/contract";
 import type { EventRoute, Services } from "../feature";
 import type { Activity } from "../operations/activity";
-import { Refusal, Throttled } from "../refusal";
+import { Refusal } from "../refusal";
 import { asRefusal } from "./checks";
 import { guardConnections } from "./connections";
-import type { UserSocket } from "./sockets";
-
-const BUSY_WAIT_MS = 1000;
 
 export function serveEvents(services: Services, activity: Activity): void {
 	const { sockets, limits, log, features } = services;
@@ -16,7 +13,7 @@ export function serveEvents(services: Services, activity: Activity): void {
 		),
 	);
 
-	async function answer({ data }: UserSocket, name: unknown, args: unknown[]): Promise<void> {
+	async function answer(userId: string, name: unknown, args: unknown[]): Promise<void> {
 		// No answer comes before the socket closes, so the client counts it as time offline.
 		if (activity.isWindingDown) return;
 		const callback = args.at(-1);
@@ -26,23 +23,24 @@ export function serveEvents(services: Services, activity: Activity): void {
 		if (!route) return acknowledge(new Refusal("not_found", "There is no such event.").body);
 
 		const end = activity.begin(route.event.name);
+		let release: (() => void) | undefined;
 		try {
-			if (++data.unanswered > limits.most("unansweredEvents")) throw new Throttled(BUSY_WAIT_MS);
-			await limits.spend(route.rate, data.userId);
-			acknowledge({ reply: await route.answer(services, data.userId, args[0]) });
+			release = limits.occupy(userId);
+			await limits.spend(route.rate, userId);
+			acknowledge({ reply: await route.answer(services, userId, args[0]) });
 			end("ok");
 		} catch (error) {
 			const { code, body } = asRefusal(error, log, route.event.name);
 			acknowledge(body);
 			end(code);
 			// An operator's command can't reach this process's sockets without Redis.
-			if (code === "unauthorized") sockets.disconnect(data.userId);
+			if (code === "unauthorized") sockets.disconnect(userId);
 		}
-		data.unanswered--;
+		release?.();
 	}
 
 	guardConnections(services);
 	sockets.io.on("connection", (socket) => {
-		socket.onAny((name: unknown, ...args: unknown[]) => answer(socket, name, args));
+		socket.onAny((name: unknown, ...args: unknown[]) => answer(socket.data.userId, name, args));
 	});
 }

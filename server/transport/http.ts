@@ -1,5 +1,6 @@
 import { STATUS_CODES } from "node:http";
 import type { Socket } from "node:net";
+import { finished } from "node:stream";
 import { aboutServer } from "@alcove/protocol/about";
 import { WIRE_VERSION_HEADER } from "@alcove/protocol/version";
 import cors from "@fastify/cors";
@@ -28,6 +29,7 @@ const MAX_BODY_BYTES = 512 * 1024;
 const MAX_PARAMETER_LENGTH = 16 * 1024;
 // Long enough for a part of a file on a very slow link.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
+const SILENCE_TIMEOUT_MS = 2 * 60_000;
 const PREFLIGHT_LIFETIME_SECONDS = 7200;
 
 export function createHttpApp(services: Services, activity: Activity): FastifyInstance {
@@ -42,6 +44,7 @@ export function createHttpApp(services: Services, activity: Activity): FastifyIn
 	const app = fastify({
 		bodyLimit: MAX_BODY_BYTES,
 		requestTimeout: REQUEST_TIMEOUT_MS,
+		connectionTimeout: SILENCE_TIMEOUT_MS,
 		trustProxy: trustedProxies,
 		routerOptions: { maxParamLength: MAX_PARAMETER_LENGTH },
 		frameworkErrors: refuse,
@@ -58,8 +61,8 @@ export function createHttpApp(services: Services, activity: Activity): FastifyIn
 	app.addHook("onRequest", async ({ method, routeOptions: { url: route } }, reply) => {
 		const end = activity.begin(route ? `${method} ${route}` : "unknown");
 		reply.raw.once("close", () => {
-			log.info({ method, route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) });
-			end(`${reply.statusCode}`);
+			const status = reply.statusCode;
+			log.info({ method, route, status, ms: Math.round(end(`${status}`)) });
 		});
 	});
 	if (allowedOrigins.length > 0) {
@@ -90,6 +93,7 @@ function mount(app: FastifyInstance, services: Services, { endpoint, rate, answe
 			if (endpoint !== aboutServer) checkVersion(request.headers[WIRE_VERSION_HEADER]);
 			const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
 			if (!endpoint.anonymous) request.userId = await authenticate(services.database, token);
+			if (request.userId) finished(reply.raw, services.limits.occupy(request.userId));
 			await services.limits.spend(
 				rate,
 				request.userId ?? networkOf(request.ip, services.settings.databaseUrl),

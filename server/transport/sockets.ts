@@ -10,7 +10,6 @@ const HANDSHAKE_TIMEOUT_MS = 15_000;
 
 interface SocketData {
 	userId: string;
-	unanswered: number;
 }
 
 export type UserSocket = Socket<DefaultEventsMap, DefaultEventsMap, never, SocketData>;

@@ -14,6 +14,8 @@ export interface TestServer extends Pick<TestDatabase, "query" | "dumpText"> {
 	logText(): string;
 	/** Runs the periodic sweep now. */
 	sweep(): Promise<void>;
+	/** Makes all stored mail this much older, then sweeps. */
+	sweepAfter(hours: number): Promise<void>;
 	/** Stops the server, then starts it again on the same port with the same data. */
 	restart(whileDown?: () => Promise<void>): Promise<void>;
 	/** Starts one more server on the same data, and gives its address. */
@@ -59,6 +61,15 @@ export async function startTestServer(options: Options = {}): Promise<TestServer
 		dumpText: database.dumpText,
 		logText: () => lines.join(""),
 		sweep: () => server.sweep(),
+		async sweepAfter(hours) {
+			const older = (column: string) => `${column} = ${column} - interval '${hours} hours'`;
+			await database.query(`
+				update messages set ${older("created_at")}, ${older("review_at")};
+				update attachments set ${older("created_at")}, ${older("erase_at")};
+				update confirmations set ${older("created_at")};
+				update mailboxes set confirmation_stamp = 0`);
+			await server.sweep();
+		},
 		async restart(whileDown) {
 			await server.stop();
 			try {

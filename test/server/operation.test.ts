@@ -24,7 +24,7 @@ test("losing every database connection in mid-commit costs only a retry", async 
 	const operator = new pg.Client(world.server.databaseUrl);
 	await operator.connect();
 	await operator.query("begin; lock table messages in exclusive mode");
-	const interrupted = expect(ava.send(message)).rejects.toMatchObject({ code: "internal" });
+	const interrupted = expect(ava.send(message)).rejects.toMatchObject({ code: "unavailable" });
 	const heldUp =
 		"select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))";
 	while ((await operator.query(heldUp)).rowCount === 0);

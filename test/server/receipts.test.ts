@@ -13,7 +13,7 @@ test("one cursor gives each sender one receipt, for their last message", async (
 	const fromAva = await ava.send(sealed(ava, ben));
 	await ben.confirmAll();
 
-	const receipt = { type: "receipt", status: "delivered", userId: ben.id };
+	const receipt = { type: "receipt", status: "delivered", userIds: [ben.id] };
 	const mailbox = await ava.mailbox();
 	expect(mailbox).toMatchObject([{ ...receipt, conversationId, upTo: fromAva.stamp }]);
 	expect(await ava.heard("message:receipt")).toEqual([mailbox]);
@@ -55,7 +55,7 @@ test("a read receipt goes once to each named author who is a member", async () =
 
 	await expect(cy.emit(receiptRead, report)).rejects.toMatchObject({ code: "not_a_member" });
 	expect(await ava.mailbox()).toMatchObject([
-		{ status: "read", userId: ben.id, conversationId, upTo },
+		{ status: "read", userIds: [ben.id], conversationId, upTo },
 	]);
 	expect(await ben.mailbox()).toHaveLength(1);
 	expect(await cy.mailbox()).toEqual([]);

@@ -27,8 +27,26 @@ test.each([
 	["PORT", "http"],
 	["PORT", "70000"],
 	["ALLOWED_ORIGINS", "localhost:8081"],
+	["METRICS_PORT", "-1"],
+	["TRUSTED_PROXIES", "caddy"],
+	["REDIS_URL", "localhost:6379"],
+	["S3_ENDPOINT", "localhost:8333"],
+	["EXPIRY_DAYS", "0"],
+	["JOIN_CODE", "1-2-3"],
+	["TURN_URLS", "stun:turn.example.org"],
+	["TURN_URLS", "turn://turn.example.org"],
+	["LIMITS", "sned=5"],
+	["LIMITS", "sends"],
 ])("%s=%j is refused by name", (name, value) => {
 	expect(() => readSettings({ DATABASE_URL, WITHOUT_TURN: "true", [name]: value })).toThrow(
 		`${name} must be`,
 	);
+});
+
+test.each([
+	[{}, "WITHOUT_TURN=true"],
+	[{ TURN_URLS: "turn:turn.example.org" }, "TURN_SECRET must be"],
+	[{ WITHOUT_TURN: "1", S3_BUCKET: "alcove" }, "S3_ENDPOINT must be set, as S3_BUCKET is"],
+])("%j is told what else it needs", (settings, problem) => {
+	expect(() => readSettings({ DATABASE_URL, ...settings })).toThrow(problem);
 });

@@ -21,6 +21,7 @@ export const upkeep = `
 
 	alter table messages add review_at timestamptz not null default now() + interval '26 hours';
 	create index on messages (review_at);
+	create index on attachments (created_at);
 
 	-- Unlogged, so it is empty on a promoted standby, a base backup and a disk snapshot.
 	create unlogged table generations (

@@ -72,8 +72,9 @@ export class Daemon {
 			const probe = connect(this.launch.port, LOOPBACK);
 			await once(probe, "connect").finally(() => probe.destroy());
 		}, 60_000);
-		if (!this.child) throw new Error(`${this.command} didn't start:\n${this.output}`);
-		return this;
+		if (this.child) return this;
+		await this.discard();
+		throw new Error(`${this.command} didn't start:\n${this.output}`);
 	}
 
 	/** Gives its exit code. */

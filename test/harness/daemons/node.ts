@@ -13,6 +13,7 @@ export async function startNode(
 	const env = {
 		NODE_ENV: "production" as const,
 		PORT: `${port}`,
+		PGPASSWORD: process.env.PGPASSWORD,
 		WITHOUT_TURN: "true",
 		LIMITS: Object.entries(UNTHROTTLED)
 			.map((pair) => pair.join("="))

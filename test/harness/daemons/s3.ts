@@ -1,13 +1,12 @@
 import { randomBytes } from "node:crypto";
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import type { S3Settings } from "@alcove/server/settings";
 import { S3 } from "@aws-sdk/client-s3";
 import { eventually } from "../eventually";
 import { Daemon, freePort, LOOPBACK } from "./daemon";
 
 export interface Bucket {
-	settings: S3Settings;
+	settings: Record<string, string>;
 	keys(): Promise<string[]>;
 	discard(): Promise<void>;
 }
@@ -49,7 +48,12 @@ export async function startBucket(): Promise<Bucket> {
 	const s3 = new S3({ ...place, credentials, forcePathStyle: true });
 	await eventually(() => s3.createBucket({ Bucket }));
 	return {
-		settings: { ...place, ...credentials, bucket: Bucket },
+		settings: {
+			S3_ENDPOINT: place.endpoint,
+			S3_BUCKET: Bucket,
+			S3_ACCESS_KEY: accessKey,
+			S3_SECRET_KEY: secretKey,
+		},
 		keys: async () =>
 			((await s3.listObjectsV2({ Bucket })).Contents ?? []).flatMap(({ Key }) => Key ?? []),
 		discard: () => daemon.discard(),

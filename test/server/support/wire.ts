@@ -23,7 +23,8 @@ function refused(text: string): Error & { code: keyof typeof REFUSALS } {
 
 export async function readReply(response: Response): Promise<unknown> {
 	const text = await response.text();
-	if (response.ok) return JSON.parse(text);
+	if (response.ok)
+		return response.headers.get("content-type")?.includes("json") ? JSON.parse(text) : text;
 	const error = refused(text);
 	expect(response.status).toBe(REFUSALS[error.code].status);
 	throw error;
@@ -45,7 +46,7 @@ export async function callRaw(
 				"content-type": "application/json",
 				...(token && { authorization: `Bearer ${token}` }),
 			},
-			body: JSON.stringify(input.body),
+			body: Buffer.isBuffer(input.body) ? new Uint8Array(input.body) : JSON.stringify(input.body),
 		}),
 	);
 }
