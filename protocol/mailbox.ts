@@ -4,12 +4,14 @@ import type { ClientEvent, Endpoint, ServerEvent } from "./contract";
 import { id, nothing } from "./fields";
 import { groupNews } from "./groups";
 import { gapNews, messageNews, receiptNews } from "./messages";
+import { resendNews } from "./resends";
 
 /** Everything a mailbox entry can say. None of it holds a name or a Secure ID. */
 export const news = z.discriminatedUnion("type", [
 	messageNews,
 	receiptNews,
 	gapNews,
+	resendNews,
 	callNews,
 	...groupNews,
 	z.object({ type: z.literal("profile_changed"), userId: id }),

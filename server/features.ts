@@ -11,6 +11,7 @@ import { operations } from "./operations/feature";
 import { prekeys } from "./prekeys/feature";
 import { profiles } from "./profiles/feature";
 import { receipts } from "./receipts/feature";
+import { resends } from "./resends/feature";
 import { retention } from "./retention/feature";
 
 /** Hooks run in this order, and the first refusal of a send is the one that its sender gets. */
@@ -26,6 +27,7 @@ export const FEATURES: readonly Feature[] = [
 	messages,
 	attachments,
 	receipts,
+	resends,
 	retention,
 	operations,
 ];

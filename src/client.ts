@@ -20,6 +20,7 @@ import { startOutbox } from "./sync/outbox";
 import { requeueUndelivered } from "./sync/outbox/enqueue";
 import { startPrekeyUpkeep } from "./sync/prekeys";
 import { startReadReceipts } from "./sync/receipts";
+import { oweRequestsAgain } from "./sync/resends/ask";
 import { startPreparingGroups } from "./sync/sealing/prepare";
 import { startSessionRenewal } from "./sync/session";
 import { startTyping } from "./sync/typing";
@@ -82,8 +83,9 @@ export async function createClient(
 		serverUrl,
 		connection,
 		inbox: startInbox(context, connection, async (tx) => {
-			await requeueUndelivered(context, tx);
+			await requeueUndelivered(tx);
 			await republishRosters(context, tx);
+			await oweRequestsAgain(tx);
 		}),
 		files: startFiles(context, ports, credentials),
 		typing: startTyping(context),

@@ -35,6 +35,12 @@ export function typeOf(content: Content): ContentType<Content> {
 	return CONTENT_TYPES[content.type];
 }
 
+/** The id of the post that content makes or changes, and means nothing without. */
+export function subjectOf(messageId: string, content: Content): string | undefined {
+	if (typeOf(content).role === "post") return messageId;
+	return "messageId" in content && content.type !== "retract" ? content.messageId : undefined;
+}
+
 export function encodeContent(content: { type: string }): string {
 	return JSON.stringify({ version: CONTENT_VERSION, ...content });
 }

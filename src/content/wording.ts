@@ -1,6 +1,7 @@
 import { AppError } from "../errors";
 import type { Reader } from "../stores/engine/definitions";
 import type { Message, NoticeBody } from "../stores/messages";
+import { distinctNameOf } from "../stores/namesakes";
 import { timerName } from "../text/timers";
 import { minutesAndSeconds } from "../text/times";
 import { groupChangeWording } from "./group-wording";
@@ -15,6 +16,8 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 	switch (notice.event) {
 		case "key_changed":
 			return "Safety number changed";
+		case "bad_prekeys":
+			return `Not sent to ${reader ? distinctNameOf(reader, notice.userId) : "one member"}, whose encryption keys couldn't be verified.`;
 		case "group_changed":
 			return groupChangeWording(reader, notice.actorId, notice.change);
 		case "gap":

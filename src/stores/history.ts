@@ -8,6 +8,7 @@ import { trackExpiry } from "./expiries";
 import { type Message, type MessageRef, messageKey } from "./messages";
 import { pageAt, savePage, walkBack } from "./pages";
 import { findMessage, places } from "./places";
+import { forgetResends } from "./resends";
 import { refreshTimeline } from "./timeline";
 import { trackFile } from "./transfers";
 
@@ -109,12 +110,17 @@ export async function addMessage(tx: Transaction, message: Message): Promise<voi
 	});
 }
 
-/** `stored` is the message as `findMessage` gave it in this transaction. */
-export async function removeMessage(tx: Transaction, stored: Message): Promise<void> {
+async function takeOut(tx: Transaction, stored: Message): Promise<void> {
 	markKnown(tx, stored);
 	trackFile(tx, stored);
 	countUnread(tx, stored, -1);
 	await editPage(tx, stored, (messages) => messages.filter(({ id }) => id !== stored.id));
+}
+
+/** `stored` is the message as `findMessage` gave it in this transaction. */
+export function removeMessage(tx: Transaction, stored: Message): Promise<void> {
+	forgetResends(tx, stored);
+	return takeOut(tx, stored);
 }
 
 /** Does nothing if the message is gone. A new stamp moves it. */
@@ -127,8 +133,9 @@ export async function updateMessage(
 	if (!stored) return;
 	trackFile(tx, stored);
 	const updated = { ...stored, ...fields };
+	if (updated.body.type === "retracted") forgetResends(tx, stored);
 	if (updated.stamp !== stored.stamp) {
-		await removeMessage(tx, stored);
+		await takeOut(tx, stored);
 		return addMessage(tx, updated);
 	}
 	countUnread(tx, stored, -1);

@@ -14,6 +14,7 @@ export type PostBody =
 /** A line from the app itself, about the message's author. */
 export type NoticeBody =
 	| { type: "notice"; event: "key_changed" | "gap" }
+	| { type: "notice"; event: "bad_prekeys"; userId: string }
 	| { type: "notice"; event: "missed_call"; kind: CallKind }
 	| { type: "notice"; event: "group_changed"; actorId: string | null; change: GroupChange }
 	| { type: "notice"; event: "timer_set"; seconds: number | null }
@@ -53,6 +54,8 @@ export interface Message extends MessageOrigin {
 	editStamp?: number;
 	/** The messages that carried the user's edits of it. */
 	ownEditIds?: string[];
+	/** The messages that carried it, or the user's changes to it, a second time. */
+	resendIds?: string[];
 }
 
 /** Whether someone wrote it and hasn't deleted it. */

@@ -24,6 +24,10 @@ export interface Parcel {
 	plain: string;
 	/** Stored before the first try, so that every try sends the same bytes to the same audience. */
 	sealed?: Sealing;
+	/** Narrows the audience to the people with these ids. */
+	onlyFor?: string[];
+	/** Which resend of its original this is, and the identity key that the original was sealed for. */
+	resend?: { count: number; publicKey: string };
 }
 
 export const parcels = shelf<Parcel>("parcel");

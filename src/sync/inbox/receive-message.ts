@@ -3,18 +3,20 @@ import { stampToTime } from "@alcove/protocol/fields";
 import { isGroupId } from "@alcove/protocol/groups";
 import { type IncomingMessage, messageNews } from "@alcove/protocol/messages";
 import type { z } from "zod";
-import { decodeContent, typeOf } from "../../content";
+import { typeOf } from "../../content";
 import { post } from "../../content/content-type";
 import { chats, ensureDirectChat } from "../../stores/chats";
 import type { Transaction } from "../../stores/engine/transaction";
 import { markKnown, whichAreKnown } from "../../stores/history";
 import type { MessageOrigin } from "../../stores/messages";
 import { people } from "../../stores/people";
+import { withTimer } from "../../stores/timers";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
 import { hasExpired } from "../expiry";
 import { admitToGroup, isFromMember, type OpenedMessage } from "../groups/admission";
-import { openIncoming } from "../sealing/open";
+import { keepIfEarly, stopAwaiting } from "../resends/awaiting";
+import { openEntry } from "./open-message";
 
 const messageHeading = messageNews.pick({
 	type: true,
@@ -69,11 +71,9 @@ export async function receiveMessage(
 	const origin = originOf(message);
 	if (message.senderId === context.identity.id) return;
 	await witnessKey(context, tx, { id: message.senderId, publicKey: message.senderKey });
-	if (!(await claim(context, tx, origin))) return;
-
-	const unsealed = await openIncoming(context, tx, message);
-	const content = typeof unsealed === "string" ? "unreadable" : decodeContent(unsealed.plain);
-	const opened: OpenedMessage = { origin, senderKey: message.senderKey, content };
+	const isNew = await claim(context, tx, origin);
+	const opened = await openEntry(context, tx, message, { origin, isNew });
+	if (!opened) return;
 	const due = isGroupId(origin.conversationId) ? await admitToGroup(context, tx, opened) : [opened];
 	for (const each of due) await deliver(context, tx, each);
 }
@@ -81,10 +81,18 @@ export async function receiveMessage(
 async function deliver(
 	context: SyncContext,
 	tx: Transaction,
-	{ origin, senderKey, content }: OpenedMessage,
+	message: OpenedMessage,
 ): Promise<void> {
-	if (typeof content === "string") return post(tx, origin, { type: content });
+	if (message.isResent) {
+		for (const each of await stopAwaiting(tx, message)) await deliver(context, tx, each);
+		return;
+	}
+	const { origin, senderKey, content } = message;
+	if (typeof content === "string") {
+		return post(tx, origin, withTimer(tx, origin.conversationId, { type: content }));
+	}
 	if (hasExpired(context, origin, content)) return;
+	if (await keepIfEarly(tx, { origin, senderKey, content })) return;
 
 	const type = typeOf(content);
 	const isUnderPinnedKey = tx.get(people, origin.authorId)?.publicKey === senderKey;

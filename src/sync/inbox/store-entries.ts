@@ -11,6 +11,8 @@ import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
 import { applyGroupNews } from "../groups/news";
 import { applyReceipt } from "../receipts";
+import { answerResendRequest } from "../resends/answer";
+import { noteConfirmation } from "../resends/copies";
 import { showGap } from "./gaps";
 import { markUnreadable, originOf, receiveMessage } from "./receive-message";
 
@@ -36,7 +38,10 @@ async function applyNews(
 			return receiveMessage(context, tx, news);
 		case "gap":
 			return showGap(context, tx, news);
+		case "resend_wanted":
+			return answerResendRequest(context, tx, news);
 		case "receipt":
+			await noteConfirmation(tx, news);
 			return applyReceipt(
 				tx,
 				tx.value(privacy).readReceipts ? news : { ...news, status: "delivered" },

@@ -1,13 +1,13 @@
-import { type Content, decodeContent, encodeContent, typeOf } from "../../content";
+import { type Content, encodeContent, typeOf } from "../../content";
 import { chats } from "../../stores/chats";
 import type { Transaction } from "../../stores/engine/transaction";
 import { updateMessage } from "../../stores/history";
-import type { Message, MessageOrigin, MessageRef } from "../../stores/messages";
+import type { MessageOrigin, MessageRef } from "../../stores/messages";
 import { joinQueue, parcels, queueOf } from "../../stores/outbox";
-import { walkBack } from "../../stores/pages";
 import { withTimer } from "../../stores/timers";
 import { uploadFirst } from "../../stores/transfers";
 import type { SyncContext } from "../context";
+import { copiesIn } from "../resends/copies";
 
 export function pack(tx: Transaction, { id, conversationId }: MessageRef, content: Content): void {
 	const label = { id, conversationId, ...typeOf(content).label(content) };
@@ -44,23 +44,13 @@ export async function requeue(tx: Transaction, ref: MessageRef): Promise<void> {
 }
 
 /** Queues again all that a restored server may have lost. It answers what it still has as before. */
-export async function requeueUndelivered(
-	{ identity }: SyncContext,
-	tx: Transaction,
-): Promise<void> {
+export async function requeueUndelivered(tx: Transaction): Promise<void> {
 	for (const chat of tx.all(chats)) {
-		const undelivered: Message[] = [];
-		await walkBack(tx, chat.id, (message) => {
-			if (message.stamp <= chat.ticks.delivered) return false;
-			if (message.authorId === identity.id && !message.unsent) undelivered.unshift(message);
-			return true;
-		});
 		const waiting = queueOf(tx, chat.id);
-		for (const message of undelivered) {
-			const content = decodeContent(encodeContent(message.body));
-			if (typeof content === "string") continue;
-			pack(tx, message, content);
-			await requeue(tx, message);
+		for (const { parcel, stamp } of await copiesIn(tx, chat.id)) {
+			if (stamp <= chat.ticks.delivered || (await tx.read(parcels, parcel.label.id))) continue;
+			tx.write(parcels, parcel.label.id, parcel);
+			await requeue(tx, parcel.label);
 		}
 		for (const entry of waiting) await requeue(tx, entry);
 	}

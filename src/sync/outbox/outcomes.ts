@@ -7,6 +7,7 @@ import type { MessageRef } from "../../stores/messages";
 import { discardParcel, parcels, queue } from "../../stores/outbox";
 import type { SyncContext } from "../context";
 import { addNotice } from "../notices";
+import { keepCopy } from "../resends/copies";
 
 /** Safe to repeat, and right even for a message that had already been given up on. */
 export async function markSent(
@@ -19,6 +20,7 @@ export async function markSent(
 	const parcel = await tx.read(parcels, id);
 	discardParcel(tx, id);
 	await updateMessage(tx, sent, { stamp, time: stampToTime(stamp), unsent: undefined });
+	if (parcel) await keepCopy(tx, parcel, stamp);
 
 	const content = parcel?.label.kind === "system" ? decodeContent(parcel.plain) : undefined;
 	const notice = typeof content === "object" && (await typeOf(content).onSent?.(tx, sent, content));
@@ -38,7 +40,7 @@ export async function giveUp(
 	const type = typeof content === "string" ? undefined : typeOf(content);
 	const state = isFinal(error) ? "refused" : "failed";
 	const reason = error instanceof AppError ? error.code : "internal";
-	if (state === "failed" && type?.role === "instruction") throw error;
+	if (state === "failed" && (type?.role === "instruction" || parcel.resend)) throw error;
 
 	if (state === "refused") discardParcel(tx, ref.id);
 	else tx.put(queue, ref.id, undefined);
