@@ -49,7 +49,7 @@ const config: ExpoConfig = {
 		"./plugins/no-apple-push.ts",
 		"./plugins/no-ios-backup.ts",
 		"./plugins/messaging-service.ts",
-		"expo-router",
+		["expo-router", { sitemap: false }],
 		"expo-secure-store",
 		"@config-plugins/react-native-webrtc",
 		["expo-dev-client", { addGeneratedScheme: false }],
