@@ -1,6 +1,6 @@
 import type { NativeViews } from "@/contexts/native-views";
-import { PhotoCamera } from "@/device/media/photo-camera";
 import { CallVideo } from "./call-video";
+import { PhotoCamera } from "./media/photo-camera";
 import { QrScanner } from "./qr-scanner";
 
 export const views: NativeViews = {
