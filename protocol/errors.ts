@@ -32,7 +32,7 @@ export const REFUSALS = {
 	version_mismatch: { status: 426, message: "This app and its server are different versions." },
 	rate_limited: { status: 429, message: "Too many tries. Wait a moment, then try again." },
 	internal: { status: 500, message: "The server had a problem. Try again." },
-	unavailable: { status: 503, message: "The server can't reach its database." },
+	unavailable: { status: 503, message: "The server is briefly unavailable. Try again." },
 } as const satisfies Record<string, { status: number; message: string }>;
 
 export type RefusalCode = keyof typeof REFUSALS;

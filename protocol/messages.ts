@@ -74,11 +74,11 @@ export const gapNews = z.object({
 
 export type Gap = z.infer<typeof gapNews>;
 
-/** `userId` has all of this mailbox owner's messages in the conversation, up to a stamp. */
+/** `userIds` have all of this mailbox owner's messages in the conversation, up to a stamp. */
 export const receiptNews = z.object({
 	type: z.literal("receipt"),
 	conversationId: id,
-	userId: id,
+	userIds: z.array(id).max(MAX_RECIPIENTS),
 	status: z.enum(["delivered", "read"]),
 	upTo: stamp,
 });

@@ -43,6 +43,7 @@ const RETRYABLE: ReadonlySet<ErrorCode> = new Set([
 	"upload_incomplete",
 	"unknown_epoch",
 	"internal",
+	"unavailable",
 ]);
 
 const isRefusal = (code: ErrorCode): code is RefusalCode => code in REFUSALS;

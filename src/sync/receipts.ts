@@ -44,13 +44,17 @@ function advance(ticks: Ticks, { status, upTo }: Receipt): Ticks {
 }
 
 export function applyReceipt(tx: Transaction, receipt: Receipt): void {
-	const chat = tx.get(chats, receipt.conversationId);
-	if (chat?.peerId === receipt.userId)
+	const { conversationId, userIds } = receipt;
+	const chat = tx.get(chats, conversationId);
+	if (chat?.peerId && userIds.includes(chat.peerId))
 		tx.patch(chats, chat.id, { ticks: advance(chat.ticks, receipt) });
 
-	const byMember = tx.get(memberTicks, receipt.conversationId);
-	const before = byMember?.[receipt.userId];
+	const before = tx.get(memberTicks, conversationId);
 	if (!before) return;
-	const after = { ...before, ...advance(before, receipt) };
-	saveMemberTicks(tx, receipt.conversationId, { ...byMember, [receipt.userId]: after });
+	const after = { ...before };
+	for (const userId of userIds) {
+		const ticks = before[userId];
+		if (ticks) after[userId] = { ...ticks, ...advance(ticks, receipt) };
+	}
+	saveMemberTicks(tx, conversationId, after);
 }

@@ -7,6 +7,8 @@ export interface TestDatabase {
 	query<Row extends pg.QueryResultRow>(sql: string, values?: unknown[]): Promise<Row[]>;
 	/** Every table as text to search, with binary columns both as UTF-8 and as base64. */
 	dumpText(): Promise<string>;
+	/** False also ends the connections that it has. */
+	setReachable(isReachable: boolean): Promise<void>;
 	drop(): Promise<void>;
 }
 
@@ -62,6 +64,15 @@ export async function createTestDatabase(): Promise<TestDatabase> {
 				}
 			}
 			return lines.join("\n");
+		},
+		async setReachable(isReachable) {
+			await run(addressOf("postgres"), `alter database ${name} allow_connections ${isReachable}`);
+			if (isReachable) return;
+			const ours = `datname = '${name}' and usename = current_user`;
+			await run(
+				addressOf("postgres"),
+				`select pg_terminate_backend(pid, 10000) from pg_stat_activity where ${ours}`,
+			);
 		},
 		async drop() {
 			await run(addressOf("postgres"), `drop database ${name} with (force)`);

@@ -72,7 +72,7 @@ export const messaging = `
 		on receipt.user_id = messages.sender_id
 		and receipt.news ->> 'type' = 'receipt'
 		and receipt.news ->> 'conversationId' = messages.conversation_id::text
-		and receipt.news ->> 'userId' = recipient_id::text
+		and (receipt.news -> 'userIds')::jsonb ? recipient_id::text
 		and (receipt.news ->> 'upTo')::bigint >= messages.stamp
 	group by messages.id, recipient_id;
 `;

@@ -30,7 +30,7 @@ export function startOutbox(context: SyncContext): void {
 				await transmit(context, entry);
 			} catch (error) {
 				if (error instanceof AppError && error.retryAfterMs > 0) showThrottle(error.retryAfterMs);
-				if (hasCode(error, "rate_limited")) throw error;
+				if (hasCode(error, "rate_limited", "unavailable")) throw error;
 				// Time without a link, a session or the latest roster uses no retries.
 				if (!link.isUp() || hasCode(error, "offline", "unauthorized", "stale_epoch")) throw error;
 				failed = { stamp: entry.stamp, times: failed.stamp === entry.stamp ? failed.times + 1 : 1 };
