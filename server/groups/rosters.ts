@@ -55,7 +55,7 @@ export async function storeRoster(
 	const { db } = transaction;
 	const { id: messageId, conversationId: groupId, roster } = message;
 	async function send(): Promise<number> {
-		const outcome = (await prepareSend(services.features, transaction, authorId, message))(commit);
+		const outcome = (await prepareSend(services, transaction, authorId, message))(commit);
 		if (outcome instanceof Refusal) throw outcome;
 		return outcome;
 	}

@@ -9,23 +9,10 @@ import {
 	type RosterMessage,
 } from "@alcove/protocol/groups";
 import { receiptRead } from "@alcove/protocol/messages";
-import { noise, type Person, sealed, serverForThisFile } from "./support/people";
+import { noise, type Person, serverForThisFile } from "./support/people";
+import { rosterOf, toGroup } from "./support/scene";
 
 const world = serverForThisFile();
-
-function toGroup(from: Person, to: Person[], conversationId: string, epoch: number) {
-	const envelopes = to.map(({ id }) => ({ recipientId: id, envelope: noise(120) }));
-	return { ...sealed(from, from), conversationId, epoch, envelopes };
-}
-
-function rosterOf(admin: Person, others: Person[], groupId: string, epoch: number): RosterMessage {
-	const members = others.map(({ id }) => ({ id, role: "member" as const }));
-	return {
-		...toGroup(admin, others, groupId, epoch),
-		kind: "system",
-		roster: { seats: [{ id: admin.id, role: "admin" }, ...members] },
-	};
-}
 
 const post = (author: Person, body: RosterMessage) => author.call(postRoster, { body });
 
