@@ -55,6 +55,6 @@ export function groupChangeWording(
 		case "dropped":
 			return "You are no longer in this group";
 		case "recovered":
-			return `${who} brought this group back to your phone, without its earlier messages.`;
+			return `${who} sent this group to your phone, without its earlier messages.`;
 	}
 }

@@ -44,13 +44,14 @@ export function followMembers(tx: Transaction, { id, members, stamp }: Group): v
 	saveMemberTicks(tx, id, Object.fromEntries(entries));
 }
 
-/** Those of a message's recipients, still in the group, with whom it has got exactly this far. */
+/** A message's recipients who are still in the group: all, or those with whom it has this status. */
 export function recipientsAt(
 	byMember: TicksByMember,
 	message: Message,
-	status: DeliveryStatus,
+	status?: DeliveryStatus,
 ): string[] {
 	return Object.entries(byMember)
-		.filter(([, ticks]) => ticks.since < message.stamp && deliveryStatus(message, ticks) === status)
+		.filter(([, ticks]) => ticks.since < message.stamp)
+		.filter(([, ticks]) => !status || deliveryStatus(message, ticks) === status)
 		.map(([userId]) => userId);
 }

@@ -35,7 +35,7 @@ function mayReplace(
 	{ origin, senderKey }: OpenedMessage,
 	roster: Roster,
 ): boolean {
-	if (before && roster.epoch <= before.epoch) return false;
+	if (before && (roster.epoch <= before.epoch || origin.stamp < before.stamp)) return false;
 	const isMember = before && seatOf(before.members, user.id);
 	if (!isMember && seatOf(roster.members, user.id)?.publicKey !== user.publicKey) return false;
 
@@ -75,7 +75,7 @@ export async function admitToGroup(
 
 	if (typeof content === "object" && content.type === "roster") {
 		if (!mayReplace(context.identity, tx.get(groups, groupId), message, content)) return [];
-		await adoptRoster(context, tx, origin, content);
+		await adoptRoster(context, tx, { ...origin, isCopy: missed && !message.isResent }, content);
 		if (!missed || content.epoch < missed.epoch) return [];
 		return (await stopWaiting(tx, groupId)).flatMap((waited) => vouchedFor(tx, waited));
 	}

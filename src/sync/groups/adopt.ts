@@ -15,7 +15,6 @@ import {
 import { addMessage } from "../../stores/history";
 import { followMembers, memberTicks } from "../../stores/member-ticks";
 import type { MessageOrigin } from "../../stores/messages";
-import { missedRosters } from "../../stores/missed-rosters";
 import { proposals, settleProposal } from "../../stores/proposals";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
@@ -58,24 +57,26 @@ function announce(
 	});
 }
 
+interface RosterOrigin extends Pick<MessageOrigin, "conversationId" | "authorId" | "stamp"> {
+	/** It makes up for missed rosters, whose changes may not have been its author's. */
+	isCopy?: boolean;
+}
+
 /** Makes a roster the group's own, and says in the chat what it changed. */
 export async function adoptRoster(
 	context: SyncContext,
 	tx: Transaction,
-	origin: Pick<MessageOrigin, "conversationId" | "authorId" | "stamp">,
+	{ conversationId: id, authorId, stamp, isCopy }: RosterOrigin,
 	{ epoch, name, avatar, members }: Roster,
 ): Promise<void> {
-	const { conversationId: id, authorId, stamp } = origin;
 	const userId = context.identity.id;
 	const before = tx.get(groups, id);
 	const group = { id, epoch, name, avatar, members, stamp, isReleased: !seatOf(members, userId) };
 	saveGroup(tx, group);
 	if (!seatOf(before?.members ?? [], userId)) resurface(tx, id, stampToTime(stamp));
 
-	const isCopy = tx.get(missedRosters, id) !== undefined;
 	const changes: GroupChange[] =
 		isCopy && !before ? [{ kind: "recovered" }] : changesFor(userId, before, group);
-	// A copy that makes up for missed rosters doesn't say whose changes they were.
 	const actorId = isCopy && before ? null : authorId;
 	for (const change of changes) await announce(context, tx, group, actorId, change);
 

@@ -3,10 +3,11 @@ import { rosterContent } from "../../content/roster";
 import { AppError } from "../../errors";
 import type { Transaction } from "../../stores/engine/transaction";
 import type { Roster } from "../../stores/groups";
-import { discardParcel, parcels } from "../../stores/outbox";
+import { discardParcel } from "../../stores/outbox";
 import { type ProposalOutcome, proposalOutcomes, proposals } from "../../stores/proposals";
 import type { SyncContext } from "../context";
 import { enqueue } from "../outbox/enqueue";
+import { amendParcel } from "./parcels";
 
 /** Queues a roster, together with what the server has to know of it. Returns the message's id. */
 export async function propose(
@@ -17,10 +18,8 @@ export async function propose(
 	avatar?: RosterLabel["avatar"],
 ): Promise<string> {
 	const ref = await enqueue(context, tx, groupId, rosterContent(roster));
-	const parcel = await tx.read(parcels, ref.id);
 	const seats = roster.members.map(({ id, role }) => ({ id, role }));
-	const labelled = parcel && { ...parcel, label: { ...parcel.label, roster: { seats, avatar } } };
-	tx.write(parcels, ref.id, labelled);
+	await amendParcel(tx, ref, ({ label }) => ({ label: { ...label, roster: { seats, avatar } } }));
 	tx.put(proposals, ref.id, { ...ref, roster });
 	return ref.id;
 }

@@ -8,6 +8,7 @@ import { hasLeft } from "../../stores/participants";
 import { proposals } from "../../stores/proposals";
 import type { SyncContext } from "../context";
 import { enqueue } from "../outbox/enqueue";
+import { amendParcel } from "./parcels";
 import { propose } from "./propose";
 
 /** Asks for each missed roster: once on every connection, and again if the group changes meanwhile. */
@@ -27,7 +28,7 @@ export function startRosterRequests({ store, link, rest, tasks }: SyncContext): 
 	});
 }
 
-/** The copy is an ordinary message, which changes nothing for those who are up to date. */
+/** The copy is an ordinary message: it raises no epoch. */
 export async function sendRosterCopy(
 	context: SyncContext,
 	tx: Transaction,
@@ -36,7 +37,8 @@ export async function sendRosterCopy(
 ): Promise<void> {
 	const group = tx.get(groups, groupId);
 	if (!group || hasLeft(tx, groupId) || !seatOf(group.members, askerId)) return;
-	await enqueue(context, tx, groupId, rosterContent(group));
+	const copy = await enqueue(context, tx, groupId, rosterContent(group));
+	await amendParcel(tx, copy, () => ({ onlyFor: [askerId] }));
 }
 
 /** Brings a server that was restored from a backup up to date with the groups that the user runs. */

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { MAX_AVATAR_BYTES } from "@alcove/protocol/profiles";
+import { sendFile } from "@/src/actions/attachments";
 import { loadAvatar } from "@/src/actions/avatars";
 import { setTimer } from "@/src/actions/disappearing";
 import { deleteAccount } from "@/src/actions/enrolment";
@@ -14,9 +15,11 @@ import {
 	renameGroup,
 	setGroupAvatar,
 } from "@/src/actions/groups";
+import { editMessage } from "@/src/actions/messages";
 import { avatarUris } from "@/src/stores/avatars";
 import { avatarKeyOf, groups } from "@/src/stores/groups";
 import { timerOf } from "@/src/stores/timers";
+import { fakePlainFiles } from "@/test/fakes/plain-files";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
@@ -28,6 +31,7 @@ import {
 	found,
 	groupOf,
 	INVITED,
+	recipientsOf,
 } from "./support";
 
 const world = setUpWorld();
@@ -88,6 +92,16 @@ test("a newcomer learns the group's timer", async () => {
 	await eventually(() => expect(timerOf(dee.client.store, group)).toBe(3600));
 });
 
+test("an edit of a message from before someone joined isn't sealed for them", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world);
+	const early = await ava.say(group, "draft");
+	await addMembers(ava.client, group, [dee.id]);
+	await editMessage(ava.client, early, "final");
+	await expectPosts(ben, group, ["final"]);
+	const [editId = ""] = (await ava.message(early)).ownEditIds ?? [];
+	expect(await recipientsOf(world, editId)).toEqual([ben.id, cy.id]);
+});
+
 test("the last admin is succeeded in the order picked, on leaving and on deleting the account", async () => {
 	const { ava, ben, cy, dee } = await crew(world);
 	const group = await found(ava, [dee, cy, ben]);
@@ -103,7 +117,7 @@ test("the last admin is succeeded in the order picked, on leaving and on deletin
 	await expectLastLines(ben, group, ["Cy renamed the group to “Ours”"]);
 });
 
-test("the avatar is sealed, outlives its uploader, and goes with the last member", async () => {
+test("the avatar is sealed, outlives its uploader, and goes with the last member, as files do", async () => {
 	const { ava, ben, cy, dee, group } = await crew(world);
 	const picture = randomBytes(MAX_AVATAR_BYTES);
 	const jpeg = picture.toString("base64");
@@ -119,6 +133,11 @@ test("the avatar is sealed, outlives its uploader, and goes with the last member
 	const blobs = await storedBlobs();
 	expect(blobs.map((blob) => blob.includes(picture.subarray(0, 16)))).toEqual([false]);
 
+	const plainFiles = fakePlainFiles();
+	const details = { type: "file", name: "notes.txt", mime: "text/plain", text: "" } as const;
+	await sendFile(ben.client, plainFiles, group, { uri: plainFiles.add(picture), details });
+	await expectTicks(ben, group, ["delivered"]);
+	expect(await storedBlobs()).toHaveLength(2);
 	for (const member of [ben, cy, dee]) await leaveGroup(member.client, group);
 	expect(await storedBlobs()).toHaveLength(0);
 	expect(await world.server.query("select from conversations where id = $1", [group])).toEqual([]);
