@@ -22,8 +22,7 @@ function profilesNeededBy(reader: Reader, news: News): string[] {
 		return reader.get(people, news.startedBy) ? [] : [news.startedBy];
 	}
 	if (news.type === "profile_changed") return reader.get(people, news.userId) ? [news.userId] : [];
-	if (news.type === "epoch_reached")
-		return news.newcomerIds.filter((id) => !reader.get(people, id)?.profile);
+	if (news.type === "epoch_reached") return news.newcomerIds;
 	return [];
 }
 

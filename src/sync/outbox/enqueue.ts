@@ -4,6 +4,7 @@ import type { Transaction } from "../../stores/engine/transaction";
 import { updateMessage } from "../../stores/history";
 import type { MessageOrigin, MessageRef } from "../../stores/messages";
 import { joinQueue, parcels, queueOf } from "../../stores/outbox";
+import { hasLeft } from "../../stores/participants";
 import { withTimer } from "../../stores/timers";
 import { uploadFirst } from "../../stores/transfers";
 import type { SyncContext } from "../context";
@@ -45,7 +46,7 @@ export async function requeue(tx: Transaction, ref: MessageRef): Promise<void> {
 
 /** Queues again all that a restored server may have lost. It answers what it still has as before. */
 export async function requeueUndelivered(tx: Transaction): Promise<void> {
-	for (const chat of tx.all(chats)) {
+	for (const chat of tx.all(chats).filter(({ id }) => !hasLeft(tx, id))) {
 		const waiting = queueOf(tx, chat.id);
 		for (const { parcel, stamp } of await copiesIn(tx, chat.id)) {
 			if (stamp <= chat.ticks.delivered || (await tx.read(parcels, parcel.label.id))) continue;
