@@ -10,7 +10,6 @@ import {
 import { account } from "@/src/stores/account";
 import { type SessionStatus, sessionStatus } from "@/src/stores/connection";
 import { nameOf, people } from "@/src/stores/people";
-import { alignPrekeys } from "@/src/sync/prekeys/publish";
 import { eventually } from "../harness/eventually";
 import type { Member } from "../harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "../harness/world";
@@ -91,7 +90,6 @@ test("a device that kept only its keys gets its name, contacts and blocks back",
 	expect(ava.client.store.value(account).displayName).toBe("Ava");
 	expect(ava.client.store.get(people, ben.id)).toMatchObject({ isContact: true, isBlocked: false });
 	expect(ava.client.store.get(people, cy.id)).toMatchObject({ isBlocked: true });
-	await alignPrekeys(ava.client);
 	await ben.say(await ben.add(ava), "welcome back");
 	await expectTexts(ava, chat, ["welcome back"]);
 });
