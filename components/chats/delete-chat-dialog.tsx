@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { useDesk } from "@/components/media/useDesk";
 import { Dialog } from "@/components/ui/dialog";
 import { useClient } from "@/contexts/client";
-import { useDevice } from "@/contexts/device";
 import { useChatTitle } from "@/hooks/useChatTitle";
 import { useHasLeft } from "@/hooks/useHasLeft";
 import { useRow } from "@/hooks/useRow";
@@ -19,7 +19,7 @@ interface DeleteChatDialogProps {
 
 export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogProps): ReactElement {
 	const client = useClient();
-	const device = useDevice();
+	const desk = useDesk(conversationId);
 	const title = useChatTitle(conversationId);
 	const isGroup = useRow(groups, conversationId) !== undefined;
 	const hasLeft = useHasLeft(conversationId);
@@ -33,7 +33,7 @@ export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogPr
 				label: "Delete chat",
 				danger: true,
 				run() {
-					clearDesk({ context: client, device, conversationId });
+					clearDesk(desk);
 					return deleteChat(client, conversationId);
 				},
 			}}

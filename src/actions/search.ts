@@ -25,7 +25,7 @@ export interface Search {
 /** What a person wrote or named, as opposed to the app's own wording. */
 export function searchedTextOf({ body }: Message): string {
 	if (!("text" in body)) return "";
-	return "name" in body ? `${body.name} ${body.text}` : body.text;
+	return body.type === "file" ? `${body.name} ${body.text}` : body.text;
 }
 
 /** Such a message may still be on disk for a moment, after the app was closed or asleep. */

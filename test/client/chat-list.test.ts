@@ -2,11 +2,14 @@ import { fillHistory } from "@/bench/support/history";
 import { deleteChat, muteFor, setArchived, setPinned } from "@/src/actions/chat-list";
 import { startChat } from "@/src/actions/chats";
 import { saveDraft } from "@/src/actions/drafts";
+import { leaveGroup } from "@/src/actions/groups";
 import { deleteForEveryone } from "@/src/actions/messages";
 import { chatMarks, FOREVER, isMuted } from "@/src/stores/chat-marks";
+import { hasLeft } from "@/src/stores/participants";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
+import { expectPosts, found } from "./groups/support";
 
 const HOUR = 3_600_000;
 const world = setUpWorld();
@@ -75,4 +78,19 @@ test("a queued Delete for everyone still goes out after its chat is deleted", as
 	expect(marksOf(ava, chat)?.putAway).toBe("deleted");
 	await startChat(ava.client, ben.id);
 	expect(marksOf(ava, chat)?.putAway).toBeUndefined();
+});
+
+test("deleting a group's chat keeps one in it, and forgets a group that one has left", async () => {
+	const { ava, ben } = await world.pair();
+	const group = await found(ava, [ben], "Night owls");
+	await ava.say(group, "before");
+	await expectPosts(ben, group, ["before"]);
+	await deleteChat(ben.client, group);
+	await ava.say(group, "after");
+	await expectTexts(ben, group, ["after"]);
+
+	await leaveGroup(ben.client, group);
+	await eventually(() => expect(hasLeft(ben.client.store, group)).toBe(true));
+	await deleteChat(ben.client, group);
+	expect(ben.phone.disk.unsealedText()).not.toContain("Night owls");
 });

@@ -1,6 +1,8 @@
 import { fillHistory } from "@/bench/support/history";
+import { sendFile } from "@/src/actions/attachments";
 import { deleteForEveryone, deleteForMe, editMessage } from "@/src/actions/messages";
 import { type SearchResults, searchedTextOf, startSearch } from "@/src/actions/search";
+import { fakePlainFiles } from "@/test/fakes/plain-files";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
@@ -115,4 +117,15 @@ test("a message past its time isn't found, even before it is swept", async () =>
 	await ava.goOffline();
 	options.clockError = 3_600_000;
 	expect(await found(ava, "secret")).toEqual([]);
+});
+
+test("a document is found by its name and by its caption", async () => {
+	const { ava, chat } = await world.pair();
+	const plainFiles = fakePlainFiles();
+	await sendFile(ava.client, plainFiles, chat, {
+		uri: plainFiles.add(new Uint8Array(8)),
+		details: { type: "file", name: "Résumé.pdf", mime: "application/pdf", text: "for Monday" },
+	});
+	expect(await found(ava, "resume.PDF")).toEqual(["Résumé.pdf for Monday"]);
+	expect(await found(ava, "monday")).toHaveLength(1);
 });
