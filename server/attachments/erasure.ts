@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
-import { type Attachment, chunkKey, TOMORROW } from "./queries";
+import { type Attachment, chunkKey, NOW, TOMORROW } from "./queries";
 
 const ERASED_PER_SWEEP = 500;
 const CONDEMNED = { erase_at: sql<Date>`'-infinity'` };
@@ -34,6 +34,16 @@ export async function eraseDue(services: Services, match: Match = {}): Promise<n
 		.execute();
 	await erase(services, due);
 	return due.length;
+}
+
+export async function condemnExpired({ database, settings }: Services): Promise<void> {
+	if (!settings.expiryDays) return;
+	await database.db
+		.updateTable("attachments")
+		.set(CONDEMNED)
+		.where("created_at", "<", sql<Date>`now() - make_interval(days => ${settings.expiryDays})`)
+		.where("erase_at", ">", NOW)
+		.execute();
 }
 
 /** An attachment lasts for a day after the last of its recipients has let go of it. */

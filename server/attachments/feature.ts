@@ -9,7 +9,7 @@ import type { Transaction } from "../db/transaction";
 import { type Feature, route, type Verdict } from "../feature";
 import { Refusal } from "../refusal";
 import { readAttachment } from "./download";
-import { eraseAccount, eraseDue, eraseGroup, release } from "./erasure";
+import { condemnExpired, eraseAccount, eraseDue, eraseGroup, release } from "./erasure";
 import { attachmentFor, attachToMessage, condemnByMessage, lockFinishedUpload } from "./queries";
 import { startUpload, storeChunk } from "./upload";
 
@@ -22,8 +22,11 @@ async function checkSend(
 		return { refusal: new Refusal("upload_incomplete") };
 	}
 	return {
-		onAccept() {
-			if (retracts) transaction.defer(condemnByMessage, retracts);
+		onAccept(commit, services) {
+			if (retracts) {
+				transaction.defer(condemnByMessage, retracts);
+				commit.afterwards(async () => void (await eraseDue(services, { message_id: retracts })));
+			}
 			if (!attachmentId) return;
 			const recipientIds = envelopes.map(({ recipientId }) => recipientId);
 			transaction.defer(attachToMessage, attachmentId, id, conversationId, recipientIds.join());
@@ -54,6 +57,7 @@ export const attachments: Feature = {
 	eraseAccount,
 	eraseGroup,
 	async sweep(services) {
+		await condemnExpired(services);
 		await eraseDue(services);
 	},
 };
