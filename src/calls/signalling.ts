@@ -34,6 +34,14 @@ const packet = z.object({
 
 type Packet = z.infer<typeof packet>;
 
+function readPacket(plain: Uint8Array): Packet | null {
+	try {
+		return packet.parse(JSON.parse(fromUtf8(plain)));
+	} catch {
+		return null;
+	}
+}
+
 /** Two seats in one call. */
 export interface Pairing {
 	callId: string;
@@ -91,7 +99,7 @@ export function openSignalling(
 		open(box) {
 			const padded = openBoxFrom(context, peer, label, fromBase64(sodium, box));
 			const plain = padded && unpad(padded);
-			const opened = plain && packet.safeParse(JSON.parse(fromUtf8(plain))).data;
+			const opened = plain && readPacket(plain);
 			if (!opened || openedSerials.has(opened.serial)) return null;
 			if (opened.fromSeat !== peerSeat || opened.toSeat !== ownSeat) return null;
 			openedSerials.add(opened.serial);
