@@ -37,7 +37,7 @@ async function callsOpenTo({ database }: Services, userId: string): Promise<Call
 	const found = await database.lookUp(conversationsWithCalls, userId);
 	if (!found) return [];
 	const calls = await Promise.all(found.ids.map((id) => callUnderWayIn(database.db, id)));
-	return calls.flatMap((call) => (call ? viewOf(call, userId, found.now) : []));
+	return calls.flatMap((call) => (call ? viewOf(call, userId, new Date(found.now)) : []));
 }
 
 async function putOutOfCall(

@@ -44,7 +44,7 @@ export async function callUnderWayIn(db: Db, conversationId: string): Promise<Ca
 	return call;
 }
 
-export const conversationsWithCalls: Bulk<[userId: string], { ids: string[]; now: Date }> = {
+export const conversationsWithCalls: Bulk<[userId: string], { ids: string[]; now: string }> = {
 	name: "conversations_with_calls",
 	text: `
 		select call, json_agg(conversation_id) as ids, now()
