@@ -7,6 +7,7 @@ import type { Transaction } from "../stores/engine/transaction";
 import { findMessage, removeMessage } from "../stores/history";
 import { isStandingPost, type Message, type MessageRef } from "../stores/messages";
 import { discardParcel } from "../stores/outbox";
+import { keepFromNewcomers } from "../sync/groups/parcels";
 import { enqueue, pack, requeue } from "../sync/outbox/enqueue";
 import type { ActionContext } from "./context";
 
@@ -100,6 +101,7 @@ export async function editMessage(
 		if (message.body.text === text) return;
 		// If it fails and is retried, it will arrive after its edit.
 		if (message.unsent) pack(tx, message, { ...message.body, text });
-		await enqueue(context, tx, ref.conversationId, { type: "edit", messageId: ref.id, text });
+		const edit = { type: "edit", messageId: ref.id, text } as const;
+		await keepFromNewcomers(tx, await enqueue(context, tx, ref.conversationId, edit), message);
 	});
 }
