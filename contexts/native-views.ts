@@ -1,8 +1,8 @@
 import { type ComponentType, createContext, type Ref, use } from "react";
-import type { MediaTrack } from "@/src/ports/webrtc";
+import type { Stream } from "@/src/ports/webrtc";
 
 export interface CallVideoProps {
-	track: MediaTrack;
+	stream: Stream;
 	isMirrored: boolean;
 	/** Drawn on top of another video, which Android has to be told. */
 	isInset: boolean;

@@ -1,23 +1,13 @@
-import { type ReactElement, useEffect, useState } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { MediaStream, MediaStreamTrack, RTCView } from "react-native-webrtc";
+import { MediaStream, RTCView } from "react-native-webrtc";
 import type { CallVideoProps } from "@/contexts/native-views";
 
-export function CallVideo({ track, isMirrored, isInset }: CallVideoProps): ReactElement {
-	const [streamUrl, setStreamUrl] = useState<string>();
-
-	useEffect(() => {
-		if (!(track instanceof MediaStreamTrack)) return;
-		const stream = new MediaStream([track]);
-		setStreamUrl(stream.toURL());
-		// Only the wrapper is released: the track belongs to the call.
-		return () => stream.release(false);
-	}, [track]);
-
+export function CallVideo({ stream, isMirrored, isInset }: CallVideoProps): ReactElement {
 	return (
 		<RTCView
 			style={StyleSheet.absoluteFill}
-			streamURL={streamUrl}
+			streamURL={stream instanceof MediaStream ? stream.toURL() : undefined}
 			objectFit="cover"
 			mirror={isMirrored}
 			zOrder={isInset ? 1 : 0}

@@ -8,7 +8,7 @@ export function RelayNote(props: ComponentProps<typeof Text>): ReactElement | nu
 	if (useValue(serverHasRelay)) return null;
 	return (
 		<Text variant="note" {...props}>
-			This server has no relay. Calls connect directly, which shows others your IP address.
+			This server has no relay, so others in the call can see your IP address.
 		</Text>
 	);
 }

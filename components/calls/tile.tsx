@@ -51,13 +51,13 @@ function Tile({
 	const styles = useStyles();
 	const { CallVideo } = useNativeViews();
 	const { calls } = useClient();
-	const track = videoId ? calls.video(videoId) : undefined;
+	const stream = videoId ? calls.video(videoId) : undefined;
 	const label = [name, trouble, isMuted && "muted"].filter(Boolean).join(", ");
 	return (
 		<View accessible role="figure" aria-label={label} style={styles.tile}>
-			{track ? (
+			{stream ? (
 				<View style={StyleSheet.absoluteFill}>
-					<CallVideo track={track} isMirrored={isMirrored} isInset={isInset} />
+					<CallVideo stream={stream} isMirrored={isMirrored} isInset={isInset} />
 				</View>
 			) : (
 				<View style={styles.face}>

@@ -1,14 +1,12 @@
 import { type ReactElement, useEffect, useRef } from "react";
 import type { CallVideoProps } from "@/contexts/native-views";
 
-export function CallVideo({ track, isMirrored }: CallVideoProps): ReactElement {
+export function CallVideo({ stream, isMirrored }: CallVideoProps): ReactElement {
 	const video = useRef<HTMLVideoElement>(null);
 
 	useEffect(() => {
-		if (video.current && track instanceof MediaStreamTrack) {
-			video.current.srcObject = new MediaStream([track]);
-		}
-	}, [track]);
+		if (video.current && stream instanceof MediaStream) video.current.srcObject = stream;
+	}, [stream]);
 
 	return (
 		<video

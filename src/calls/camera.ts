@@ -59,7 +59,7 @@ export function runCamera(
 		if (chosen() !== facing) return capture.release();
 
 		const videoId = context.newId();
-		videos.set(videoId, capture.track);
+		videos.set(videoId, capture.stream);
 		open = { facing, capture, tasks: tasks.branch() };
 		open.tasks.onStop(() => {
 			videos.delete(videoId);

@@ -1,5 +1,5 @@
 import type { ClientPorts } from "../ports/device";
-import type { MediaTrack } from "../ports/webrtc";
+import type { Stream } from "../ports/webrtc";
 import { type CurrentCall, currentCall } from "../stores/calls";
 import type { SyncContext } from "../sync/context";
 import type { Board } from "./board";
@@ -8,8 +8,8 @@ export type CallPorts = Pick<ClientPorts, "webrtc" | "network">;
 
 export interface CallContext extends SyncContext, CallPorts {
 	board: Board;
-	/** A store can't hold a track, so it holds a `videoId`, which is looked up here. */
-	videos: Map<string, MediaTrack>;
+	/** A store can't hold a stream, so it holds a `videoId`, which is looked up here. */
+	videos: Map<string, Stream>;
 }
 
 export function updateCall({ store }: SyncContext, fields: Partial<CurrentCall>): void {

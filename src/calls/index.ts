@@ -1,7 +1,7 @@
 import { type Admission, callDecline, callEnd } from "@alcove/protocol/calls";
 import { AppError } from "../errors";
 import type { Unsubscribe } from "../ports/system";
-import type { MediaTrack } from "../ports/webrtc";
+import type { Stream } from "../ports/webrtc";
 import {
 	type CurrentCall,
 	currentCall,
@@ -35,7 +35,7 @@ export interface Calls {
 	hangUp(): void;
 	decline(callId: string): void;
 	showEnding(ending: EndedCall | null): void;
-	video(videoId: string): MediaTrack | undefined;
+	video(videoId: string): Stream | undefined;
 	/** Call it again whenever the gate's answers may have changed. */
 	obey(gate: CallGate): void;
 }

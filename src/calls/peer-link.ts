@@ -55,13 +55,13 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 	let sentVideo: MediaTrack | null = null;
 
 	const inTurn = takeTurns();
+	const closed = new Promise<void>((resolve) => tasks.onStop(resolve));
 	/** Never rejects. It also ends when the link does, since a closed connection answers nothing. */
 	const step = (work: () => Promise<void>): Promise<void> => {
 		const done = inTurn(async () => (tasks.isStopped ? undefined : work()));
 		tasks.detach("connecting a call", done);
 		return Promise.race([done.catch(() => undefined), closed]);
 	};
-	const closed = new Promise<void>((resolve) => tasks.onStop(resolve));
 
 	async function applyLimits(): Promise<void> {
 		await limit(audioSender, audioEncoding(outgoing.peerCount));
@@ -89,12 +89,12 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 		});
 	}
 
-	connection.addEventListener("track", ({ track }) => {
+	connection.addEventListener("track", ({ track, streams: [stream] }) => {
 		if (track?.kind === "audio") {
 			watchSpeaking(tasks, connection, track, (isSpeaking) => report({ isSpeaking }));
-		} else if (track) {
+		} else if (stream) {
 			const videoId = newId();
-			videos.set(videoId, track);
+			videos.set(videoId, stream);
 			tasks.onStop(() => videos.delete(videoId));
 			report({ videoId });
 		}

@@ -21,6 +21,11 @@ export function openCallersChat(context: SyncContext, tx: Transaction, call: Inc
 	}
 }
 
+/** Its calls don't ring. A muted person's still do, since they are meant for the user alone. */
+export function isMutedGroup({ store, clock }: SyncContext, id: string): boolean {
+	return store.get(groups, id) !== undefined && isMuted(store, id, clock.serverNow());
+}
+
 /** Keeps `incomingCall` true. Returns the function to call when `mayRing` may have changed. */
 export function startRinging(
 	context: SyncContext,
@@ -36,9 +41,7 @@ export function startRinging(
 	function isWelcome({ conversationId, startedBy }: OpenCall): boolean {
 		const caller = othersIn(store, conversationId).find(({ id }) => id === startedBy);
 		if (!caller || caller.isBlocked || hasLeft(store, conversationId)) return false;
-		return !(
-			store.get(groups, conversationId) && isMuted(store, conversationId, clock.serverNow())
-		);
+		return !isMutedGroup(context, conversationId);
 	}
 
 	function reconsider(): void {

@@ -9,11 +9,15 @@ export interface MediaTrack {
 	getSettings(): { width?: number; height?: number };
 }
 
+/** Tracks that are played in step. */
+export interface Stream {
+	readonly id: string;
+}
+
 /** An open microphone or camera. */
 export interface Capture {
 	track: MediaTrack;
-	/** Tracks that are sent under one stream are played in step. */
-	stream: { readonly id: string };
+	stream: Stream;
 	release(): void;
 }
 
@@ -59,8 +63,11 @@ export interface PeerConnection {
 		type: "icecandidate",
 		listener: (event: { candidate: Candidate | null }) => void,
 	): void;
-	addEventListener(type: "track", listener: (event: { track: MediaTrack | null }) => void): void;
-	addTrack(track: MediaTrack, stream: Capture["stream"]): Sender;
+	addEventListener(
+		type: "track",
+		listener: (event: { track: MediaTrack | null; streams: readonly Stream[] }) => void,
+	): void;
+	addTrack(track: MediaTrack, stream: Stream): Sender;
 	addTransceiver(kind: "video", options: { direction: "recvonly" }): void;
 	createOffer(options: { iceRestart: boolean }): Promise<{ sdp?: string }>;
 	createAnswer(): Promise<{ sdp?: string }>;

@@ -52,19 +52,18 @@ async function replaceRecent(tx: Transaction, call: LoggedCall): Promise<boolean
 	return false;
 }
 
-/** A group call that was missed and then joined keeps its one line. */
-export async function logCall(tx: Transaction, call: LoggedCall): Promise<void> {
-	if (!(await replaceRecent(tx, call))) {
+/** Returns whether it is new. A group call that was missed and then joined keeps its one line. */
+export async function logCall(tx: Transaction, call: LoggedCall): Promise<boolean> {
+	const isNew = !(await replaceRecent(tx, call));
+	if (isNew) {
 		const total = tx.value(loggedCallCount);
 		const pageId = `${Math.floor(total / CALLS_PER_PAGE)}`;
 		tx.write(pages, pageId, [...((await tx.read(pages, pageId)) ?? []), call]);
 		tx.set(loggedCallCount, total + 1);
 	}
-	const others = tx.value(unseenMissedIds).filter((id) => id !== call.callId);
-	tx.set(unseenMissedIds, call.outcome === "missed" ? [...others, call.callId] : others);
-
 	const shown = tx.value(shownCalls);
-	if (shown) await showNewest(tx, shown.length + 1);
+	if (shown) await showNewest(tx, shown.length + Number(isNew));
+	return isNew;
 }
 
 /** Erases one chat's calls, or with none named, all of them. */

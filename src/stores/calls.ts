@@ -27,7 +27,7 @@ export interface CurrentCall {
 	isSpeakerOn: boolean;
 	/** The camera that the user has chosen, or null for none. */
 	facing: Facing | null;
-	/** Names the camera's track once it is open. */
+	/** Names the camera's stream once it is open. */
 	videoId: string | null;
 	/** Why the camera is off against the user's wish. */
 	cameraTrouble: CameraTrouble | null;

@@ -87,7 +87,7 @@ class FakeConnection implements PeerConnection {
 		this.#remoteGeneration = generation;
 		for (const kind of kinds.filter((each) => !this.#receivedKinds.has(each))) {
 			this.#receivedKinds.add(kind);
-			this.#events.emit("track", { track: fakeTrack(kind) });
+			this.#events.emit("track", { track: fakeTrack(kind), streams: [{ id: randomUUID() }] });
 		}
 	}
 

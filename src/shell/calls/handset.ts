@@ -22,18 +22,23 @@ export function createHandset({ device, tasks }: ShellParts): Handset {
 		return hold;
 	}
 
-	async function apply(name: keyof typeof IDLE, set: (value: boolean) => unknown): Promise<void> {
-		if (actual[name] === wanted[name]) return;
-		actual[name] = wanted[name];
-		await set(wanted[name]);
+	async function moveTo(target: typeof IDLE): Promise<void> {
+		async function apply(name: keyof typeof IDLE, set: (value: boolean) => unknown): Promise<void> {
+			if (actual[name] === target[name]) return;
+			actual[name] = target[name];
+			await set(target[name]);
+		}
+		await apply("isRinging", telephony.setRinging);
+		// The tone and the speaker are changed only while sound is routed as for a call.
+		if (target.isInCall) await apply("isInCall", telephony.setInCall);
+		await apply("hasRingback", telephony.setRingback);
+		await apply("isSpeakerOn", telephony.setSpeaker);
+		await apply("isInCall", telephony.setInCall);
 	}
 
 	const adjust = tasks.chore("routing a call's sound", async () => {
 		if (wanted.isRinging || wanted.isInCall) await makeWay();
-		await apply("isRinging", telephony.setRinging);
-		await apply("isInCall", telephony.setInCall);
-		await apply("hasRingback", telephony.setRingback);
-		await apply("isSpeakerOn", telephony.setSpeaker);
+		await moveTo(wanted);
 		if (wanted.isRinging || wanted.isInCall) return;
 		const ending = hold;
 		hold = undefined;

@@ -1,3 +1,4 @@
+import type { JSHandle } from "@playwright/test";
 import type { Phone } from "./phone";
 
 interface Seen {
@@ -26,6 +27,8 @@ export interface CallProbe {
 	inUse(): Promise<string[]>;
 	/** The types of all candidates that the others have sent this phone. */
 	candidatesHeard(): Promise<string[]>;
+	/** The time at which someone else's sound next starts to play. */
+	nextSound(): Promise<JSHandle<{ reached: Promise<number> }>>;
 }
 
 /** Also keeps the phone's calls on loopback and, to save CPU, its picture small unless told not to. */
@@ -60,6 +63,7 @@ export async function probeCalls({ page }: Phone, isFullSize = false): Promise<C
 
 	return {
 		traffic: () => seen.evaluate(readTraffic),
+		nextSound: () => seen.evaluateHandle(listenForSound),
 		inUse: () =>
 			seen.evaluate(({ tracks }) =>
 				tracks.filter(({ readyState }) => readyState === "live").map(({ kind }) => kind),
@@ -71,6 +75,20 @@ export async function probeCalls({ page }: Phone, isFullSize = false): Promise<C
 				),
 			),
 	};
+}
+
+function listenForSound({ connections }: Seen): { reached: Promise<number> } {
+	const isPlaying = (receiver: RTCRtpReceiver): boolean =>
+		receiver.track.kind === "audio" && receiver.getSynchronizationSources().length > 0;
+	connections.clear();
+	const reached = new Promise<number>((resolve) => {
+		const timer = setInterval(() => {
+			if (![...connections].some((each) => each.getReceivers().some(isPlaying))) return;
+			clearInterval(timer);
+			resolve(performance.timeOrigin + performance.now());
+		}, 5);
+	});
+	return { reached };
 }
 
 function readTraffic({ connections }: Seen): Promise<Traffic[]> {

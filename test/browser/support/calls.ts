@@ -20,7 +20,9 @@ export async function expectArriving(
 	const before = await traffic();
 	await expect
 		.poll(async () => {
-			const gains = (await traffic()).map((now, index) => now[measure] - (before[index]?.[measure] ?? 0));
+			const gains = (await traffic()).map(
+				(now, index) => now[measure] - (before[index]?.[measure] ?? 0),
+			);
 			return gains.filter((gain) => gain >= least).length;
 		})
 		.toBe(peerCount);
@@ -38,4 +40,13 @@ export async function startGroup(admin: Person, name: string, members: Person[])
 	for (const member of members) await page.getByRole("checkbox", { name: member.name }).click();
 	await tap(admin, "Create group");
 	await expect(page.getByRole("button", { name: "Group info" })).toBeVisible();
+}
+
+/** Takes the phone off the network and back, and waits for its connection to restart ICE. */
+export async function changeNetwork(caller: Caller): Promise<void> {
+	const iceUsername = async () => (await caller.traffic())[0]?.iceUsername;
+	const before = await iceUsername();
+	await caller.goOffline();
+	await caller.goOnline();
+	await expect.poll(iceUsername).not.toBe(before);
 }

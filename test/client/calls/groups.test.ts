@@ -1,5 +1,6 @@
 import { callAccept } from "@alcove/protocol/calls";
 import { setCamera } from "@/src/actions/calls";
+import { muteFor } from "@/src/actions/chat-list";
 import { setBlocked } from "@/src/actions/contacts";
 import { addMembers, removeMember } from "@/src/actions/groups";
 import { UPLOAD_BUDGET } from "@/src/calls/quality";
@@ -65,6 +66,17 @@ test("a call that was missed and then joined is no longer missed", async () => {
 	cy.client.calls.hangUp();
 	await expectHistory(cy, [{ outcome: "answered" }]);
 	expect(cy.client.store.value(unseenMissedIds)).toEqual([]);
+});
+
+test("a muted group's call doesn't ring, and is logged without a badge", async () => {
+	const { ava, ben, chat } = await trio();
+	await muteFor(ben.client, chat, 3_600_000);
+	await dial(ava, chat);
+	await eventually(() => expect(ben.client.store.get(openCalls, chat)).toBeDefined());
+	expect(ringOf(ben)).toBeNull();
+	ava.client.calls.hangUp();
+	await expectHistory(ben, [{ outcome: "missed" }]);
+	expect(ben.client.store.value(unseenMissedIds)).toEqual([]);
 });
 
 test("a removed member is put out of the call and can't return, and a new one can join", async () => {

@@ -1,10 +1,11 @@
 import { clearCallHistory, showOlderCalls } from "@/src/actions/calls";
+import { deleteChat } from "@/src/actions/chat-list";
 import { type LoggedCall, logCall, shownCalls } from "@/src/stores/call-log";
 import { setUpWorld } from "@/test/harness/world";
 
 const world = setUpWorld();
 
-test("a long history loads a page at a time, newest first, and can be cleared", async () => {
+test("a long history loads a page at a time, newest first, and goes with its chat or all at once", async () => {
 	const { ava, ben, chat } = await world.pair();
 	const call = (startedAt: number): LoggedCall => ({
 		callId: `call-${startedAt}`,
@@ -27,6 +28,10 @@ test("a long history loads a page at a time, newest first, and can be cleared", 
 	await ava.client.store.transact((tx) => logCall(tx, call(170)));
 	for (let page = 0; page < 3; page++) await showOlderCalls(ava.client);
 	expect(shown()).toEqual(Array.from({ length: 171 }, (_, index) => 170 - index));
+
+	await ava.client.store.transact((tx) => logCall(tx, { ...call(171), conversationId: "other" }));
+	await deleteChat(ava.client, chat);
+	expect(shown()).toEqual([171]);
 
 	await clearCallHistory(ava.client);
 	await ava.restart();

@@ -60,7 +60,7 @@ export function setUpCalls(...serverOptions: Parameters<typeof setUpWorld>) {
 	};
 }
 
-export const callOf = ({ client }: Member) => client.store.value(currentCall);
+export const callOf = ({ client }: Pick<Member, "client">) => client.store.value(currentCall);
 export const ringOf = ({ client }: Member) => client.store.value(incomingCall);
 export const peersOf = ({ client }: Member) => client.store.all(callPeers);
 
