@@ -5,7 +5,7 @@ import { KEY_BYTES } from "./aead";
 import type { CryptoContext } from "./box";
 import { fromBase64, joinBytes, readerOf, toBase64, toUtf8 } from "./bytes";
 import { boxKeyOf, type Peer } from "./identity";
-import { expandPrekey, isSignedBy, type PrekeyKind, type PrekeyPair } from "./prekeys";
+import { curveKeysOf, expandPrekey, isSignedBy, type PrekeyKind } from "./prekeys";
 import { newKeyPair, sharedSecret } from "./primitives";
 
 // PQXDH: how two people agree on a session key while one of them is away.
@@ -63,7 +63,7 @@ function agree({ sodium, identity }: CryptoContext, peer: Peer, bundle: PrekeyBu
 		oneTime ? sharedSecret(sodium, ephemeral.privateKey, oneTime.subarray(0, KEY_BYTES)) : NONE,
 		kem.sharedSecret,
 	];
-	const exchanged = [signed, oneTime ?? NONE, handshake];
+	const exchanged = [signedCurveKey, oneTime ?? signed, handshake];
 	const sessionKey = deriveSessionKey(sodium, [identity, peer], exchanged, secrets);
 	return { sessionKey, handshake, theirRatchetKey: signedCurveKey };
 }
@@ -91,28 +91,25 @@ export function acceptHandshake(
 	handshake: Uint8Array,
 	findPrekey: FindPrekey,
 ): Acceptance | null {
-	const pairOf = (kind: PrekeyKind, id: string): PrekeyPair | undefined => {
-		const seed = findPrekey(kind, id);
-		return seed && expandPrekey(sodium, seed);
-	};
 	// The ids come last, so a handshake of the wrong length names no prekey.
 	const take = readerOf(handshake);
 	const ephemeralKey = take(KEY_BYTES);
 	const kemCiphertext = take(KEM_CIPHERTEXT_BYTES);
-	const signed = pairOf("signed", toBase64(sodium, take(KEY_ID_BYTES)));
-	const rest = take();
-	const oneTimeId = rest.length > 0 ? toBase64(sodium, rest) : undefined;
-	const oneTime = oneTimeId ? pairOf("one-time", oneTimeId) : undefined;
-	if (!signed || (oneTimeId && !oneTime)) return null;
+	const signedSeed = findPrekey("signed", toBase64(sodium, take(KEY_ID_BYTES)));
+	const oneTimeId = toBase64(sodium, take()) || undefined;
+	const kemSeed = oneTimeId ? findPrekey("one-time", oneTimeId) : signedSeed;
+	if (!signedSeed || !kemSeed) return null;
 
+	const signed = curveKeysOf(sodium, signedSeed);
+	const kemPrekey = expandPrekey(sodium, kemSeed);
 	const secrets = [
-		sharedSecret(sodium, signed.curveSecret, boxKeyOf(sodium, peer)),
+		sharedSecret(sodium, signed.privateKey, boxKeyOf(sodium, peer)),
 		sharedSecret(sodium, identity.box.privateKey, ephemeralKey),
-		sharedSecret(sodium, signed.curveSecret, ephemeralKey),
-		oneTime ? sharedSecret(sodium, oneTime.curveSecret, ephemeralKey) : NONE,
-		ml_kem768.decapsulate(kemCiphertext, (oneTime ?? signed).kemSecret),
+		sharedSecret(sodium, signed.privateKey, ephemeralKey),
+		oneTimeId ? sharedSecret(sodium, kemPrekey.curveSecret, ephemeralKey) : NONE,
+		ml_kem768.decapsulate(kemCiphertext, kemPrekey.kemSecret),
 	];
-	const exchanged = [signed.publicKey, oneTime?.publicKey ?? NONE, handshake];
+	const exchanged = [signed.publicKey, kemPrekey.publicKey, handshake];
 	const sessionKey = deriveSessionKey(sodium, [peer, identity], exchanged, secrets);
-	return { sessionKey, ownRatchetSecret: signed.curveSecret, oneTimeId };
+	return { sessionKey, ownRatchetSecret: signed.privateKey, oneTimeId };
 }

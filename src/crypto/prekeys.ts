@@ -1,6 +1,6 @@
 import type { Prekey } from "@alcove/protocol/prekeys";
 import { ml_kem768 } from "@noble/post-quantum/ml-kem.js";
-import type { Sodium } from "../ports/sodium";
+import type { KeyPair, Sodium } from "../ports/sodium";
 import { KEY_BYTES } from "./aead";
 import type { CryptoContext } from "./box";
 import { fromBase64, joinBytes, toBase64, toUtf8 } from "./bytes";
@@ -10,18 +10,25 @@ const KEM_SEED_BYTES = 64;
 
 export type PrekeyKind = "signed" | "one-time";
 
-export interface PrekeyPair {
+interface PrekeyPair {
 	publicKey: Uint8Array;
 	curveSecret: Uint8Array;
 	kemSecret: Uint8Array;
 }
 
+function subkey(sodium: Sodium, seed: Uint8Array, index: number, length: number): Uint8Array {
+	return sodium.crypto_kdf_derive_from_key(length, index, "prekeys1", seed);
+}
+
+/** The X25519 half alone, which spares the slow ML-KEM one. */
+export function curveKeysOf(sodium: Sodium, seed: Uint8Array): KeyPair {
+	return sodium.crypto_box_seed_keypair(subkey(sodium, seed, 1, KEY_BYTES));
+}
+
 /** A device stores only the seed, which is a hundredth the size of the keys. */
 export function expandPrekey(sodium: Sodium, seed: Uint8Array): PrekeyPair {
-	const subkey = (length: number, index: number): Uint8Array =>
-		sodium.crypto_kdf_derive_from_key(length, index, "prekeys1", seed);
-	const curve = sodium.crypto_box_seed_keypair(subkey(KEY_BYTES, 1));
-	const kem = ml_kem768.keygen(subkey(KEM_SEED_BYTES, 2));
+	const curve = curveKeysOf(sodium, seed);
+	const kem = ml_kem768.keygen(subkey(sodium, seed, 2, KEM_SEED_BYTES));
 	return {
 		publicKey: joinBytes(curve.publicKey, kem.publicKey),
 		curveSecret: curve.privateKey,

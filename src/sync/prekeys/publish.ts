@@ -9,12 +9,15 @@ import { KEY_BYTES } from "../../crypto/aead";
 import { fromBase64, toBase64 } from "../../crypto/bytes";
 import { type PrekeyKind, signPrekey } from "../../crypto/prekeys";
 import { editKeyring, type OwnPrekey, readKeyring } from "../../stores/prekeys";
+import { inChunks } from "../../support/lists";
 import { mapYielding } from "../../support/yielding";
 import type { SyncContext } from "../context";
 import { currentSigned, isLowOnOneTime, offeredOneTime, withdrawing } from "./lifetime";
 
 // A key is saved before it is uploaded. A comparison made in between would take it for handed out.
 const TURN = "prekeys";
+// 17 KB, which a poor connection still carries before the request times out.
+const PREKEYS_PER_UPLOAD = 10;
 
 function makePrekey(context: SyncContext, kind: PrekeyKind): { own: OwnPrekey; shown: Prekey } {
 	const { sodium, clock } = context;
@@ -59,9 +62,11 @@ export async function topUpPrekeys(context: SyncContext): Promise<void> {
 	const keyring = await store.transact((tx) => readKeyring(context, tx));
 	if (!isLowOnOneTime(keyring)) return;
 	const missing = Array.from({ length: MAX_ONE_TIME_PREKEYS - offeredOneTime(keyring).length });
-	const made = await mapYielding(context.clock, missing, () => makePrekey(context, "one-time"));
-	await tasks.inTurn(TURN, async () => {
-		await edit(context, (keys) => [...keys, ...made.map(({ own }) => own)]);
-		await rest(changePrekeys, { body: { addOneTime: made.map(({ shown }) => shown) } });
-	});
+	for (const batch of inChunks(missing, PREKEYS_PER_UPLOAD)) {
+		const made = await mapYielding(context.clock, batch, () => makePrekey(context, "one-time"));
+		await tasks.inTurn(TURN, async () => {
+			await edit(context, (keys) => [...keys, ...made.map(({ own }) => own)]);
+			await rest(changePrekeys, { body: { addOneTime: made.map(({ shown }) => shown) } });
+		});
+	}
 }

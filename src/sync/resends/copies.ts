@@ -75,13 +75,11 @@ export async function keepCopy(tx: Transaction, parcel: Parcel, stamp: number): 
 
 /** A read receipt doesn't count: it can overtake a request for a resend. */
 export async function noteConfirmation(tx: Transaction, receipt: Receipt): Promise<void> {
-	const { conversationId, userId, status, upTo } = receipt;
+	const { conversationId, userIds, status, upTo } = receipt;
 	if (status !== "delivered") return;
 	const ledger = await ledgerOf(tx, conversationId);
-	const confirmed = {
-		...ledger.confirmed,
-		[userId]: Math.max(upTo, ledger.confirmed[userId] ?? 0),
-	};
+	const confirmed = { ...ledger.confirmed };
+	for (const id of userIds) confirmed[id] = Math.max(upTo, confirmed[id] ?? 0);
 	await settle(tx, conversationId, { ...ledger, confirmed });
 }
 

@@ -115,6 +115,8 @@ test("months of mail open without their author, though each week began a session
 
 test("mail that waited while a device lost its data arrives, through one new session", async () => {
 	const { ava, ben, chat } = await world.pair();
+	await ava.say(chat, "lost with the data");
+	await expectTicks(ava, chat, ["delivered"]);
 	await ben.client.close();
 	await ben.phone.disk.clear();
 	const texts = Array.from({ length: 60 }, (_, index) => `${index}`);
