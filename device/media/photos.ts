@@ -6,6 +6,7 @@ import {
 	type SaveOptions,
 } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { AppError } from "@/src/errors";
 import type { PlainFiles } from "@/src/ports/files";
 import type { AvatarPicker } from "@/src/ports/interaction";
 import type { MediaPorts, ShrunkPhoto } from "@/src/ports/media";
@@ -35,6 +36,8 @@ async function edit<Result>(
 		const { width, height } = decoded;
 		decoded.release();
 		return await use({ editor, width, height });
+	} catch (cause) {
+		throw new AppError("photo_unreadable", { cause });
 	} finally {
 		// A bitmap takes tens of megabytes, and ten photos can't wait for the garbage collector.
 		editor.release();

@@ -29,9 +29,7 @@ export async function preparePhoto(ports: MediaPorts, original: string): Promise
 	}
 	if (size > MAX_FILE_BYTES) throw new AppError("file_too_large");
 
-	const { uri, ...shrunk } = await ports.shrinkPhoto(original).catch((cause: unknown) => {
-		throw new AppError("photo_unreadable", { cause });
-	});
+	const { uri, ...shrunk } = await ports.shrinkPhoto(original);
 	const details = { type: "image", ...shrunk, text: "" } as const;
 	if (!isAnimated) return { uri, size: await sizeOf(plainFiles, uri), details };
 	plainFiles.remove(uri);
