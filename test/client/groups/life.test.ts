@@ -80,6 +80,7 @@ test("each member sees every change, and only the messages from while they belon
 	await expectTicks(cy, group, [expect.any(String), "refused"]);
 	expect(await world.server.dumpText()).not.toMatch(/Night shift|Crew"/);
 
+	await expectRoster(ava, group, [ava, ben, dee], [ava, ben]);
 	await addMembers(ava.client, group, [cy.id]);
 	await ava.say(group, "welcome back");
 	await expectPosts(cy, group, ["before", "welcome back"]);

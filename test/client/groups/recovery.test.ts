@@ -1,0 +1,96 @@
+import { recoverAccount } from "@/src/actions/enrolment";
+import { addMembers, removeMember, renameGroup } from "@/src/actions/groups";
+import { eventually } from "@/test/harness/eventually";
+import type { Member } from "@/test/harness/member";
+import { expectTicks, setUpWorld } from "@/test/harness/world";
+import {
+	crew,
+	expectLastLines,
+	expectPosts,
+	expectRoster,
+	found,
+	groupOf,
+	recipientsOf,
+} from "./support";
+
+const world = setUpWorld();
+
+async function reinstall(member: Member): Promise<void> {
+	await member.client.close();
+	await member.phone.disk.clear();
+	await recoverAccount(member.phone.ports);
+	await member.restart();
+}
+
+/** Returns what takes the server's groups and mail back to this moment. */
+async function backUp(): Promise<() => Promise<void>> {
+	const { query, restart } = world.server;
+	const tables = ["conversations", "memberships", "mailboxes", "messages", "mailbox_entries"];
+	const forEach = (statement: (table: string) => string) => tables.map(statement).join(";");
+	await restart(
+		async () => void (await query(forEach((t) => `create table old_${t} as table ${t}`))),
+	);
+	return () =>
+		restart(async () => {
+			await query(`truncate generations, ${tables} cascade`);
+			await query(forEach((t) => `insert into ${t} table old_${t}; drop table old_${t}`));
+		});
+}
+
+test("a member who missed a roster asks for it, and neither sends nor loses anything meanwhile", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world);
+	await ben.goOffline();
+	await removeMember(ava.client, group, cy.id);
+	await addMembers(ava.client, group, [dee.id]);
+	await ava.goOffline();
+	await world.server.query(
+		`update mailbox_entries set message_id = null, envelope = null, news = '{"type":"erased"}'
+		where user_id = $1 and message_id is not null`,
+		[ben.id],
+	);
+	await eventually(() => groupOf(dee, group));
+	await dee.say(group, "from a newcomer");
+	await expectTicks(dee, group, ["sent"]);
+
+	const waiting = await ben.say(group, "from behind");
+	await ben.goOnline();
+	await ava.goOnline();
+	await expectPosts(ben, group, ["from a newcomer", "from behind"]);
+	expect(await ben.texts(group)).toEqual(
+		expect.arrayContaining(["An admin added Dee", "An admin removed Cy"]),
+	);
+	expect(await recipientsOf(world, waiting.id)).toEqual([ava.id, dee.id]);
+});
+
+test("the only admin gets the group back after a reinstall", async () => {
+	const { ava, ben, cy, group } = await crew(world);
+	await ben.say(group, "hello");
+	await expectTicks(ben, group, ["delivered"]);
+	await reinstall(ava);
+	await expectRoster(ava, group, [ava, ben, cy], [ava]);
+	await renameGroup(ava.client, group, "Back");
+	await expectLastLines(cy, group, ["Ava renamed the group to “Back”"]);
+	await cy.say(group, "welcome");
+	await expectLastLines(ava, group, ["welcome"]);
+});
+
+test("a restored server is brought up to date, and a newcomer still reads nothing older", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world);
+	const restore = await backUp();
+	const later = await found(ava, [dee], "Later");
+	await ben.goOffline();
+	await ava.say(group, "before Dee");
+	await removeMember(ava.client, group, cy.id);
+	await addMembers(ava.client, group, [dee.id]);
+	await eventually(() => groupOf(dee, group));
+	await restore();
+	await ben.goOnline();
+
+	for (const id of [group, later]) await ava.say(id, "after");
+	await expectPosts(ben, group, ["before Dee", "after"]);
+	for (const id of [group, later]) await expectPosts(dee, id, ["after"]);
+	await expectRoster(ben, group, [ava, ben, dee], [ava]);
+	expect(await world.server.query("select from memberships where user_id = $1", [cy.id])).toEqual(
+		[],
+	);
+});
