@@ -17,6 +17,12 @@ export const END_ZONE = 120;
 /** Where on the screen a jump puts the top of its message, as a share of the list's height. */
 const LANDING = { highlighted: 0.35, plain: 0.08 };
 
+function edgesOf(view: View): Promise<{ top: number; bottom: number }> {
+	return new Promise((resolve) =>
+		view.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height })),
+	);
+}
+
 interface Scrolling {
 	listRef: RefObject<FlatList<IMessage> | null>;
 	/** For the view around the list. */
@@ -100,14 +106,16 @@ export function useScrolling(
 		isAtEnd,
 		isHidden,
 		pendingJump,
-		land(row) {
+		async land(row) {
 			if (!pendingJump || !endRef.current || !frameRef.current) return;
-			const distance =
-				endRef.current.getBoundingClientRect().bottom - row.getBoundingClientRect().top;
+			const [target, end, frame] = await Promise.all([
+				edgesOf(row),
+				edgesOf(endRef.current),
+				edgesOf(frameRef.current),
+			]);
 			const share = pendingJump.isHighlighted ? LANDING.highlighted : LANDING.plain;
-			scrollTo(
-				Math.max(0, distance - frameRef.current.getBoundingClientRect().height * (1 - share)),
-			);
+			const roomBelow = (frame.bottom - frame.top) * (1 - share);
+			scrollTo(Math.max(0, end.bottom - target.top - roomBelow));
 			setLandedSerial(pendingJump.serial);
 		},
 		goToEnd: goToEnd.run,
