@@ -24,7 +24,7 @@ const FAILURES = {
 	unplayable: "This voice note can't be played on this phone.",
 	tray_full: "You can send up to 10 files at a time.",
 	file_unreadable: "That file couldn't be read. Pick it again.",
-	photo_unreadable: "That picture couldn't be read. You can still send it as a document.",
+	photo_unreadable: "That isn't a picture that this phone can read.",
 	file_unfetched: "Download this file first.",
 	file_damaged: "This file is damaged. Ask for it to be sent again.",
 	file_expired: "This file is no longer available.",
