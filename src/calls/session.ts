@@ -4,6 +4,7 @@ import {
 	type CallView,
 	isUnderWay,
 	type Participant,
+	RING_MS,
 	signalSeen,
 } from "@alcove/protocol/calls";
 import { AppError } from "../errors";
@@ -15,6 +16,7 @@ import {
 	type EndedCall,
 } from "../stores/calls";
 import { chats } from "../stores/chats";
+import { sessionStatus } from "../stores/connection";
 import { groups } from "../stores/groups";
 import { hasLeft } from "../stores/participants";
 import { people } from "../stores/people";
@@ -23,6 +25,9 @@ import { type CallContext, updateCall } from "./context";
 import { ENDINGS } from "./endings";
 import { createMesh, type Mesh } from "./mesh";
 import { keepSeat } from "./seat";
+
+/** The server ends a call that nobody answers. This is for when it can't be heard. */
+export const LONGEST_CALLING_MS = RING_MS + 2000;
 
 type End = (reason: EndedCall["reason"]) => void;
 
@@ -60,7 +65,8 @@ function takePart(context: CallContext, { call }: Admission, mesh: Mesh, end: En
 		const view = board.latestIn(conversationId);
 		const peer = store.get(people, store.get(chats, conversationId)?.peerId ?? "");
 		own = view?.participants.find(({ userId }) => userId === identity.id);
-		if (view?.callId !== callId || peer?.isBlocked) end(null);
+		const isSignedOut = store.value(sessionStatus) !== "valid";
+		if (view?.callId !== callId || peer?.isBlocked || isSignedOut) end(null);
 		else if (!isUnderWay(view)) end(view.outcome && ENDINGS[view.outcome]);
 		else if (!own || hasLeft(store, conversationId)) end(ENDINGS.removed);
 		else connect(view, own);
@@ -80,6 +86,10 @@ function takePart(context: CallContext, { call }: Admission, mesh: Mesh, end: En
 	for (const table of [people, groups]) tasks.onStop(store.watch(table, follow));
 	tasks.onStop(store.watch(callPeers, () => weighPeers(context, end)));
 	tasks.onStop(store.watchValue(currentCall, adjustCamera));
+	tasks.onStop(store.watchValue(sessionStatus, follow));
+	tasks.after(LONGEST_CALLING_MS, () => {
+		if (store.value(currentCall)?.phase === "calling") end(ENDINGS.unanswered);
+	});
 	keepSeat(context, callId, mesh);
 	follow();
 }

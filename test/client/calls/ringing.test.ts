@@ -1,9 +1,11 @@
 import { RING_MS } from "@alcove/protocol/calls";
 import { setBlocked } from "@/src/actions/contacts";
 import { deleteAccount } from "@/src/actions/enrolment";
+import { LONGEST_CALLING_MS } from "@/src/calls/session";
 import { unseenMissedIds } from "@/src/stores/call-log";
 import { incomingCall, openCalls } from "@/src/stores/calls";
 import { titleOf } from "@/src/stores/participants";
+import { Tasks } from "@/src/support/tasks";
 import { eventually } from "@/test/harness/eventually";
 import { expectTexts } from "@/test/harness/world";
 import {
@@ -107,6 +109,17 @@ test("ringing stops at its time even if the server is never heard again", async 
 	ben.phone.cable.stall();
 	await eventually(() => expect(ringOf(ben)).toBeNull());
 	expect(ben.client.link.isUp()).toBe(true);
+});
+
+test("a caller who has lost the server gives up too", async () => {
+	const { ava, chat } = await pair();
+	const timers = jest.spyOn(Tasks.prototype, "after");
+	await dial(ava, chat);
+	const [, giveUp] = timers.mock.calls.find(([delay]) => delay === LONGEST_CALLING_MS) ?? [];
+	timers.mockRestore();
+	await ava.goOffline();
+	giveUp?.();
+	await expectHungUp(ava, "No answer");
 });
 
 test("the deadline outlives a restart of the server", async () => {
