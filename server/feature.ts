@@ -50,13 +50,9 @@ export interface Feature {
 	/** Runs in the commit that deletes an account, while the account's rows are still there. */
 	eraseAccount?(services: Services, commit: Commit, userId: string): Promise<void>;
 	/** Runs about once a minute, on one node at a time. Do a bounded amount, found by an index. */
-	sweep?(services: Services): Promise<void>;
+	sweep?(services: Services, stopping: AbortSignal): Promise<void>;
 	/** Starts something that runs on every node for as long as it is up, and returns its stop. */
 	start?(services: Services): () => Promise<void> | void;
-	/** A socket opened. Thousands can at once, so read with `database.lookUp`. */
-	onConnect?(services: Services, userId: string): Promise<void>;
-	/** A socket closed, though its user may have another. A node that stops or dies doesn't call it. */
-	onDisconnect?(services: Services, userId: string): Promise<void>;
 }
 
 export interface Verdict {

@@ -1,15 +1,15 @@
 import type { Feature } from "../feature";
 import { dropConfirmed, reviewMessages } from "./queries";
 
-const TIME_PER_SWEEP_MS = 5000;
+const TIME_PER_SWEEP_MS = 45_000;
 
 export const retention: Feature = {
-	async sweep({ database, settings }) {
+	async sweep({ database, settings }, stopping) {
 		const deadline = performance.now() + TIME_PER_SWEEP_MS;
-		for (let hasMore = true; hasMore && performance.now() < deadline;) {
+		while (!stopping.aborted && performance.now() < deadline) {
 			const dropped = await database.transact(({ db }) => dropConfirmed(db));
 			const reviewed = await database.transact(({ db }) => reviewMessages(db, settings.expiryDays));
-			hasMore = dropped || reviewed;
+			if (!dropped && !reviewed) return;
 		}
 	},
 };

@@ -5,14 +5,14 @@ const CONFIRMATIONS_PER_STEP = 100;
 const MESSAGES_PER_STEP = 2000;
 
 /**
- * Erases those of the messages that no mailbox holds any more. The id and stamp stay for a month,
+ * Erases those of the messages that no mailbox holds any more. The id and stamp stay for a week,
  * so that a sender who never got the acknowledgement can't deliver the message a second time.
  */
 async function eraseUnheld(db: Db, ids: string[]): Promise<void> {
 	await sql`
 		update messages
 		set ciphertext = null, nonce = null, sender_key = null, kind = null,
-			recipient_ids = '{}', positions = '{}', review_at = now() + interval '30 days'
+			recipient_ids = '{}', positions = '{}', review_at = now() + interval '7 days'
 		where id = any(${ids}) and ciphertext is not null and not exists (
 			select from unnest(recipient_ids, positions) as placed (user_id, position)
 			join mailbox_entries using (user_id, position)

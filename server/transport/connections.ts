@@ -21,19 +21,9 @@ async function admit(
 	socket.data.userId = userId;
 }
 
-/** Decides who may hold a socket, and tells the features when one opens or closes. */
+/** Decides who may hold a socket. */
 export function guardConnections(services: Services): void {
-	const { sockets, limits, log, features } = services;
-
-	function tellFeatures(hook: "onConnect" | "onDisconnect", userId: string): void {
-		for (const feature of features) {
-			feature[hook]?.(services, userId).catch((error) => asRefusal(error, log, hook));
-		}
-	}
-
-	function onDisconnect(this: UserSocket, reason: string): void {
-		if (reason !== "server shutting down") tellFeatures("onDisconnect", this.data.userId);
-	}
+	const { sockets, limits, log } = services;
 
 	manageWrites(services);
 
@@ -50,10 +40,8 @@ export function guardConnections(services: Services): void {
 	sockets.io.on("connection", (socket) => {
 		const { userId } = socket.data;
 		socket.join(userId);
-		socket.on("disconnect", onDisconnect);
 		// The oldest go, so that sockets which died unnoticed never lock a phone out.
 		for (const old of sockets.heldBy(userId).slice(0, -limits.most("sockets")))
 			old.disconnect(true);
-		tellFeatures("onConnect", userId);
 	});
 }

@@ -39,12 +39,6 @@ export class Sockets {
 		if (userIds.length > 0) this.io.to(userIds).emit<string>(event.name, payload);
 	}
 
-	/** On any node. */
-	async isConnected(userId: string): Promise<boolean> {
-		if (this.heldBy(userId).length > 0) return true;
-		return (await this.io.in(userId).fetchSockets()).length > 0;
-	}
-
 	disconnect(userId: string): void {
 		this.io.in(userId).disconnectSockets(true);
 	}

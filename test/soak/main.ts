@@ -29,7 +29,11 @@ async function main(): Promise<void> {
 	const share = Math.floor((messages * 0.9) / faults.length / 2);
 	for (const [index, [name, fault]] of faults.entries()) {
 		await chatter(talks, share);
-		print(`After ${(index * 2 + 1) * share} messages, ${name}.`);
+		// Asking for its pid fails if a node has died of anything but a fault.
+		const pids = cluster.nodes.map((node) => node.pid).join(" and ");
+		print(
+			`${Math.round(process.uptime())} s, ${(index * 2 + 1) * share} messages, nodes ${pids}: ${name}.`,
+		);
 		await Promise.all([fault(cluster, members), chatter(talks, share)]);
 		if (index === faults.length >> 1) await backUp(cluster);
 	}

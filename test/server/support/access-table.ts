@@ -78,6 +78,7 @@ function table(
 		"DELETE /attachments/:id": [{ id: fileId }, "ok", "ok"],
 		heartbeat: [{}, "ok", "ok"],
 		"message:send": [deletion, "not_a_member", "invalid_request"],
+		"message:resend": [{ conversationId, authorId: userId, box: noise(90) }, "ok", "ok"],
 		"receipt:delivered": [{ position: 1, tag: 1 }, "ok", "ok"],
 		"receipt:read": [{ conversationId, upTo: 1, authorIds: [userId] }, "not_a_member", "ok"],
 		typing: [{ conversationId, isTyping: true }, "not_a_member", "ok"],
