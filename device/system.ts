@@ -15,9 +15,13 @@ export const clock: Clock = {
 
 export const network: NetworkMonitor = {
 	onChange(listener) {
-		const subscription = addNetworkStateListener(({ isConnected }) =>
-			listener(isConnected !== false),
-		);
+		let last: string | undefined;
+		const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+			// Android also reports each change of signal strength, which would restart a call's ICE.
+			const state = [type, isConnected, isInternetReachable].join();
+			if (state !== last) listener(isConnected !== false);
+			last = state;
+		});
 		return () => subscription.remove();
 	},
 };
