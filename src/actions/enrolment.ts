@@ -7,6 +7,7 @@ import { toBase64 } from "../crypto/bytes";
 import { deriveIdentityKeys } from "../crypto/identity";
 import { hasCode } from "../errors";
 import { account } from "../stores/account";
+import { mailboxCursor } from "../stores/connection";
 import { readFormat } from "../stores/engine/vault";
 import { expectEpoch } from "../stores/missed-rosters";
 import { people, strangerWith } from "../stores/people";
@@ -92,6 +93,8 @@ export async function recoverAccount(ports: ProfilePorts): Promise<void> {
 
 	await (await openStore(ports, secrets)).transact((tx) => {
 		tx.set(account, { ...account.initial, id: userId, secureId });
+		// Mail that was delivered went with its keys. No entry has this tag, so the server skips it.
+		tx.set(mailboxCursor, { position: 1, tag: 0 });
 		for (const groupId of groupIds) expectEpoch(tx, groupId, 1);
 		tx.set(privacy, { ...privacy.initial, contactsOnly });
 		for (const { id, publicKey, ...profile } of profiles) {
