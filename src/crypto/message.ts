@@ -32,7 +32,7 @@ type Address = (
 ) => { envelope: string; session: Session | undefined };
 
 /** What this device holds that could open a message from one person. */
-export interface OpeningKeys {
+interface OpeningKeys {
 	sessions: Session[];
 	findPrekey: FindPrekey;
 }

@@ -8,7 +8,7 @@ import { recordMail } from "./keys";
 /** What becomes of a request. A delayed message fails until `release`, so later ones overtake it. */
 export const MISHAPS = ["lost", "answer lost", "doubled", "delayed"] as const;
 
-export interface Crash {
+interface Crash {
 	/** How many writes succeed first. */
 	afterWrites: number;
 	isWritten: boolean;
