@@ -2,6 +2,8 @@ import { toBase64 } from "@/src/crypto/bytes";
 import { people } from "@/src/stores/people";
 import { requireSecrets } from "@/src/stores/profile-data";
 import { writeSecrets } from "@/src/stores/secrets";
+import { alignPrekeys } from "@/src/sync/prekeys/publish";
+import { eventually } from "./eventually";
 import type { Member } from "./member";
 import type { TestServer } from "./server";
 
@@ -26,4 +28,6 @@ export async function replaceKey(server: TestServer, member: Member) {
 		member.id,
 	]);
 	await member.goOnline();
+	// Until then the server offers prekeys signed by the old key, which a sender rightly refuses.
+	await eventually(() => alignPrekeys(member.client));
 }
