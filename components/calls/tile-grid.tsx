@@ -8,6 +8,7 @@ const DENSEST = { columns: 4, avatarSize: "sm" } as const;
 const LAYOUTS = [
 	{ upTo: 2, columns: 1, avatarSize: "xl" },
 	{ upTo: 6, columns: 2, avatarSize: "lg" },
+	{ upTo: 8, columns: 2, avatarSize: "sm" },
 	{ upTo: 9, columns: 3, avatarSize: "md" },
 	{ upTo: 12, columns: 3, avatarSize: "sm" },
 ] as const;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import type { AvatarProps } from "@/components/ui/avatar";
-import { Icon } from "@/components/ui/icon";
+import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/client";
 import { useNativeViews } from "@/contexts/native-views";
@@ -14,12 +14,17 @@ import { people } from "@/src/stores/people";
 import { radius, space, themedStyles } from "@/theme";
 import { useNames } from "./useNames";
 
-const TROUBLES: Record<CallPeer["link"], string | undefined> = {
+interface Trouble {
+	words: string;
+	icon: IconName;
+}
+
+const TROUBLES: Record<CallPeer["link"], Trouble | undefined> = {
 	connected: undefined,
-	connecting: "Connecting…",
-	reconnecting: "Reconnecting…",
-	failed: "Can’t connect",
-	held: "Not verified",
+	connecting: { words: "Connecting…", icon: "ellipsis-horizontal" },
+	reconnecting: { words: "Reconnecting…", icon: "sync" },
+	failed: { words: "Can’t connect", icon: "cloud-offline" },
+	held: { words: "Not verified", icon: "warning" },
 };
 
 interface TileLook {
@@ -34,7 +39,27 @@ interface TileProps extends TileLook {
 	isMuted: boolean;
 	isMirrored?: boolean;
 	isSpeaking?: boolean;
-	trouble?: string;
+	trouble?: Trouble;
+}
+
+function Face({
+	profile,
+	avatarSize,
+	trouble,
+}: Pick<TileProps, "profile" | "avatarSize" | "trouble">): ReactElement {
+	const styles = useStyles();
+	// The smallest tiles have no room for words.
+	if (trouble && avatarSize === "sm") return <Icon name={trouble.icon} color="muted" />;
+	return (
+		<>
+			<PersonAvatar profile={profile} size={avatarSize} />
+			{trouble && (
+				<Text variant="caption" color="muted" numberOfLines={1} style={styles.words}>
+					{trouble.words}
+				</Text>
+			)}
+		</>
+	);
 }
 
 function Tile({
@@ -52,7 +77,7 @@ function Tile({
 	const { CallVideo } = useNativeViews();
 	const { calls } = useClient();
 	const stream = videoId ? calls.video(videoId) : undefined;
-	const label = [name, trouble, isMuted && "muted"].filter(Boolean).join(", ");
+	const label = [name, trouble?.words, isMuted && "muted"].filter(Boolean).join(", ");
 	return (
 		<View accessible role="figure" aria-label={label} style={styles.tile}>
 			{stream ? (
@@ -61,14 +86,7 @@ function Tile({
 				</View>
 			) : (
 				<View style={styles.face}>
-					{!(trouble && avatarSize === "sm") && (
-						<PersonAvatar profile={profile} size={avatarSize} />
-					)}
-					{trouble ? (
-						<Text variant="caption" color="muted" numberOfLines={1} style={styles.words}>
-							{trouble}
-						</Text>
-					) : null}
+					<Face profile={profile} avatarSize={avatarSize} trouble={trouble} />
 				</View>
 			)}
 			<View style={styles.tag}>

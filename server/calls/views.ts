@@ -32,7 +32,10 @@ export function resultOf(call: Call, { outcome, duration_ms }: Party): CallResul
 			startedAt: call.started_at.getTime(),
 			outcome,
 			durationMs: duration_ms,
-			participantIds: call.parties.filter(({ seat }) => seat).map((party) => party.user_id),
+			participantIds: call.parties
+				.filter(({ seat }) => seat)
+				.sort((one, other) => Number(one.seat) - Number(other.seat))
+				.map((party) => party.user_id),
 		}
 	);
 }
