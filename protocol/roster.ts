@@ -4,7 +4,7 @@ import { MAX_RECIPIENTS } from "./messages";
 import { nameUpTo } from "./text";
 
 export const MAX_GROUP_MEMBERS = MAX_RECIPIENTS + 1;
-export const MAX_GROUP_NAME_LENGTH = 50;
+const MAX_GROUP_NAME_LENGTH = 50;
 
 export const groupName = nameUpTo(MAX_GROUP_NAME_LENGTH);
 

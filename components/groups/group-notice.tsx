@@ -17,5 +17,6 @@ export function GroupNotice({ message }: { message: Message }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	line: { paddingHorizontal: space.xxl, paddingTop: space.md },
+	// The sentence is English, whatever script the name at its start is in.
+	line: { paddingHorizontal: space.xxl, paddingTop: space.md, writingDirection: "ltr" },
 });

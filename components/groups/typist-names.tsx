@@ -26,5 +26,5 @@ export function TypistNames({ conversationId }: { conversationId: string }): Rea
 }
 
 const styles = StyleSheet.create({
-	names: { flexShrink: 1, padding: space.md, paddingStart: space.sm },
+	names: { flexShrink: 1, padding: space.md, paddingStart: space.sm, writingDirection: "ltr" },
 });

@@ -37,7 +37,7 @@ export async function crew(world: World) {
 }
 
 /** What people wrote and the server took, without the lines about changes. */
-export async function postsOf(member: Member, groupId: string): Promise<string[]> {
+async function postsOf(member: Member, groupId: string): Promise<string[]> {
 	const history = await member.history(groupId);
 	return history
 		.filter(({ body, unsent }) => body.type !== "notice" && !unsent)
