@@ -29,6 +29,7 @@ export async function moveChunks(
 	const waiting = [...indexes];
 	let remaining = indexes.reduce((sum, index) => sum + lengthOf(index), 0);
 	let stallTimer: ReturnType<typeof setTimeout> | undefined;
+	let published: number | undefined;
 	let firstError: unknown;
 
 	function fail(error: unknown): void {
@@ -41,7 +42,9 @@ export async function moveChunks(
 		if (stop.signal.aborted) return;
 		stallTimer = setTimeout(() => fail(new AppError("timeout")), timing.timeout);
 		remaining -= bytes;
-		store.put(transferProgress, messageKey(transfer), Math.floor(100 * (1 - remaining / total)));
+		const percent = Math.floor(100 * (1 - remaining / total));
+		if (percent !== published) store.put(transferProgress, messageKey(transfer), percent);
+		published = percent;
 	}
 
 	async function moveOne(index: number): Promise<void> {

@@ -1,13 +1,31 @@
 import { randomBytes } from "node:crypto";
 import { truncate, writeFile } from "node:fs/promises";
+import type { Page } from "@playwright/test";
 import { gifWith, withExif } from "@/test/pictures";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
-import { attach, button, describePicture, drawPicture, handedOverBy } from "./support/media";
+import {
+	attach,
+	button,
+	chooseFiles,
+	describePicture,
+	drawPicture,
+	handedOverBy,
+} from "./support/media";
 import { enterPin, openChat, send, startChat } from "./support/steps";
 
 const CAMERA_MODEL = "Snoop 3000";
 const TURN_CLOCKWISE = 6;
+
+/** Too small to need resizing, which is when metadata is most easily left in. */
+async function sidewaysPhoto(page: Page) {
+	const jpeg = await drawPicture(page, "image/jpeg", 400, 300);
+	return {
+		name: "home.jpg",
+		mimeType: "image/jpeg",
+		buffer: withExif(jpeg, TURN_CLOCKWISE, CAMERA_MODEL),
+	};
+}
 
 test("check 8: 120 MB is refused unsent, and a document arrives byte for byte", async ({
 	newPerson,
@@ -53,11 +71,6 @@ test("photos arrive upright, smaller and without metadata", async ({ newPerson }
 	const [ava, ben] = await Promise.all([newPerson("Ava"), newPerson("Ben")]);
 	await Promise.all([startChat(ava, ben), startChat(ben, ava)]);
 	const { page } = ava;
-	const sideways = withExif(
-		await drawPicture(page, "image/jpeg", 400, 300),
-		TURN_CLOCKWISE,
-		CAMERA_MODEL,
-	);
 
 	await attach(ava, "Photo", [
 		{
@@ -67,7 +80,7 @@ test("photos arrive upright, smaller and without metadata", async ({ newPerson }
 		},
 		{ name: "wave.gif", mimeType: "image/gif", buffer: gifWith(2) },
 	]);
-	await attach(ava, "Document", { name: "home.jpg", mimeType: "image/jpeg", buffer: sideways });
+	await attach(ava, "Document", await sidewaysPhoto(page));
 	await expect(page.getByText("This goes with its metadata")).toBeVisible();
 	await expectAccessible(page);
 	await button(page, "Send as photo").click();
@@ -102,4 +115,25 @@ test("photos arrive upright, smaller and without metadata", async ({ newPerson }
 		expect(await describePicture(page, content)).toEqual(expected);
 		expect((await describePicture(page, shown)).dark).toEqual(expected.dark);
 	}
+});
+
+test("an avatar reaches the server square, upright and without metadata", async ({ newPhone }) => {
+	const phone = await newPhone();
+	const { page } = phone;
+	await button(page, "Create account").click();
+	await enterPin(phone);
+	await enterPin(phone);
+	await chooseFiles(button(page, "Add photo"), await sidewaysPhoto(page));
+	await expect(button(page, "Change photo")).toBeVisible();
+	await page.getByLabel("Display name").fill("Ava");
+
+	const saving = page.waitForRequest((request) => request.method() === "PATCH");
+	await button(page, "Continue").click();
+	const avatar = Buffer.from((await saving).postDataJSON().avatar, "base64");
+	expect(avatar.includes(CAMERA_MODEL)).toBe(false);
+	expect(await describePicture(page, avatar)).toEqual({
+		width: 300,
+		height: 300,
+		dark: ["top right"],
+	});
 });

@@ -5,18 +5,24 @@ import type { Phone } from "./phone";
 export const button = (within: Page | Locator, name: string): Locator =>
 	within.getByRole("button", { name, exact: true });
 
+type Files = Parameters<FileChooser["setFiles"]>[0];
+
+export async function chooseFiles(control: Locator, files: Files): Promise<void> {
+	const [chooser] = await Promise.all([
+		control.page().waitForEvent("filechooser"),
+		control.click(),
+	]);
+	await chooser.setFiles(files);
+}
+
 /** In an open conversation: puts files on the tray. */
 export async function attach(
 	{ page }: Phone,
 	source: "Photo" | "Document",
-	files: Parameters<FileChooser["setFiles"]>[0],
+	files: Files,
 ): Promise<void> {
 	await button(page, "Attach").click();
-	const [chooser] = await Promise.all([
-		page.waitForEvent("filechooser"),
-		button(page, source).click(),
-	]);
-	await chooser.setFiles(files);
+	await chooseFiles(button(page, source), files);
 	await expect(page.locator("[aria-label=Attach][aria-busy=true]")).toHaveCount(0);
 }
 
