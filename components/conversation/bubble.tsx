@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
-import { Touchable } from "@/components/ui/touchable";
+import { Pressable, View } from "react-native";
+import { useDevice } from "@/contexts/device";
 import { useSpokenActions } from "@/hooks/useSpokenActions";
 import { hasFile } from "@/src/stores/attachments";
 import type { DeliveryStatus } from "@/src/stores/chats";
@@ -18,6 +18,7 @@ interface BubbleProps extends BodyProps {
 	children: ReactNode;
 }
 
+/** Not a `Touchable`: a spring for each of a screenful of bubbles would slow the opening of a chat. */
 export function Bubble({
 	message,
 	isOwn,
@@ -28,20 +29,25 @@ export function Bubble({
 	children,
 }: BubbleProps): ReactElement {
 	const styles = useStyles();
+	const { haptics } = useDevice();
 	const author = useAuthorName(message.authorId);
 	const spokenActions = useSpokenActions(message, onLongPress);
 	const hasHeading = message.body.isForwarded || message.body.replyTo !== undefined;
 	return (
-		<Touchable
+		<Pressable
 			role="article"
 			// As one element it would hide a file's controls from a screen reader.
 			accessible={!hasFile(message)}
 			accessibilityHint={`From ${author}`}
 			{...spokenActions}
 			onPress={onPress}
-			onLongPress={onLongPress}
-			style={[
+			onLongPress={() => {
+				haptics.play("press");
+				onLongPress();
+			}}
+			style={({ pressed }) => [
 				styles.bubble,
+				pressed && styles.pressed,
 				hasFile(message) && styles.card,
 				isOwn ? styles.own : styles.other,
 				continuesRun && (isOwn ? styles.ownInRun : styles.otherInRun),
@@ -52,7 +58,7 @@ export function Bubble({
 				<View style={hasFile(message) ? styles.cardBody : styles.body}>{children}</View>
 				<BubbleStamp message={message} isOwn={isOwn} status={status} />
 			</View>
-		</Touchable>
+		</Pressable>
 	);
 }
 
@@ -66,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
 		paddingVertical: space.sm,
 		borderRadius: radius.bubble,
 	},
+	pressed: { opacity: 0.8 },
 	own: { borderBottomEndRadius: radius.sm, backgroundColor: colors.ink },
 	other: { borderBottomStartRadius: radius.sm, backgroundColor: colors.card },
 	ownInRun: { borderTopEndRadius: radius.sm },
