@@ -7,7 +7,8 @@ type RootState = ReturnType<ReturnType<typeof useNavigationContainerRef>["getRoo
 
 export interface KeptScreens {
 	accountId: string;
-	stack: RootState["routes"][number]["state"];
+	/** The root layout's route, whose state is the stack. */
+	layout: RootState["routes"][number] | undefined;
 }
 
 /**
@@ -22,10 +23,11 @@ export function useKeptScreens(keptRef: RefObject<KeptScreens | null>): boolean 
 
 	useEffect(() => {
 		const kept = keptRef.current;
-		if (kept?.accountId === accountId && !destination.get()) {
+		if (kept?.layout && kept.accountId === accountId && !destination.get()) {
 			const root = navigation.getRootState();
-			const routes = root.routes.map((route) => ({ ...route, state: kept.stack }));
-			navigation.resetRoot({ ...root, routes });
+			// A link that came during the lock waits in the route's params.
+			const hasLink = root.routes[0]?.params !== kept.layout.params;
+			if (!hasLink) navigation.resetRoot({ ...root, routes: [kept.layout] });
 		}
 		setPlaced(true);
 	}, [navigation, destination, accountId, keptRef]);
@@ -33,7 +35,7 @@ export function useKeptScreens(keptRef: RefObject<KeptScreens | null>): boolean 
 	// A layout effect, because the stack clears its state in a passive one.
 	useLayoutEffect(
 		() => () => {
-			keptRef.current = { accountId, stack: navigation.current?.getRootState().routes[0]?.state };
+			keptRef.current = { accountId, layout: navigation.current?.getRootState().routes[0] };
 		},
 		[navigation, accountId, keptRef],
 	);
