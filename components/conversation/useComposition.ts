@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useDesk } from "@/components/media/useDesk";
 import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
@@ -7,8 +6,9 @@ import { useRow } from "@/hooks/useRow";
 import { draftReply } from "@/src/actions/drafts";
 import { editMessage, sendText } from "@/src/actions/messages";
 import { sendTray } from "@/src/actions/tray";
-import { replyDrafts } from "@/src/stores/drafts";
-import type { Message, MessageRef } from "@/src/stores/messages";
+import { editDrafts, replyDrafts } from "@/src/stores/drafts";
+import { type Message, type MessageRef, messageKey } from "@/src/stores/messages";
+import { shownMessages } from "@/src/stores/timeline";
 import { trays } from "@/src/stores/tray";
 
 /** The message that the composer's text is about. */
@@ -32,11 +32,25 @@ interface Composition {
 	posting: { conversationId: string; replyTo: string | undefined; onSent(): void };
 }
 
+type Editing = { message: MessageRef; text: string } | undefined;
+
+/** Outlasts leaving the chat and the lock, but not its message. */
+function useEditing(conversationId: string): [Editing, (editing: Editing) => void] {
+	const { store } = useClient();
+	const draft = useRow(editDrafts, conversationId);
+	const message = useRow(shownMessages, draft && messageKey({ conversationId, id: draft.id }));
+	return [
+		draft && message?.body.type === "text" ? { message, text: draft.text } : undefined,
+		(next) =>
+			store.put(editDrafts, conversationId, next && { id: next.message.id, text: next.text }),
+	];
+}
+
 /** What is being written. An edit borrows the input, and the draft comes back after it. */
 export function useComposition(conversationId: string, onPosted: () => void): Composition {
 	const client = useClient();
 	const [draft, setDraft] = useDraft(conversationId);
-	const [editing, setEditing] = useState<{ message: MessageRef; text: string }>();
+	const [editing, setEditing] = useEditing(conversationId);
 	const replyTo = useRow(replyDrafts, conversationId);
 	const desk = useDesk(conversationId);
 	const hasFiles = useRow(trays, conversationId) !== undefined && !editing;

@@ -1,4 +1,4 @@
-import { replyDrafts } from "./drafts";
+import { editDrafts, replyDrafts } from "./drafts";
 import { liveTable } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import { type Message, messageKey, quoteOf } from "./messages";
@@ -25,7 +25,7 @@ export interface Timeline {
 	hasNewer: boolean;
 	/** The stamp that it starts at while the reader is away from the end. Null follows the newest. */
 	heldFrom: number | null;
-	/** The keys of the messages that these or the draft quote, which are in `shownMessages` too. */
+	/** The keys of the messages that these or a draft refer to, which are in `shownMessages` too. */
 	quotedKeys: string[];
 }
 
@@ -62,8 +62,9 @@ async function show(tx: Transaction, conversationId: string, reach: Reach): Prom
 
 	closeTimeline(tx, conversationId);
 	const quotes = messages.flatMap((message) => quoteOf(message) ?? []);
-	const draftedId = tx.get(replyDrafts, conversationId);
-	if (draftedId) quotes.push({ conversationId, id: draftedId });
+	for (const id of [tx.get(replyDrafts, conversationId), tx.get(editDrafts, conversationId)?.id]) {
+		if (id) quotes.push({ conversationId, id });
+	}
 	const quotedKeys = quotes.map(messageKey);
 	// One read for all, in place of one for each quote below.
 	await tx.readMany(places, quotedKeys);

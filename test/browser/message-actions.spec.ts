@@ -48,6 +48,9 @@ test("two people reply, react and edit, and a quote goes with its original", asy
 	await choose(ava, bubble(ava, "Lunch at one?"), "Edit");
 	await expect(composer).toHaveValue("Lunch at one?");
 	await composer.fill("Lunch at two?");
+	await ava.page.getByRole("button", { name: "Back" }).click();
+	await openChat(ava, ben);
+	await expect(composer).toHaveValue("Lunch at two?");
 	await expectAccessible(ava.page);
 	await ava.page.getByRole("button", { name: "Save" }).click();
 	await expect(composer).toHaveValue("a draft");
