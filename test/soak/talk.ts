@@ -1,4 +1,5 @@
 import { setTimeout as sleep, setImmediate as yieldTurn } from "node:timers/promises";
+import { headlessPorts } from "@/dev/headless/ports";
 import { createGroup } from "@/src/actions/groups";
 import { hasCode } from "@/src/errors";
 import { queue } from "@/src/stores/outbox";
@@ -21,9 +22,11 @@ export interface Talk {
 
 /** Everyone is in a direct chat and in a group. */
 export async function gather(url: string): Promise<{ members: Member[]; talks: Talk[] }> {
+	// The harness's own sodium remembers every key, which would fill the memory.
+	const ports = { sodium: (await headlessPorts(url)).sodium };
 	const members: Member[] = [];
 	while (members.length < CLIENTS) {
-		members.push(await Member.join(url, `Member ${members.length}`, { timing: TIMING }));
+		members.push(await Member.join(url, `Member ${members.length}`, { ports, timing: TIMING }));
 	}
 	const talks: Talk[] = [];
 	for (const party of [...inChunks(members, 2), ...inChunks(members, GROUP_SIZE)]) {
