@@ -17,7 +17,7 @@ import { preferencesRecord } from "./records";
 import { guardSession } from "./session-guard";
 
 /** "waiting" follows a read that failed. It is tried again for as long as it takes. */
-export type Startup = "starting" | "waiting" | "too_new" | "ready";
+type Startup = "starting" | "waiting" | "too_new" | "ready";
 
 export interface Shell extends ShellParts {
 	startup: Observable<Startup>;

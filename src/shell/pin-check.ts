@@ -23,7 +23,7 @@ function wrongPin(failedAttempts: number): AppError {
 	return new AppError("invalid_input", { message });
 }
 
-export interface PinCheck {
+interface PinCheck {
 	/** Carries on with the lockout that the last run of the app left unserved. */
 	resume(): void;
 	/** Rejects unless the PIN is right and no lockout is running. */

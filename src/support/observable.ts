@@ -1,9 +1,9 @@
 import { createSignal, type Subscribe } from "./signal";
 
-/** State that belongs to no profile's store. */
+/** A value, and a way to hear that it has changed. */
 export interface Observable<Content> {
 	get(): Content;
-	subscribe: Subscribe<Content>;
+	subscribe: Subscribe;
 }
 
 export interface Settable<Content> extends Observable<Content> {
@@ -11,7 +11,7 @@ export interface Settable<Content> extends Observable<Content> {
 }
 
 export function observable<Content>(initial: Content): Settable<Content> {
-	const changes = createSignal<Content>();
+	const changes = createSignal();
 	let current = initial;
 	return {
 		get: () => current,
@@ -19,7 +19,7 @@ export function observable<Content>(initial: Content): Settable<Content> {
 		set(content) {
 			if (content === current) return;
 			current = content;
-			changes.emit(content);
+			changes.emit();
 		},
 	};
 }
