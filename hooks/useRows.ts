@@ -1,17 +1,14 @@
-import { useMemo, useSyncExternalStore } from "react";
 import { useClient } from "@/contexts/client";
-import type { Unsubscribe } from "@/src/ports/system";
 import type { Table } from "@/src/stores/engine/definitions";
 import type { Tables } from "@/src/stores/engine/tables";
-
-interface RowList<Row> {
-	subscribe(onChange: () => void): Unsubscribe;
-	read(): Row[];
-}
+import type { Observable } from "@/src/support/observable";
+import { createSignal } from "@/src/support/signal";
+import { useObserved } from "./useObserved";
 
 // TinyBase's useTable would decode every row on each change, and make all of them new objects.
-function followRows<Row>(store: Tables, table: Table<Row>): RowList<Row> {
+function followRows<Row>(store: Tables, table: Table<Row>): Observable<Row[]> {
 	const decoded = new Map<string, Row | undefined>();
+	const changes = createSignal();
 	let list: Row[] | undefined;
 
 	function rowOf(id: string): Row | undefined {
@@ -19,20 +16,15 @@ function followRows<Row>(store: Tables, table: Table<Row>): RowList<Row> {
 		return decoded.get(id);
 	}
 
+	store.watch(table, (id) => {
+		decoded.delete(id);
+		list = undefined;
+		changes.emit();
+	});
+
 	return {
-		subscribe(onChange) {
-			// React reads again after subscribing, in case rows changed since it first rendered.
-			if (JSON.stringify(list) !== JSON.stringify(store.all(table))) {
-				decoded.clear();
-				list = undefined;
-			}
-			return store.watch(table, (id) => {
-				decoded.delete(id);
-				list = undefined;
-				onChange();
-			});
-		},
-		read() {
+		subscribe: changes.subscribe,
+		get() {
 			list ??= store
 				.ids(table)
 				.map(rowOf)
@@ -42,9 +34,17 @@ function followRows<Row>(store: Tables, table: Table<Row>): RowList<Row> {
 	};
 }
 
-/** All of a table's rows. Each is the same object until it changes. */
-export function useRows<Row>(table: Table<Row>): Row[] {
-	const { store } = useClient();
-	const { subscribe, read } = useMemo(() => followRows(store, table), [store, table]);
-	return useSyncExternalStore(subscribe, read);
+// Kept for as long as the store, so that unlocking or switching profile decodes nothing again.
+const followed = new WeakMap<Tables, Map<Table<unknown>, Observable<unknown[]>>>();
+
+function rowsOf<Row>(store: Tables, table: Table<Row>): Observable<Row[]> {
+	const lists = followed.get(store) ?? new Map();
+	followed.set(store, lists);
+	if (!lists.has(table)) lists.set(table, followRows(store, table));
+	return lists.get(table);
+}
+
+/** All of a table's rows. Each is the same object until it changes. Screens share the array. */
+export function useRows<Row>(table: Table<Row>): readonly Row[] {
+	return useObserved(rowsOf(useClient().store, table));
 }
