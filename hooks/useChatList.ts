@@ -14,7 +14,7 @@ export interface ChatListing extends Pick<ChatMarks, "pinnedAt" | "putAway"> {
 	distinction: string | null;
 }
 
-function byId<Row extends { id: string }>(rows: Row[]): Map<string | null, Row> {
+function byId<Row extends { id: string }>(rows: readonly Row[]): Map<string | null, Row> {
 	return new Map(rows.map((row) => [row.id, row]));
 }
 
