@@ -11,7 +11,7 @@ export function OtherServer({ invitation }: { invitation: Invitation }): ReactEl
 		<EmptyState
 			icon="server"
 			title="This invitation is for another server"
-			message={`You need a profile on ${host} to answer it. Alcove hasn’t contacted that server, which will see your network address if you go on.`}
+			message={`You need a profile on ${host} to answer it. If you go on, that server will see your network address.`}
 		>
 			<Button
 				label="Continue"
