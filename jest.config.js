@@ -9,8 +9,13 @@ const screens = (platform) => ({
 	testMatch: ["<rootDir>/**/*.test.tsx"],
 	setupFilesAfterEnv: ["<rootDir>/test/screens/support/setup.ts"],
 	transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES}|${ESM_ONLY})`],
-	// A phone's XMLHttpRequest doesn't exist here, so requests go out through Node's.
-	moduleNameMapper: { ...ALIAS, "^axios$": require.resolve("axios") },
+	moduleNameMapper: {
+		...ALIAS,
+		// A phone's XMLHttpRequest doesn't exist here, so requests go out through Node's.
+		"^axios$": require.resolve("axios"),
+		// The entry that Metro takes. In the CommonJS one, Babel misses the gesture's worklets.
+		"^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
+	},
 });
 
 const inNode = {
