@@ -3,10 +3,14 @@ const PHONE_SOURCES = "@?react-native|@?expo|standard-navigation";
 
 const ALIAS = { "^@/(.*)$": "<rootDir>/$1" };
 
+// ML-KEM calls Math.imul in its inner loops, and a global is slow to reach from Jest's sandbox.
+const sandboxInjectedGlobals = ["Math"];
+
 const screens = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
 	testMatch: ["<rootDir>/**/*.test.tsx"],
+	sandboxInjectedGlobals,
 	setupFilesAfterEnv: ["<rootDir>/test/screens/support/setup.ts"],
 	transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES}|${ESM_ONLY})`],
 	moduleNameMapper: {
@@ -20,8 +24,7 @@ const screens = (platform) => ({
 
 const inNode = {
 	testEnvironment: "node",
-	// ML-KEM calls Math.imul in its inner loops, and a global is slow to reach from Jest's sandbox.
-	sandboxInjectedGlobals: ["Math"],
+	sandboxInjectedGlobals,
 	transform: { "\\.[jt]s$": "@swc/jest" },
 	transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
 	moduleNameMapper: ALIAS,
