@@ -29,7 +29,8 @@ interface NoticeRowProps {
 
 export function NoticeRow({ message, notice }: NoticeRowProps): ReactElement {
 	const author = useAuthorName(message.authorId);
-	if (notice.event === "group_changed") return <GroupNotice message={message} />;
+	if (notice.event === "group_changed" || notice.event === "bad_prekeys")
+		return <GroupNotice message={message} />;
 	if (notice.event === "key_changed" && isGroupId(message.conversationId))
 		return <Notice icon="shield" text={`${wordingOf(message)} with ${author}`} />;
 	const failure = failureWordingOf(message);
