@@ -16,7 +16,8 @@ export function secureIdShareText(value: string): string {
 	return `Message me on Alcove. My Secure ID: ${formatSecureId(value)}`;
 }
 
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
+/** The marks that come along unseen when text is copied. */
+export const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const DASHES = /[\p{Dash}_\u30FC]/gu;
 const SEPARATORS = /[\s\p{P}`<>]/gu;
 const LABELLED_ID = /(?:SECURE ID\W*|ALCOVE:\/\/\S*?)\b([A-Z0-9]{5}-?[A-Z0-9]{5})\b/;

@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { type Invitation, invitationPath } from "@/src/text/invitation";
+import { hostOf } from "@/src/text/server-address";
 
 export function OtherServer({ invitation }: { invitation: Invitation }): ReactElement {
 	const router = useRouter();
-	const { host } = new URL(invitation.serverUrl);
+	const host = hostOf(invitation.serverUrl);
 	return (
 		<EmptyState
 			icon="server"

@@ -4,6 +4,7 @@ import { AppError } from "../errors";
 import { account } from "../stores/account";
 import { latestKeyOf, nameOf, type Person } from "../stores/people";
 import type { Invitation } from "../text/invitation";
+import { isAddressOf } from "../text/server-address";
 import { addAndMessage, lookUp } from "./contacts";
 import type { ActionContext } from "./context";
 import { markVerified } from "./safety";
@@ -13,10 +14,8 @@ export function ownInvitation({ sodium, store, identity, serverUrl }: ActionCont
 	return { secureId, serverUrl, fingerprint: fingerprintOf(sodium, secureId, identity.publicKey) };
 }
 
-const canonical = (url: string): string => new URL(url).href.replace(/\/+$/, "");
-
 export function isForThisServer({ serverUrl }: ActionContext, invitation: Invitation): boolean {
-	return canonical(serverUrl) === canonical(invitation.serverUrl);
+	return isAddressOf(serverUrl, invitation.serverUrl);
 }
 
 function refuse(message: string): never {

@@ -1,4 +1,4 @@
-import { formatSecureId, typedSecureId } from "@alcove/protocol/secure-id";
+import { formatSecureId, INVISIBLE, typedSecureId } from "@alcove/protocol/secure-id";
 import { z } from "zod";
 import { AppError } from "../errors";
 
@@ -11,7 +11,6 @@ export interface Invitation {
 
 const VERSION = 1;
 const LINK = /alcove:\/\/add\/([\w-]+)\/?\?([\w%=&.~*:/-]*\w)/i;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 const fields = z.object({
 	id: typedSecureId,
