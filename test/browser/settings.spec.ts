@@ -84,3 +84,17 @@ test("an iPhone explains its notifications, and offers the account back after a 
 	await tap(ava, "Allow");
 	await expect(warning).toBeHidden();
 });
+
+test("an account that its server has lost leads to Unlock, and to Welcome only if asked", async ({
+	newPerson,
+	server,
+}) => {
+	const ava = await newPerson("Ava");
+	await server.query("delete from users where secure_id = $1", [ava.secureId.replace("-", "")]);
+	await ava.goOffline();
+	await ava.goOnline();
+	await enterPin(ava);
+	await expect(ava.page.getByRole("dialog")).toContainText("This account no longer exists");
+	await tap(ava, "Erase and start again");
+	await expect(ava.page.getByRole("button", { name: "Create account" })).toBeVisible();
+});

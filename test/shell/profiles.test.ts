@@ -1,12 +1,15 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
+import { sendFile } from "@/src/actions/attachments";
+import { addAndMessage, lookUp } from "@/src/actions/contacts";
 import { sendText } from "@/src/actions/messages";
 import { deleteProfile, joinServer } from "@/src/shell/profile-actions";
 import { account } from "@/src/stores/account";
 import { chats } from "@/src/stores/chats";
 import { connectionStatus } from "@/src/stores/connection";
 import { people } from "@/src/stores/people";
+import { fakeMedia } from "../fakes/media";
 import { eventually } from "../harness/eventually";
 import { expectTexts, setUpWorld } from "../harness/world";
 import { type App, expectTray, setUpApps } from "./support/apps";
@@ -100,6 +103,23 @@ test("a server that is down, or a deleted profile, leaves the other whole", asyn
 	expect([app.front?.id, app.isLocked, app.tray]).toEqual(["1", true, ["New message"]]);
 	await sendText(app.client(), atHome, "yes");
 	await expectTexts(ben, atHome, ["still there?", "yes"]);
+});
+
+test("a file is kept under its own profile only, and goes with it", async () => {
+	const { cy, atWork } = await withWorkProfile();
+	await addAndMessage(app.client("2"), await lookUp(app.client("2"), cy.secureId));
+	const writes = jest.spyOn(app.device.openSealedFiles("2"), "write");
+	const { plainFiles } = fakeMedia();
+	const details = { type: "file", mime: "text/plain", name: "plan.txt", text: "" } as const;
+	await sendFile(cy.client, plainFiles, atWork, { uri: plainFiles.add(Buffer.from("x")), details });
+	await eventually(() => expect(writes).toHaveBeenCalled());
+	const name = writes.mock.lastCall?.[0] ?? "";
+	const isHeldBy = async (id: string) =>
+		Boolean(await app.device.openSealedFiles(id).read(name, 0));
+
+	expect([await isHeldBy("1"), await isHeldBy("2")]).toEqual([false, true]);
+	await deleteProfile(app.shell, "2");
+	expect(await isHeldBy("2")).toBe(false);
 });
 
 test("a sixth profile is refused, and a freed place starts blank", async () => {
