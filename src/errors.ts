@@ -72,6 +72,10 @@ export function hasCode(error: unknown, ...codes: ErrorCode[]): boolean {
 	return error instanceof AppError && codes.includes(error.code);
 }
 
+export function refuseInput(message: string): never {
+	throw new AppError("invalid_input", { message });
+}
+
 /** What a person typed, cleaned by its schema, or an error that names the first thing wrong. */
 export function checkInput<Schema extends z.ZodType>(
 	schema: Schema,
