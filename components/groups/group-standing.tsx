@@ -5,7 +5,9 @@ import { Button } from "@/components/ui/button";
 import { useClient } from "@/contexts/client";
 import { useDerived } from "@/hooks/useDerived";
 import { useHasLeft } from "@/hooks/useHasLeft";
+import { useRow } from "@/hooks/useRow";
 import { groups } from "@/src/stores/groups";
+import { missedRosters } from "@/src/stores/missed-rosters";
 import { distinctNameOf } from "@/src/stores/namesakes";
 import { othersIn } from "@/src/stores/participants";
 import { people } from "@/src/stores/people";
@@ -34,12 +36,20 @@ export function GroupStanding({ groupId, children }: GroupStandingProps): ReactE
 	const router = useRouter();
 	const heldId = useDerived(
 		TABLES,
-		(reader) => othersIn(reader, groupId).find(({ changedKey }) => changedKey)?.id ?? "",
+		(reader) => othersIn(reader, groupId).find(({ changedKey }) => changedKey)?.id,
 	);
+	const isBehind = useRow(missedRosters, groupId) !== undefined;
 	if (useHasLeft(groupId)) return <ReadOnlyBanner />;
 	return (
 		<>
-			{heldId !== "" && (
+			{isBehind && (
+				<Banner
+					icon="time"
+					title="Waiting for an admin"
+					message="This phone missed a change to the group. Your messages go out once an admin has been online. If that doesn’t help, leave and ask to be added again."
+				/>
+			)}
+			{heldId && (
 				<Banner
 					tone="warning"
 					icon="shield"

@@ -1,3 +1,4 @@
+import type { RefusalBody } from "@alcove/protocol/errors";
 import type { RosterMessage } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import { absentFrom, afterDeparture, isAdmin, seatOf } from "@alcove/protocol/roster";
@@ -21,6 +22,20 @@ import {
 	updateGroup,
 } from "./queries";
 
+/** Says who, which a message to each of them would show too, but never why. */
+class Unreachable extends Refusal {
+	readonly userIds: string[];
+
+	constructor(userIds: string[]) {
+		super("cannot_deliver");
+		this.userIds = userIds;
+	}
+
+	override get body(): RefusalBody {
+		return { error: { ...super.body.error, userIds: this.userIds } };
+	}
+}
+
 async function checkChange(
 	db: Db,
 	group: StoredGroup,
@@ -34,9 +49,9 @@ async function checkChange(
 		throw new Refusal("invalid_request", "roster.seats: Expected the author as an admin");
 	}
 	const addedIds = absentFrom(group.seats, roster.seats).map(({ id }) => id);
-	if ((await reachableAmong(db, authorId, addedIds)).length < addedIds.length) {
-		throw new Refusal("cannot_deliver");
-	}
+	const reachableIds = await reachableAmong(db, authorId, addedIds);
+	const refusedIds = addedIds.filter((id) => !reachableIds.includes(id));
+	if (refusedIds.length > 0) throw new Unreachable(refusedIds);
 	const told = new Set([authorId, ...envelopes.map(({ recipientId }) => recipientId)]);
 	if (!roster.seats.every(({ id }) => told.has(id))) {
 		throw new Refusal("invalid_request", "envelopes: Expected one for each other member");

@@ -5,17 +5,16 @@ import { fromBase64, toBase64 } from "../crypto/bytes";
 import { sealFile } from "../crypto/file";
 import { AppError, checkInput } from "../errors";
 import type { Reader } from "../stores/engine/definitions";
-import { type GroupMember, groups, type Roster } from "../stores/groups";
+import { type GroupMember, groups, type Roster, withTrustedKey } from "../stores/groups";
 import { hasLeft } from "../stores/participants";
 import { nameOf, people } from "../stores/people";
 import { distinct } from "../support/lists";
-import { changeRoster } from "../sync/groups/propose";
+import { cannotAdd, changeRoster } from "../sync/groups/propose";
 import type { ActionContext } from "./context";
-import { shareTimer } from "./disappearing";
 
 function asNewcomer(reader: Reader, userId: string): GroupMember {
 	const person = reader.get(people, userId);
-	if (!person?.profile) throw new AppError("cannot_deliver");
+	if (!person?.profile) throw cannotAdd(reader, [userId]);
 	if (person.changedKey) {
 		const message = `The safety number with ${nameOf(person)} changed. Accept it before adding them.`;
 		throw new AppError("invalid_input", { message });
@@ -42,8 +41,9 @@ function amend(
 		if (!group || hasLeft(reader, groupId)) throw new AppError("not_a_member");
 		if (!isAdmin(group.members, context.identity.id)) throw new AppError("not_an_admin");
 		const changed = { ...group, ...change(group, reader) };
-		const isSame = JSON.stringify(changed) === JSON.stringify(group);
-		return isSame ? undefined : { ...changed, epoch: group.epoch + 1 };
+		if (JSON.stringify(changed) === JSON.stringify(group)) return undefined;
+		const members = changed.members.map((each) => withTrustedKey(context.identity, reader, each));
+		return { ...changed, members, epoch: group.epoch + 1 };
 	}
 	return changeRoster(context, groupId, plan, avatar);
 }
@@ -93,15 +93,14 @@ export async function setGroupAvatar(
 }
 
 /** Adds all of them or none. */
-export async function addMembers(
+export function addMembers(
 	context: ActionContext,
 	groupId: string,
 	userIds: string[],
 ): Promise<void> {
-	await amend(context, groupId, ({ members }, reader) => ({
+	return amend(context, groupId, ({ members }, reader) => ({
 		members: withNewcomers(reader, members, userIds),
 	}));
-	await shareTimer(context, groupId);
 }
 
 export function removeMember(

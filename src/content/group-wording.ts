@@ -8,12 +8,10 @@ const MOST_NAMES = 3;
 export const memberCount = (count: number): string => `${count} member${count === 1 ? "" : "s"}`;
 
 /** "Ava", "Ava and Ben", "Ava, Ben and Cy", or "Ava, Ben and 5 others". */
-export function listOfNames(names: string[]): string {
-	const shown = MOST_NAMES - 1;
+export function listOfNames(names: string[], most = MOST_NAMES): string {
+	const shown = most - 1;
 	const parts =
-		names.length > MOST_NAMES
-			? [...names.slice(0, shown), `${names.length - shown} others`]
-			: names;
+		names.length > most ? [...names.slice(0, shown), `${names.length - shown} others`] : names;
 	return [parts.slice(0, -1).join(", "), parts.at(-1)].filter(Boolean).join(" and ");
 }
 

@@ -5,7 +5,9 @@ import { z } from "zod";
 import { fileSecret } from "../crypto/file";
 import type { Roster } from "../stores/groups";
 import { settleProposal } from "../stores/proposals";
+import type { Timer } from "../stores/timers";
 import type { ContentType } from "./content-type";
+import { timerSeconds } from "./traits";
 
 const schema = z.object({
 	type: z.literal("roster"),
@@ -13,12 +15,17 @@ const schema = z.object({
 	name: groupName,
 	avatar: fileSecret.nullable(),
 	members: listOfSeats(seat.extend({ publicKey })),
+	/** For a newcomer, who can't read the message that set it. */
+	timer: timerSeconds.nullable(),
 });
 
-type RosterContent = z.infer<typeof schema>;
+export type RosterContent = z.infer<typeof schema>;
 
-export function rosterContent({ epoch, name, avatar, members }: Roster): RosterContent {
-	return { type: "roster", epoch, name, avatar, members };
+export function rosterContent(
+	{ epoch, name, avatar, members }: Roster,
+	timer: Timer,
+): RosterContent {
+	return { type: "roster", epoch, name, avatar, members, timer };
 }
 
 export const roster: ContentType<RosterContent> = {
@@ -27,8 +34,8 @@ export const roster: ContentType<RosterContent> = {
 	role: "instruction",
 	// Whether a roster counts depends on who sent it and when, which sync/groups decides.
 	async apply() {},
-	onRefused(tx, { id }, reason) {
+	onRefused(tx, { id }, { code, userIds }) {
 		// The change that came first is on its way, and settles this one as overtaken.
-		if (reason !== "roster_outdated") settleProposal(tx, id, reason);
+		if (code !== "roster_outdated") settleProposal(tx, id, { code, userIds });
 	},
 };

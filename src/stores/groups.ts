@@ -1,6 +1,8 @@
 import type { Seat } from "@alcove/protocol/roster";
 import type { FileSecret } from "../crypto/file";
-import { liveValue, savedTable } from "./engine/definitions";
+import type { Peer } from "../crypto/identity";
+import { liveValue, type Reader, savedTable } from "./engine/definitions";
+import { people } from "./people";
 
 export interface GroupMember extends Seat {
 	publicKey: string;
@@ -25,6 +27,13 @@ export interface Group extends Roster {
 
 /** Under the ids of their chats, but apart from them, so that a new message rewrites no roster. */
 export const groups = savedTable<Group>("groups");
+
+/** The key that a roster lists for someone stands until the user has accepted another. */
+export function withTrustedKey(user: Peer, reader: Reader, member: GroupMember): GroupMember {
+	if (member.id === user.id) return { ...member, publicKey: user.publicKey };
+	const person = reader.get(people, member.id);
+	return person && !person.changedKey ? { ...member, publicKey: person.publicKey } : member;
+}
 
 /** One line of a group's history. */
 export type GroupChange =

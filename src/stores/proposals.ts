@@ -15,7 +15,7 @@ interface Proposal extends MessageRef {
 export const proposals = savedTable<Proposal>("proposals");
 
 /** "overtaken" means that another change took the proposal's epoch first. */
-export type ProposalOutcome = "stored" | "overtaken" | ErrorCode;
+export type ProposalOutcome = "stored" | "overtaken" | { code: ErrorCode; userIds?: string[] };
 
 export const proposalOutcomes = liveTable<ProposalOutcome>("proposalOutcomes");
 

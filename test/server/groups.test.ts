@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdir } from "node:fs/promises";
+import { eraseAccount } from "@alcove/protocol/accounts";
+import { putBlock, putReach } from "@alcove/protocol/contacts";
 import { directConversationId } from "@alcove/protocol/conversations";
 import {
 	dropOwnSeat,
@@ -45,6 +47,23 @@ test("a group can't take a direct chat's id, nor a fifty-first member", async ()
 	await expectRefusal(post(ava, rosterOf(ava, [ben], taken, 0)), "invalid_request");
 	const crowd = Array.from({ length: 50 }, () => ({ ...ben, id: randomUUID() }));
 	await expectRefusal(post(ava, rosterOf(ava, crowd, groupId, 1)), "invalid_request");
+});
+
+test("a refused add says who, in one way for a block, only contacts and a deleted account", async () => {
+	const { ava, ben, cy, groupId } = await setUp();
+	const [blocker, recluse, leaver] = await Promise.all([
+		world.person(),
+		world.person(),
+		world.person(),
+	]);
+	await blocker.call(putBlock, { params: { userId: ava.id } });
+	await recluse.call(putReach, { body: { contactsOnly: true } });
+	await leaver.call(eraseAccount, {});
+	const attempt = post(ava, rosterOf(ava, [ben, blocker, cy, recluse, leaver], groupId, 1));
+	const userIds = [blocker.id, recluse.id, leaver.id];
+	const error = { code: "cannot_deliver", message: "Cannot deliver", userIds };
+	await expect(attempt).rejects.toMatchObject({ text: JSON.stringify({ error }) });
+	expect(await cy.mailbox()).toEqual([]);
 });
 
 test("of many changes to one epoch exactly one is stored", async () => {

@@ -1,11 +1,12 @@
 import { seatOf } from "@alcove/protocol/roster";
 import type { Content } from "../../content";
+import type { RosterContent } from "../../content/roster";
 import type { Identity } from "../../crypto/identity";
 import { type Reader, shelf } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
-import { type Group, groups, type Roster } from "../../stores/groups";
+import { groups, type Roster, withTrustedKey } from "../../stores/groups";
 import type { MessageOrigin } from "../../stores/messages";
-import { missedRosters } from "../../stores/missed-rosters";
+import { expectEpoch, missedRosters } from "../../stores/missed-rosters";
 import { hasLeft } from "../../stores/participants";
 import { people } from "../../stores/people";
 import type { SyncContext } from "../context";
@@ -31,26 +32,30 @@ export function isFromMember(reader: Reader, { conversationId, authorId }: Messa
 
 function mayReplace(
 	user: Identity,
-	before: Group | undefined,
+	reader: Reader,
 	{ origin, senderKey }: OpenedMessage,
 	roster: Roster,
 ): boolean {
+	const before = reader.get(groups, origin.conversationId);
 	if (before && (roster.epoch <= before.epoch || origin.stamp < before.stamp)) return false;
 	const isMember = before && seatOf(before.members, user.id);
 	if (!isMember && seatOf(roster.members, user.id)?.publicKey !== user.publicKey) return false;
 
 	// A newcomer trusts the inviter. Someone whom only the server has put out is no newcomer, or
 	// the server could put them out and then invite them to a roster of its own.
-	const isNewcomer = !before || (!isMember && before.isReleased);
-	const author = seatOf((isNewcomer ? roster : before).members, origin.authorId);
-	return author?.publicKey === senderKey && (isNewcomer || author.role === "admin");
+	if (!before || (!isMember && before.isReleased)) {
+		return seatOf(roster.members, origin.authorId)?.publicKey === senderKey;
+	}
+	const author = seatOf(before.members, origin.authorId);
+	return author?.role === "admin" && withTrustedKey(user, reader, author).publicKey === senderKey;
 }
 
-/** Words sealed under any key but the author's own are never shown under their name. */
-function vouchedFor(reader: Reader, message: OpenedMessage): OpenedMessage[] {
-	if (!isFromMember(reader, message.origin)) return [];
-	const isAuthentic = reader.get(people, message.origin.authorId)?.publicKey === message.senderKey;
-	return [isAuthentic ? message : { ...message, content: "unreadable" }];
+/** Its author may be someone whom that roster added. */
+function keepForMissedRoster(tx: Transaction, message: OpenedMessage): void {
+	const missed = tx.get(missedRosters, message.origin.conversationId);
+	if (!missed || missed.waiting >= MOST_WAITING) return;
+	tx.write(waitingForRoster, `${missed.groupId}/${missed.waiting}`, message);
+	tx.patch(missedRosters, missed.groupId, { waiting: missed.waiting + 1 });
 }
 
 /** Ends the wait for a missed roster, and returns the messages that were kept for it. */
@@ -63,26 +68,43 @@ export async function stopWaiting(tx: Transaction, groupId: string): Promise<Ope
 	return messages.filter((message) => message !== undefined);
 }
 
+async function admitRoster(
+	context: SyncContext,
+	tx: Transaction,
+	message: OpenedMessage,
+	roster: RosterContent,
+): Promise<OpenedMessage[]> {
+	const groupId = message.origin.conversationId;
+	const missed = tx.get(missedRosters, groupId);
+	const isJoining = !tx.get(groups, groupId) || hasLeft(tx, groupId);
+	await adoptRoster(context, tx, { ...message.origin, isLate: missed !== undefined }, roster);
+
+	const content: Content = isJoining ? { type: "timer", seconds: roster.timer } : roster;
+	const due: OpenedMessage[] = [{ ...message, content }];
+	const waited = await stopWaiting(tx, groupId);
+	// If more rosters are missing, whatever this one doesn't vouch for goes back to waiting.
+	if (missed) expectEpoch(tx, groupId, missed.epoch);
+	for (const each of waited) due.push(...(await admitToGroup(context, tx, each)));
+	return due;
+}
+
 /** Decides on a message to a group, and returns those that are to be shown or applied now. */
 export async function admitToGroup(
 	context: SyncContext,
 	tx: Transaction,
 	message: OpenedMessage,
 ): Promise<OpenedMessage[]> {
-	const { origin, content } = message;
-	const groupId = origin.conversationId;
-	const missed = tx.get(missedRosters, groupId);
-
+	const { origin, content, senderKey } = message;
 	if (typeof content === "object" && content.type === "roster") {
-		if (!mayReplace(context.identity, tx.get(groups, groupId), message, content)) return [];
-		await adoptRoster(context, tx, { ...origin, isCopy: missed && !message.isResent }, content);
-		if (!missed || content.epoch < missed.epoch) return [];
-		return (await stopWaiting(tx, groupId)).flatMap((waited) => vouchedFor(tx, waited));
+		const counts = mayReplace(context.identity, tx, message, content);
+		// One that doesn't count changes nothing, but may end the wait for a resend.
+		return counts ? admitRoster(context, tx, message, content) : [message];
 	}
-
-	if (missed && missed.waiting < MOST_WAITING && !isFromMember(tx, origin)) {
-		tx.write(waitingForRoster, `${groupId}/${missed.waiting}`, message);
-		tx.patch(missedRosters, groupId, { waiting: missed.waiting + 1 });
+	if (!isFromMember(tx, origin)) {
+		keepForMissedRoster(tx, message);
+		return [];
 	}
-	return vouchedFor(tx, message);
+	// Words sealed under any key but the author's own are never shown under their name.
+	const isAuthentic = tx.get(people, origin.authorId)?.publicKey === senderKey;
+	return [isAuthentic ? message : { ...message, content: "unreadable" }];
 }

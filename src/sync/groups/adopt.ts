@@ -59,14 +59,14 @@ function announce(
 
 interface RosterOrigin extends Pick<MessageOrigin, "conversationId" | "authorId" | "stamp"> {
 	/** It makes up for missed rosters, whose changes may not have been its author's. */
-	isCopy?: boolean;
+	isLate?: boolean;
 }
 
 /** Makes a roster the group's own, and says in the chat what it changed. */
 export async function adoptRoster(
 	context: SyncContext,
 	tx: Transaction,
-	{ conversationId: id, authorId, stamp, isCopy }: RosterOrigin,
+	{ conversationId: id, authorId, stamp, isLate }: RosterOrigin,
 	{ epoch, name, avatar, members }: Roster,
 ): Promise<void> {
 	const userId = context.identity.id;
@@ -76,8 +76,8 @@ export async function adoptRoster(
 	if (!seatOf(before?.members ?? [], userId)) resurface(tx, id, stampToTime(stamp));
 
 	const changes: GroupChange[] =
-		isCopy && !before ? [{ kind: "recovered" }] : changesFor(userId, before, group);
-	const actorId = isCopy && before ? null : authorId;
+		isLate && !before ? [{ kind: "recovered" }] : changesFor(userId, before, group);
+	const actorId = isLate && before ? null : authorId;
 	for (const change of changes) await announce(context, tx, group, actorId, change);
 
 	for (const member of members) {

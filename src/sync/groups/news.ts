@@ -3,6 +3,7 @@ import type { Transaction } from "../../stores/engine/transaction";
 import { expectEpoch } from "../../stores/missed-rosters";
 import { proposals, settleProposal } from "../../stores/proposals";
 import type { SyncContext } from "../context";
+import { markSent } from "../outbox/outcomes";
 import { stopWaiting } from "./admission";
 import { adoptDeparture, adoptRoster } from "./adopt";
 import { sendRosterCopy } from "./recovery";
@@ -17,6 +18,8 @@ export async function applyGroupNews(
 		case "roster_stored": {
 			const proposal = tx.get(proposals, news.messageId);
 			if (!proposal) return;
+			// This often beats the server's reply, and a copy must be kept for resends either way.
+			await markSent(context, tx, proposal, news.stamp);
 			settleProposal(tx, proposal.id, "stored");
 			const origin = { ...proposal, authorId: userId, stamp: news.stamp };
 			return adoptRoster(context, tx, origin, proposal.roster);

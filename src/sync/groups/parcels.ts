@@ -20,6 +20,5 @@ export async function keepFromNewcomers(
 	original: Message,
 ): Promise<void> {
 	const byMember = tx.get(memberTicks, original.conversationId);
-	if (!byMember || original.unsent) return;
-	await amendParcel(tx, edit, () => ({ onlyFor: recipientsAt(byMember, original) }));
+	if (byMember) await amendParcel(tx, edit, () => ({ onlyFor: recipientsAt(byMember, original) }));
 }

@@ -6,17 +6,22 @@ import { groups } from "../../stores/groups";
 import { missedRosters } from "../../stores/missed-rosters";
 import { hasLeft } from "../../stores/participants";
 import { proposals } from "../../stores/proposals";
+import { timerOf } from "../../stores/timers";
 import type { SyncContext } from "../context";
 import { enqueue } from "../outbox/enqueue";
+import { askForResends } from "../resends/ask";
 import { amendParcel } from "./parcels";
 import { propose } from "./propose";
 
 /** Asks for each missed roster: once on every connection, and again if the group changes meanwhile. */
-export function startRosterRequests({ store, link, rest, tasks }: SyncContext): void {
+export function startRosterRequests(context: SyncContext): void {
+	const { store, link, rest, tasks } = context;
 	const askedAtEpoch = new Map<string, number>();
 	const ask = tasks.chore("asking for a roster", async () => {
 		for (const { groupId, epoch } of link.isUp() ? store.all(missedRosters) : []) {
 			if (askedAtEpoch.get(groupId) === epoch) continue;
+			// First, because the rosters themselves also vouch for someone who came and went.
+			await askForResends(context);
 			await rest(requestRoster, { params: { groupId } });
 			askedAtEpoch.set(groupId, epoch);
 		}
@@ -37,7 +42,7 @@ export async function sendRosterCopy(
 ): Promise<void> {
 	const group = tx.get(groups, groupId);
 	if (!group || hasLeft(tx, groupId) || !seatOf(group.members, askerId)) return;
-	const copy = await enqueue(context, tx, groupId, rosterContent(group));
+	const copy = await enqueue(context, tx, groupId, rosterContent(group, timerOf(tx, groupId)));
 	await amendParcel(tx, copy, () => ({ onlyFor: [askerId] }));
 }
 

@@ -4,7 +4,6 @@ import { join } from "node:path";
 import { MAX_AVATAR_BYTES } from "@alcove/protocol/profiles";
 import { sendFile } from "@/src/actions/attachments";
 import { loadAvatar } from "@/src/actions/avatars";
-import { setTimer } from "@/src/actions/disappearing";
 import { deleteAccount } from "@/src/actions/enrolment";
 import {
 	addMembers,
@@ -15,10 +14,8 @@ import {
 	renameGroup,
 	setGroupAvatar,
 } from "@/src/actions/groups";
-import { editMessage } from "@/src/actions/messages";
 import { avatarUris } from "@/src/stores/avatars";
 import { avatarKeyOf, groups } from "@/src/stores/groups";
-import { timerOf } from "@/src/stores/timers";
 import { fakePlainFiles } from "@/test/fakes/plain-files";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
@@ -31,7 +28,6 @@ import {
 	found,
 	groupOf,
 	INVITED,
-	recipientsOf,
 } from "./support";
 
 const world = setUpWorld();
@@ -86,25 +82,8 @@ test("each member sees every change, and only the messages from while they belon
 	await expectPosts(cy, group, ["before", "welcome back"]);
 });
 
-test("a newcomer learns the group's timer", async () => {
-	const { ava, dee, group } = await crew(world);
-	await setTimer(ava.client, group, 3600);
-	await addMembers(ava.client, group, [dee.id]);
-	await eventually(() => expect(timerOf(dee.client.store, group)).toBe(3600));
-});
-
-test("an edit of a message from before someone joined isn't sealed for them", async () => {
-	const { ava, ben, cy, dee, group } = await crew(world);
-	const early = await ava.say(group, "draft");
-	await addMembers(ava.client, group, [dee.id]);
-	await editMessage(ava.client, early, "final");
-	await expectPosts(ben, group, ["final"]);
-	const [editId = ""] = (await ava.message(early)).ownEditIds ?? [];
-	expect(await recipientsOf(world, editId)).toEqual([ben.id, cy.id]);
-});
-
 test("the last admin is succeeded in the order picked, on leaving and on deleting the account", async () => {
-	const { ava, ben, cy, dee } = await crew(world);
+	const { ava, ben, cy, dee } = await crew(world, world.join);
 	const group = await found(ava, [dee, cy, ben]);
 	await leaveGroup(ava.client, group);
 	await expectLastLines(ava, group, ["You left"]);
@@ -119,7 +98,7 @@ test("the last admin is succeeded in the order picked, on leaving and on deletin
 });
 
 test("the avatar is sealed, outlives its uploader, and goes with the last member, as files do", async () => {
-	const { ava, ben, cy, dee, group } = await crew(world);
+	const { ava, ben, cy, dee, group } = await crew(world, world.join);
 	const picture = randomBytes(MAX_AVATAR_BYTES);
 	const jpeg = picture.toString("base64");
 	await setGroupAvatar(ava.client, group, "b2xk");
@@ -148,7 +127,7 @@ test("the avatar is sealed, outlives its uploader, and goes with the last member
 
 test("a refused change says why, and changes nothing", async () => {
 	const { ava, ben, group } = await crew(world);
-	const before = groupOf(ava, group);
+	const before = ava.client.store.all(groups);
 	await expect(renameGroup(ben.client, group, "Mine")).rejects.toThrow("Only an admin");
 	await expect(renameGroup(ava.client, group, "\u200B ")).rejects.toThrow("one visible character");
 	await expect(renameGroup(ava.client, group, "🦊".repeat(51))).rejects.toThrow("up to 50");
@@ -159,7 +138,7 @@ test("a refused change says why, and changes nothing", async () => {
 	await ava.goOnline();
 	await ava.say(group, "flush");
 	await expectTexts(ben, group, ["Ava created the group “Crew”", "flush"]);
-	expect(ava.client.store.all(groups)).toEqual([before]);
+	expect(ava.client.store.all(groups)).toEqual(before);
 });
 
 test("two admins' changes at the same moment both take effect", async () => {

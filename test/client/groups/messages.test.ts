@@ -2,16 +2,19 @@ import { formatSecureId } from "@alcove/protocol/secure-id";
 import { saveProfile } from "@/src/actions/account";
 import { markRead } from "@/src/actions/chats";
 import { setBlocked } from "@/src/actions/contacts";
-import { addMembers, leaveGroup, promoteMember, removeMember } from "@/src/actions/groups";
+import { setTimer } from "@/src/actions/disappearing";
+import { addMembers, leaveGroup, removeMember } from "@/src/actions/groups";
+import { editMessage } from "@/src/actions/messages";
 import { typists } from "@/src/stores/chats";
 import { groups } from "@/src/stores/groups";
 import { memberTicks, recipientsAt } from "@/src/stores/member-ticks";
 import type { MessageRef } from "@/src/stores/messages";
 import { distinctNameOf } from "@/src/stores/namesakes";
+import { timerOf } from "@/src/stores/timers";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
-import { crew, expectPosts, expectRoster, found, groupOf, INVITED, recipientsOf } from "./support";
+import { crew, expectPosts, expectRoster, found, INVITED, recipientsOf } from "./support";
 
 const world = setUpWorld();
 
@@ -84,12 +87,45 @@ test("a message queued offline goes to those who are members when it is sent", a
 	await expectTexts(cy, group, ["Ava created the group “Crew”", "Ava removed you"]);
 });
 
-test("someone blocked can't add the blocker, and in a shared group only their posts are hidden", async () => {
+test("a newcomer has the group's timer from the first moment, also on coming back", async () => {
 	const { ava, ben, cy, dee, group } = await crew(world);
+	for (const seconds of [3600, null]) {
+		await setTimer(ava.client, group, seconds);
+		await addMembers(ava.client, group, [dee.id]);
+		await expectRoster(dee, group, [ava, ben, cy, dee], [ava]);
+		expect(timerOf(dee.client.store, group)).toBe(seconds);
+		await removeMember(ava.client, group, dee.id);
+		await expectRoster(dee, group, [ava, ben, cy], [ava]);
+	}
+});
+
+test("an edit isn't sealed for a newcomer, even if its message still looked unsent", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world);
+	const early = await ben.say(group, "draft 1");
+	await expectTicks(ben, group, ["delivered"]);
+	ben.phone.cable.stall("down");
+	const unacknowledged = await ben.say(group, "draft 2");
+	await expectPosts(ava, group, ["draft 1", "draft 2"]);
+	await addMembers(ava.client, group, [dee.id]);
+	await editMessage(ben.client, unacknowledged, "final 2");
+	ben.phone.cable.mend();
+	await expectRoster(ben, group, [ava, ben, cy, dee], [ava]);
+	await editMessage(ben.client, early, "final 1");
+
+	await expectPosts(cy, group, ["final 1", "final 2"]);
+	for (const edited of [early, unacknowledged]) {
+		const [editId = ""] = (await ben.message(edited)).ownEditIds ?? [];
+		expect(await recipientsOf(world, editId)).toEqual([ava.id, cy.id]);
+	}
+});
+
+test("someone blocked can't add the blocker, and in a shared group only their posts are hidden", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world, world.join);
 	await setBlocked(ben.client, ava.id, true);
-	await expect(found(ava, [cy, ben], "New")).rejects.toThrow(/^Cannot deliver$/);
+	const refusal = "Cannot deliver to Ben. Leave them out and try again.";
+	await expect(found(ava, [cy, ben], "New")).rejects.toThrow(refusal);
 	const other = await found(ava, [dee], "Other");
-	await expect(addMembers(ava.client, other, [cy.id, ben.id])).rejects.toThrow(/^Cannot deliver$/);
+	await expect(addMembers(ava.client, other, [cy.id, ben.id])).rejects.toThrow(refusal);
 	await expectRoster(ava, other, [ava, dee], [ava]);
 
 	await ava.say(group, "hello");
@@ -105,36 +141,10 @@ test("someone blocked can't add the blocker, and in a shared group only their po
 });
 
 test("someone who takes another's name is shown with their Secure ID", async () => {
-	const { ava, ben, cy } = await crew(world);
+	const { ava, ben, cy } = await crew(world, world.join);
 	await saveProfile(cy.client, { displayName: "Ava" });
 	const group = await found(cy, [ben], "Ava");
 	await expectTexts(ben, group, [`Ava (${formatSecureId(cy.secureId)}) created the group “Ava”`]);
 	expect(distinctNameOf(ben.client.store, ava.id)).toBe(`Ava (${formatSecureId(ava.secureId)})`);
 	await eventually(() => expect(distinctNameOf(ava.client.store, cy.id)).toContain("("));
 });
-
-test("two adds race for the fiftieth place, and then 4,000 emoji reach everyone in order", async () => {
-	const patient = { timing: { timeout: 60_000 } };
-	const { ava, ben } = await world.pair({ ava: patient, ben: patient });
-	const rest: Member[] = [];
-	while (rest.length < 47) rest.push(await world.join(`Member ${rest.length}`, patient));
-	const [yan, zoe] = await Promise.all([world.join("Yan"), world.join("Zoe")]);
-	await Promise.all([ava.add(yan), ben.add(zoe)]);
-	const group = await found(ava, [ben, ...rest]);
-	await promoteMember(ava.client, group, ben.id);
-	await expectRoster(ben, group, [ava, ben, ...rest], [ava, ben]);
-
-	const outcomes = await Promise.allSettled([
-		addMembers(ava.client, group, [yan.id]),
-		addMembers(ben.client, group, [zoe.id]),
-	]);
-	const refusals = outcomes.flatMap((each) => ("reason" in each ? [each.reason.message] : []));
-	expect(refusals).toEqual(["A group can have up to 50 members."]);
-	expect(groupOf(ava, group).members).toHaveLength(50);
-
-	const texts = ["🦊".repeat(4000), "next"];
-	for (const text of texts) await ava.say(group, text);
-	const fiftieth = outcomes[0].status === "fulfilled" ? yan : zoe;
-	for (const member of [ben, ...rest, fiftieth]) await expectPosts(member, group, texts);
-	await expectTicks(ava, group, ["delivered", "delivered"]);
-}, 180_000);

@@ -1,8 +1,11 @@
+import { setTimer } from "@/src/actions/disappearing";
 import { recoverAccount } from "@/src/actions/enrolment";
 import { addMembers, removeMember, renameGroup } from "@/src/actions/groups";
+import { timerOf } from "@/src/stores/timers";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTicks, setUpWorld } from "@/test/harness/world";
+import { loseSessions } from "../ratchet/support/keys";
 import {
 	crew,
 	expectLastLines,
@@ -62,12 +65,39 @@ test("a member who missed a roster asks for it, and neither sends nor loses anyt
 	expect(await recipientsOf(world, waiting.id)).toEqual([ava.id, dee.id]);
 });
 
-test("the only admin gets the group back after a reinstall", async () => {
-	const { ava, ben, cy, group } = await crew(world);
+test("rosters that didn't open are resent, and vouch for someone who came and went meanwhile", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world);
+	await ben.say(group, "hello");
+	await expectPosts(ava, group, ["hello"]);
+	await ben.goOffline();
+	await loseSessions(ben, ava);
+	await addMembers(ava.client, group, [dee.id]);
+	await eventually(() => groupOf(dee, group));
+	await dee.say(group, "passing through");
+	await expectTicks(dee, group, ["sent"]);
+	await removeMember(ava.client, group, dee.id);
+
+	await ben.goOnline();
+	await expectLastLines(ben, group, [
+		"An admin added Dee",
+		"passing through",
+		"An admin removed Dee",
+	]);
+	await ben.say(group, "back");
+	await expectPosts(cy, group, ["hello", "passing through", "back"]);
+});
+
+test("the only admin gets the group and its timer back after a reinstall", async () => {
+	const { ava, ben, cy, group } = await crew(world, world.join);
+	await setTimer(ben.client, group, 3600);
 	await ben.say(group, "hello");
 	await expectTicks(ben, group, ["delivered"]);
 	await reinstall(ava);
 	await expectRoster(ava, group, [ava, ben, cy], [ava]);
+	expect(await ava.texts(group)).toContain(
+		"Ben sent this group to your phone, without its earlier messages.",
+	);
+	expect(timerOf(ava.client.store, group)).toBe(3600);
 	await renameGroup(ava.client, group, "Back");
 	await expectLastLines(cy, group, ["Ava renamed the group to “Back”"]);
 	await cy.say(group, "welcome");
@@ -75,7 +105,7 @@ test("the only admin gets the group back after a reinstall", async () => {
 });
 
 test("a restored server is brought up to date, and a newcomer still reads nothing older", async () => {
-	const { ava, ben, cy, dee, group } = await crew(world);
+	const { ava, ben, cy, dee, group } = await crew(world, world.join);
 	const restore = await backUp();
 	const later = await found(ava, [dee], "Later");
 	await ben.goOffline();

@@ -24,13 +24,16 @@ export async function found(admin: Member, others: Member[], name = "Crew"): Pro
 	return id;
 }
 
-/** Ava's group with Ben and Cy. Dee is Ava's contact, and outside it. */
-export async function crew(world: World) {
+/**
+ * Ava's new group with Ben and Cy. Dee is Ava's contact, and outside it. A test that changes the
+ * people themselves gets its own, by passing `world.join`.
+ */
+export async function crew(world: World, join = world.regular) {
 	const [ava, ben, cy, dee] = await Promise.all([
-		world.join("Ava"),
-		world.join("Ben"),
-		world.join("Cy"),
-		world.join("Dee"),
+		join("Ava"),
+		join("Ben"),
+		join("Cy"),
+		join("Dee"),
 	]);
 	await ava.add(dee);
 	return { ava, ben, cy, dee, group: await found(ava, [ben, cy]) };

@@ -1,14 +1,24 @@
 import { dropOwnSeat } from "@alcove/protocol/groups";
 import { refreshPerson } from "@/src/actions/contacts";
-import { removeMember, renameGroup } from "@/src/actions/groups";
+import { addMembers, removeMember, renameGroup } from "@/src/actions/groups";
+import { acceptChangedKey } from "@/src/actions/safety";
 import { chats } from "@/src/stores/chats";
 import type { GroupMember, Roster } from "@/src/stores/groups";
 import { hasLeft } from "@/src/stores/participants";
 import { changeRoster } from "@/src/sync/groups/propose";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
+import { asSeenBy, replaceKey } from "@/test/harness/people";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
-import { crew, expectLastLines, expectPosts, expectRoster, groupOf, recipientsOf } from "./support";
+import {
+	crew,
+	expectLastLines,
+	expectPosts,
+	expectRoster,
+	groupOf,
+	INVITED,
+	recipientsOf,
+} from "./support";
 
 const world = setUpWorld();
 
@@ -77,26 +87,24 @@ test("someone whom only the server put out can't be invited to a roster of its o
 	expect(hasLeft(ben.client.store, group)).toBe(true);
 });
 
-test.each(["the other's key", "the forger's own key"])(
-	"one member's text isn't shown as another's, under %s",
-	async (keyUsed) => {
-		const { ava, ben, cy, group } = await crew(world);
-		await ben.goOffline();
-		const forged = await cy.say(group, "I resign");
-		await expectTicks(cy, group, ["sent"]);
-		const { publicKey } = (keyUsed === "the other's key" ? ava : cy).client.identity;
+test("one member's text isn't shown as another's, under either one's key", async () => {
+	const { ava, ben, cy, group } = await crew(world, world.join);
+	await ben.goOffline();
+	const forged = [await cy.say(group, "I resign"), await cy.say(group, "Really")];
+	await expectTicks(cy, group, ["sent", "sent"]);
+	for (const [index, { client }] of [ava, cy].entries()) {
 		await world.server.query("update messages set sender_id = $2, sender_key = $3 where id = $1", [
-			forged.id,
+			forged[index]?.id,
 			ava.id,
-			publicKey,
+			client.identity.publicKey,
 		]);
-		await ben.goOnline();
-		await expectPosts(ben, group, ["This message couldn't be opened"]);
-	},
-);
+	}
+	await ben.goOnline();
+	await expectPosts(ben, group, Array(2).fill("This message couldn't be opened"));
+});
 
 test("a member's changed key holds messages to the group, but not that member's removal", async () => {
-	const { ava, ben, cy, dee, group } = await crew(world);
+	const { ava, ben, cy, dee, group } = await crew(world, world.join);
 	await world.server.query("update users set public_key = $2 where id = $1", [
 		cy.id,
 		dee.client.identity.publicKey,
@@ -112,4 +120,17 @@ test("a member's changed key holds messages to the group, but not that member's 
 	await expectRoster(ben, group, [ava, ben], [ava]);
 	await expectPosts(ben, group, ["held"]);
 	expect(await recipientsOf(world, held.id)).toEqual([ben.id]);
+});
+
+test("an admin's new key counts once it is accepted, and is the one that newcomers are given", async () => {
+	const { ava, ben, cy, dee, group } = await crew(world, world.join);
+	await replaceKey(world.server, ava);
+	await refreshPerson(ben.client, ava.id);
+	await acceptChangedKey(ben.client, asSeenBy(ben, ava));
+	await addMembers(ava.client, group, [dee.id]);
+
+	await expectRoster(ben, group, [ava, ben, cy, dee], [ava]);
+	await expectTexts(dee, group, [`Ava ${INVITED}`]);
+	await expectLastLines(cy, group, ["Safety number changed"]);
+	await expectRoster(cy, group, [ava, ben, cy], [ava]);
 });
