@@ -21,6 +21,7 @@ export const CONTENT_SAMPLES = [
 		name: "Crew",
 		avatar: file,
 		members: [{ id: ID, role: "admin", publicKey: zeros(64) }],
+		timer: 3600,
 	},
 ].map((content) => ({ version: 1, ...content }));
 
