@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { id } from "./fields";
 
 /** Every refusal the server can give, with its HTTP status and the words a person sees. */
 export const REFUSALS = {
@@ -43,6 +44,8 @@ export const refusalSchema = z.object({
 		message: z.string(),
 		/** With `rate_limited`: how long until the same request can succeed. */
 		retryAfterMs: z.int().nonnegative().optional(),
+		/** With `cannot_deliver` for a roster: those who can't be added. */
+		userIds: z.array(id).optional(),
 	}),
 });
 

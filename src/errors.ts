@@ -55,16 +55,19 @@ export class AppError extends Error {
 	readonly isRetryable: boolean;
 	/** How long the server asked to be left alone, in milliseconds. */
 	readonly retryAfterMs: number;
+	/** Whom a refusal is about, when the request named several people. */
+	readonly userIds: string[];
 
 	constructor(
 		code: ErrorCode,
-		details: { message?: string; cause?: unknown; retryAfterMs?: number } = {},
+		details: { message?: string; cause?: unknown; retryAfterMs?: number; userIds?: string[] } = {},
 	) {
 		const usualMessage = isRefusal(code) ? REFUSALS[code].message : FAILURES[code];
 		super(details.message ?? usualMessage, { cause: details.cause });
 		this.code = code;
 		this.isRetryable = RETRYABLE.has(code);
 		this.retryAfterMs = details.retryAfterMs ?? 0;
+		this.userIds = details.userIds ?? [];
 	}
 }
 

@@ -88,14 +88,17 @@ export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowPr
 }
 
 function RowContent({ label, detail, icon, leading, danger }: RowContentProps): ReactElement {
+	const styles = useStyles();
 	const color = danger ? "danger" : "text";
 	return (
 		<>
 			{icon ? <Icon name={icon} color={color} /> : leading}
-			<View style={useStyles().words}>
-				<Text color={color}>{label}</Text>
+			<View style={styles.words}>
+				<Text color={color} style={styles.line}>
+					{label}
+				</Text>
 				{detail ? (
-					<Text variant="note" color="muted">
+					<Text variant="note" color="muted" style={styles.line}>
 						{detail}
 					</Text>
 				) : null}
@@ -116,5 +119,7 @@ const useStyles = themedStyles((colors) => ({
 		backgroundColor: colors.card,
 	},
 	words: { flex: 1, minWidth: 0, gap: space.xxs },
+	// Or a name in a right-to-left script would drift away from its picture and its second line.
+	line: { textAlign: "left" },
 	value: { maxWidth: "55%" },
 }));

@@ -9,7 +9,7 @@ const LONGEST_WAIT_MS = 24 * 60 * 60 * 1000;
 export function errorFromRefusal(body: unknown): AppError {
 	const refusal = refusalSchema.safeParse(body).data?.error;
 	if (refusal?.code !== "rate_limited" || !refusal.retryAfterMs) {
-		return new AppError(refusal?.code ?? "bad_response");
+		return new AppError(refusal?.code ?? "bad_response", { userIds: refusal?.userIds });
 	}
 	const retryAfterMs = Math.min(refusal.retryAfterMs, LONGEST_WAIT_MS);
 	const wait = formatDistanceStrict(0, retryAfterMs, { roundingMethod: "ceil" });

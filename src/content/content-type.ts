@@ -1,5 +1,5 @@
 import type { z } from "zod";
-import type { ErrorCode } from "../errors";
+import type { AppError, ErrorCode } from "../errors";
 import { resurface } from "../stores/chat-marks";
 import type { Transaction } from "../stores/engine/transaction";
 import { addMessage } from "../stores/history";
@@ -25,7 +25,7 @@ export interface ContentType<Content> {
 		content: Content,
 	): Promise<NoticeBody | undefined>;
 	/** Runs for an instruction's sender when the server has refused it. */
-	onRefused?(tx: Transaction, refused: MessageRef, reason: ErrorCode): void;
+	onRefused?(tx: Transaction, refused: MessageRef, refusal: AppError): void;
 	/** What to tell the sender of a refused instruction. */
 	refusalNotice?(reason: ErrorCode): NoticeBody;
 }

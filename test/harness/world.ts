@@ -6,6 +6,8 @@ import { startTestServer, type TestServer } from "./server";
 interface World {
 	readonly server: TestServer;
 	join(name: string, options?: MemberOptions): Promise<Member>;
+	/** Signs up once, and is online for each test in the file. For tests that leave no mark on them. */
+	regular(name: string): Promise<Member>;
 	/** Ava, who has added Ben, and their chat. */
 	pair(options?: {
 		ava?: MemberOptions;
@@ -17,6 +19,7 @@ interface World {
 export function setUpWorld(...serverOptions: Parameters<typeof startTestServer>): World {
 	let server: TestServer;
 	const members: Member[] = [];
+	const regulars = new Map<string, Member>();
 
 	beforeAll(async () => {
 		server = await startTestServer(...serverOptions);
@@ -24,10 +27,15 @@ export function setUpWorld(...serverOptions: Parameters<typeof startTestServer>)
 	afterEach(async () => {
 		const leaving = members.splice(0);
 		await Promise.all(leaving.map((member) => member.leave()));
-		const logged = leaving.flatMap((member) => member.phone.logged);
+		const logged = [...leaving, ...regulars.values()].flatMap(({ phone }) =>
+			phone.logged.splice(0),
+		);
 		expect(logged.filter((line) => line.startsWith("error"))).toEqual([]);
 	});
-	afterAll(() => server?.stop());
+	afterAll(async () => {
+		await Promise.all([...regulars.values()].map((member) => member.leave()));
+		await server?.stop();
+	});
 
 	async function join(name: string, options?: MemberOptions): Promise<Member> {
 		const member = await Member.join(server.url, name, options);
@@ -40,6 +48,12 @@ export function setUpWorld(...serverOptions: Parameters<typeof startTestServer>)
 			return server;
 		},
 		join,
+		async regular(name) {
+			const member = regulars.get(name) ?? (await Member.join(server.url, name));
+			regulars.set(name, member);
+			await member.goOnline();
+			return member;
+		},
 		async pair(options = {}) {
 			const [ava, ben] = await Promise.all([join("Ava", options.ava), join("Ben", options.ben)]);
 			return { ava, ben, chat: await ava.add(ben) };

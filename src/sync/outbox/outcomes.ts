@@ -47,7 +47,7 @@ export async function giveUp(
 	const stamp = await stampAtEnd(tx, ref.conversationId);
 	await updateMessage(tx, ref, { stamp, unsent: { state, reason } });
 
-	type?.onRefused?.(tx, ref, reason);
+	if (error instanceof AppError) type?.onRefused?.(tx, ref, error);
 	const notice = type?.refusalNotice?.(reason);
 	if (notice) await addNotice(context, tx, { ...ref, authorId: context.identity.id }, notice);
 }
