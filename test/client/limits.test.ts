@@ -42,7 +42,7 @@ describe("waiting mail", () => {
 	const world = setUpWorld({ limits: { waitingMessages: 2, waitingBytes: 10_000 }, expiryDays: 7 });
 
 	async function withBenLongGone() {
-		const people = await crew(world);
+		const people = await crew(world, world.join);
 		const { ben, dee } = people;
 		const chat = await dee.add(ben);
 		await dee.say(chat, "Hello");
