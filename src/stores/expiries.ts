@@ -28,6 +28,12 @@ export function runningTimerOf({ unsent, body }: Message): number | undefined {
 	return unsent ? undefined : body.expiresAfter;
 }
 
+/** Such a message may still be on disk for a moment, after the app was closed or asleep. */
+export function isExpired(message: Message, now: number): boolean {
+	const seconds = runningTimerOf(message);
+	return seconds !== undefined && expiryTime(message.stamp, seconds) <= now;
+}
+
 export function trackExpiry(tx: Transaction, message: Message): void {
 	const { conversationId, stamp } = message;
 	const seconds = runningTimerOf(message);
