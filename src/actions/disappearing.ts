@@ -1,6 +1,6 @@
 import { timer } from "../content/timer";
 import { checkInput } from "../errors";
-import { type Timer, timerOf } from "../stores/timers";
+import type { Timer } from "../stores/timers";
 import { enqueue } from "../sync/outbox/enqueue";
 import type { ActionContext } from "./context";
 
@@ -12,10 +12,4 @@ export async function setTimer(
 ): Promise<void> {
 	const content = checkInput(timer.schema, { type: "timer", seconds });
 	await context.store.transact((tx) => enqueue(context, tx, conversationId, content));
-}
-
-/** Repeats a group's timer for newcomers, who can read nothing from before they joined. */
-export async function shareTimer(context: ActionContext, conversationId: string): Promise<void> {
-	const seconds = timerOf(context.store, conversationId);
-	if (seconds !== null) await setTimer(context, conversationId, seconds);
 }
