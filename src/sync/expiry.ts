@@ -5,6 +5,7 @@ import {
 	type ExpiringSpan,
 	expiringSpans,
 	expiryTime,
+	isExpired,
 	runningTimerOf,
 	spanId,
 } from "../stores/expiries";
@@ -38,8 +39,7 @@ async function shorten(tx: Transaction, id: string, now: number): Promise<void> 
 	let next: Message | undefined;
 	await walkForward(tx, span.conversationId, span.from, (message) => {
 		if (runningTimerOf(message) !== span.seconds) return message.stamp <= span.to;
-		const goes =
-			expiryTime(message.stamp, span.seconds) <= now && expired.length < ERASED_PER_WRITE;
+		const goes = isExpired(message, now) && expired.length < ERASED_PER_WRITE;
 		if (goes) expired.push(message);
 		else next = message;
 		return goes;
