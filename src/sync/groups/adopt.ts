@@ -15,12 +15,15 @@ import {
 import { addMessage } from "../../stores/history";
 import { followMembers, memberTicks } from "../../stores/member-ticks";
 import type { MessageOrigin } from "../../stores/messages";
+import { hasLeft } from "../../stores/participants";
 import { proposals, settleProposal } from "../../stores/proposals";
+import { sentCopies } from "../../stores/resends";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
+import { copiesIn } from "../resends/copies";
 import { changesFor } from "./changes";
 
-function saveGroup(tx: Transaction, group: Group): void {
+async function saveGroup(tx: Transaction, group: Group): Promise<void> {
 	const before = tx.get(groups, group.id);
 	if (before && avatarKeyOf(before) !== avatarKeyOf(group)) forgetAvatar(tx, avatarKeyOf(before));
 	ensureChat(tx, { id: group.id, peerId: null }, stampToTime(group.stamp));
@@ -29,6 +32,10 @@ function saveGroup(tx: Transaction, group: Group): void {
 	for (const { id, conversationId, roster } of tx.all(proposals)) {
 		const isOvertaken = conversationId === group.id && roster.epoch <= group.epoch;
 		if (isOvertaken) settleProposal(tx, id, "overtaken");
+	}
+	// A former member can't resend, and gets none of the receipts that would erase their copies.
+	for (const { parcel } of hasLeft(tx, group.id) ? await copiesIn(tx, group.id) : []) {
+		tx.write(sentCopies, parcel.label.id, undefined);
 	}
 }
 
@@ -72,7 +79,7 @@ export async function adoptRoster(
 	const userId = context.identity.id;
 	const before = tx.get(groups, id);
 	const group = { id, epoch, name, avatar, members, stamp, isReleased: !seatOf(members, userId) };
-	saveGroup(tx, group);
+	await saveGroup(tx, group);
 	if (!seatOf(before?.members ?? [], userId)) resurface(tx, id, stampToTime(stamp));
 
 	const changes: GroupChange[] =
@@ -102,7 +109,7 @@ export async function adoptDeparture(
 		stamp,
 		epoch: epoch === before.epoch + 1 ? epoch : before.epoch,
 	};
-	saveGroup(tx, group);
+	await saveGroup(tx, group);
 
 	const isUser = userId === context.identity.id;
 	const kind = isUser && !before.isReleased ? "dropped" : "left";

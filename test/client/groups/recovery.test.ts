@@ -1,7 +1,8 @@
 import { setTimer } from "@/src/actions/disappearing";
 import { recoverAccount } from "@/src/actions/enrolment";
-import { addMembers, removeMember, renameGroup } from "@/src/actions/groups";
+import { addMembers, leaveGroup, removeMember, renameGroup } from "@/src/actions/groups";
 import { timerOf } from "@/src/stores/timers";
+import { copiesIn } from "@/src/sync/resends/copies";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { expectTicks, setUpWorld } from "@/test/harness/world";
@@ -85,6 +86,18 @@ test("rosters that didn't open are resent, and vouch for someone who came and we
 	]);
 	await ben.say(group, "back");
 	await expectPosts(cy, group, ["hello", "passing through", "back"]);
+});
+
+test("someone who leaves keeps no copies for resends", async () => {
+	const { ben, cy, group } = await crew(world);
+	const copies = () => ben.client.store.transact((tx) => copiesIn(tx, group));
+	await cy.goOffline();
+	await ben.say(group, "bye");
+	await expectTicks(ben, group, ["sent"]);
+	expect(await copies()).toHaveLength(1);
+	await leaveGroup(ben.client, group);
+	await expectLastLines(ben, group, ["You left"]);
+	expect(await copies()).toEqual([]);
 });
 
 test("the only admin gets the group and its timer back after a reinstall", async () => {
