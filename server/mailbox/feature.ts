@@ -7,9 +7,7 @@ import { mailboxEnd } from "./queries";
 
 export const mailbox: Feature = {
 	routes: [
-		route(mailSince, ({ database }, { userId, query }) =>
-			readPage(database.db, userId, query.since),
-		),
+		route(mailSince, ({ database }, { userId, query }) => readPage(database, userId, query.since)),
 	],
 	events: [
 		onEvent(heartbeat, async ({ database, generation }, userId) => {

@@ -1,6 +1,8 @@
 import type { EndpointResponse } from "@alcove/protocol/contract";
 import type { Cursor, mailSince, News, PlacedEntry } from "@alcove/protocol/mailbox";
 import { sql } from "kysely";
+import type { Bulk } from "../db/bulk";
+import type { Database } from "../db/database";
 import type { Db } from "../db/tables";
 import { Refusal } from "../refusal";
 import { messageWithId } from "./queries";
@@ -14,39 +16,42 @@ interface EntryRow extends Cursor {
 	envelope: Buffer | null;
 }
 
+const mailboxAt: Bulk<
+	[userId: string, position: number],
+	{ lastPosition: number; acknowledged: Cursor; storedTag: number | null }
+> = {
+	name: "mailbox_at",
+	text: `
+		select call, last_position as "lastPosition",
+			json_build_object('position', acknowledged_position, 'tag', acknowledged_tag) as acknowledged,
+			(select tag from mailbox_entries where user_id = asked.user_id and position = asked.position)
+				as "storedTag"
+		from unnest($1::uuid[], $2::bigint[]) with ordinality as asked (user_id, position, call)
+		join mailboxes using (user_id)`,
+};
+
 export async function readPage(
-	db: Db,
+	database: Database,
 	userId: string,
 	since: Cursor,
 ): Promise<EndpointResponse<typeof mailSince>> {
-	const { lastPosition, rewoundTo } = await locate(db, userId, since);
-	const entries = await entriesAfter(db, userId, (rewoundTo ?? since).position);
+	const { lastPosition, rewoundTo } = await locate(database, userId, since);
+	const { position } = rewoundTo ?? since;
+	const entries = position < lastPosition ? await entriesAfter(database.db, userId, position) : [];
 	const hasMore = (entries.at(-1)?.position ?? lastPosition) < lastPosition;
 	return { entries, hasMore, rewoundTo };
 }
 
 async function locate(
-	db: Db,
+	database: Database,
 	userId: string,
 	since: Cursor,
 ): Promise<{ lastPosition: number; rewoundTo?: Cursor }> {
 	// The start has no entry of its own, and holds for as long as the first entry is kept.
 	const isStart = since.position === 0;
-	const { lastPosition, storedTag, ...acknowledged } = await db
-		.selectFrom("mailboxes")
-		.select((query) => [
-			"last_position as lastPosition",
-			"acknowledged_position as position",
-			"acknowledged_tag as tag",
-			query
-				.selectFrom("mailbox_entries")
-				.select("tag")
-				.where("user_id", "=", userId)
-				.where("position", "=", isStart ? 1 : since.position)
-				.as("storedTag"),
-		])
-		.where("user_id", "=", userId)
-		.executeTakeFirstOrThrow(() => new Refusal("unauthorized"));
+	const found = await database.lookUp(mailboxAt, userId, isStart ? 1 : since.position);
+	if (!found) throw new Refusal("unauthorized");
+	const { lastPosition, storedTag, acknowledged } = found;
 
 	const isStored = isStart ? storedTag !== null : storedTag === since.tag;
 	const isAcknowledged = since.position === acknowledged.position && since.tag === acknowledged.tag;

@@ -62,7 +62,8 @@ export class PostOffice {
 			return { commit, result };
 		});
 		if (!done) return this.transact(whom, work);
-		await this.announce(done.commit);
+		this.announce(done.commit);
+		await this.followUp(done.commit.followUps);
 		return done.result;
 	}
 
@@ -75,15 +76,19 @@ export class PostOffice {
 					Commit.open(transaction, new Set(jobs.flatMap((job) => job.userIds)), this.limits),
 					Promise.all(jobs.map((job) => job.prepare(transaction))),
 				]);
-				const results = decisions.map((decide) => decide(commit));
+				const results = decisions.map((decide) => ({
+					result: decide(commit),
+					followUps: commit.followUps.splice(0),
+				}));
 				commit.save();
 				return { commit, results };
 			});
-			await this.announce(commit);
+			this.announce(commit);
 			for (const [index, job] of jobs.entries()) {
-				const result = results[index];
+				const { result, followUps = [] } = results[index] ?? {};
 				if (result instanceof Refusal) job.reject(result);
-				else job.resolve(result);
+				// A slow follow-up, such as deleting a file, holds up only the job that asked for it.
+				else void this.followUp(followUps).then(() => job.resolve(result));
 			}
 		} catch (error) {
 			if (reachedDatabase && jobs.length > 1) await this.commitInHalves(jobs);
@@ -98,11 +103,14 @@ export class PostOffice {
 		await this.commitTogether(jobs.slice(middle));
 	}
 
-	private async announce({ appended, followUps }: Commit): Promise<void> {
+	private announce({ appended }: Commit): void {
 		for (const [userId, entries] of appended) {
 			const onlyReceipts = entries.every((entry) => entry.type === "receipt");
 			this.sockets.emit([userId], onlyReceipts ? messageReceipt : messageNew, entries);
 		}
+	}
+
+	private async followUp(followUps: Commit["followUps"]): Promise<void> {
 		for (const followUp of followUps) {
 			try {
 				await followUp();

@@ -8,6 +8,12 @@ import type { SharedRedis } from "../redis";
 const MAX_FRAME_BYTES = 512 * 1024;
 const HANDSHAKE_TIMEOUT_MS = 15_000;
 
+// No event has binary parts, and the adapter's own MessagePack is slow on long strings.
+const AS_JSON = {
+	encode: JSON.stringify,
+	decode: (bytes: Buffer): unknown => JSON.parse(bytes.toString()),
+};
+
 interface SocketData {
 	userId: string;
 }
@@ -24,7 +30,9 @@ export class Sockets {
 			serveClient: false,
 			maxHttpBufferSize: MAX_FRAME_BYTES,
 			connectTimeout: HANDSHAKE_TIMEOUT_MS,
-			adapter: redis && createAdapter(redis.commands, redis.subscriber, { key: "alcove" }),
+			adapter:
+				redis &&
+				createAdapter(redis.commands, redis.subscriber, { key: "alcove", parser: AS_JSON }),
 		});
 	}
 

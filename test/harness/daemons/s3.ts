@@ -56,6 +56,9 @@ export async function startBucket(): Promise<Bucket> {
 		},
 		keys: async () =>
 			((await s3.listObjectsV2({ Bucket })).Contents ?? []).flatMap(({ Key }) => Key ?? []),
-		discard: () => daemon.discard(),
+		discard() {
+			s3.destroy();
+			return daemon.discard();
+		},
 	};
 }
