@@ -1,6 +1,6 @@
 import type { Profile } from "@alcove/protocol/profiles";
 import { fingerprintOf } from "../crypto/fingerprint";
-import { AppError } from "../errors";
+import { refuseInput } from "../errors";
 import { account } from "../stores/account";
 import { latestKeyOf, nameOf, type Person } from "../stores/people";
 import type { Invitation } from "../text/invitation";
@@ -18,13 +18,9 @@ export function isForThisServer({ serverUrl }: ActionContext, invitation: Invita
 	return isAddressOf(serverUrl, invitation.serverUrl);
 }
 
-function refuse(message: string): never {
-	throw new AppError("invalid_input", { message });
-}
-
 function requireKey({ sodium }: ActionContext, invitation: Invitation, publicKey: string): void {
 	if (fingerprintOf(sodium, invitation.secureId, publicKey) === invitation.fingerprint) return;
-	refuse(
+	refuseInput(
 		"This invitation doesn’t match the key that the server gave for its Secure ID. Someone could be posing as this person.",
 	);
 }
@@ -34,7 +30,7 @@ export async function lookUpInviter(
 	context: ActionContext,
 	invitation: Invitation,
 ): Promise<Profile> {
-	if (!isForThisServer(context, invitation)) refuse("This invitation is for another server.");
+	if (!isForThisServer(context, invitation)) refuseInput("This invitation is for another server.");
 	const profile = await lookUp(context, invitation.secureId);
 	requireKey(context, invitation, profile.publicKey);
 	return profile;
@@ -58,7 +54,7 @@ export async function verifyByScan(
 	invitation: Invitation,
 ): Promise<void> {
 	if (invitation.secureId !== person.profile?.secureId) {
-		refuse(`This code belongs to someone other than ${nameOf(person)}.`);
+		refuseInput(`This code belongs to someone other than ${nameOf(person)}.`);
 	}
 	const publicKey = latestKeyOf(person);
 	requireKey(context, invitation, publicKey);

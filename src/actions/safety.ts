@@ -1,6 +1,6 @@
 import type { Peer } from "../crypto/identity";
 import { computeSafetyNumber } from "../crypto/safety-number";
-import { AppError } from "../errors";
+import { refuseInput } from "../errors";
 import { account } from "../stores/account";
 import { latestKeyOf, type Person, people } from "../stores/people";
 import type { ActionContext } from "./context";
@@ -34,8 +34,7 @@ export function markVerified({ store }: ActionContext, { id, publicKey }: Peer):
 	return store.transact((tx) => {
 		const person = tx.get(people, id);
 		if (!person || latestKeyOf(person) !== publicKey) {
-			const message = "The safety number has just changed. Compare it again.";
-			throw new AppError("invalid_input", { message });
+			refuseInput("The safety number has just changed. Compare it again.");
 		}
 		tx.patch(people, id, { publicKey, changedKey: null, isVerified: true });
 	});

@@ -1,5 +1,5 @@
 import { chats } from "../stores/chats";
-import { expiryTime, runningTimerOf } from "../stores/expiries";
+import { isExpired } from "../stores/expiries";
 import { changedMessages } from "../stores/history";
 import { HistoryScan } from "../stores/history-scan";
 import type { Message } from "../stores/messages";
@@ -28,12 +28,6 @@ export function searchedTextOf({ body }: Message): string {
 	return body.type === "file" ? `${body.name} ${body.text}` : body.text;
 }
 
-/** Such a message may still be on disk for a moment, after the app was closed or asleep. */
-function hasExpired(message: Message, now: number): boolean {
-	const seconds = runningTimerOf(message);
-	return seconds !== undefined && expiryTime(message.stamp, seconds) <= now;
-}
-
 /**
  * Searches all history, or one chat's. It reads the sealed pages themselves, so there is no index
  * to keep secret or to outlive a deleted message. Results follow edits and deletions until `stop`.
@@ -47,7 +41,7 @@ export function startSearch(
 	const chatIds = conversationId ? [conversationId] : store.ids(chats);
 	const scan = new HistoryScan(
 		query.length > 0 ? chatIds.flatMap((id) => store.get(chats, id) ?? []) : [],
-		(message) => matches(query, searchedTextOf(message)) && !hasExpired(message, clock.serverNow()),
+		(message) => matches(query, searchedTextOf(message)) && !isExpired(message, clock.serverNow()),
 	);
 	let results: SearchResults = { messages: [], state: "searching" };
 	let wanted = 0;

@@ -1,6 +1,6 @@
 import { formatSecureId, INVISIBLE, typedSecureId } from "@alcove/protocol/secure-id";
 import { z } from "zod";
-import { AppError } from "../errors";
+import { refuseInput } from "../errors";
 
 /** What a QR code or an `alcove://` link says about its owner. */
 export interface Invitation {
@@ -34,11 +34,11 @@ export function invitationLink(invitation: Invitation): string {
 export function invitationFrom(params: Record<string, unknown>): Invitation {
 	const { data } = fields.safeParse(params);
 	if (data) return { secureId: data.id, fingerprint: data.key, serverUrl: data.at };
-	const message =
+	return refuseInput(
 		Number(params.v) > VERSION
 			? "This invitation is from a newer Alcove. Update to open it."
-			: "This invitation is incomplete. Ask for it again, or for the Secure ID.";
-	throw new AppError("invalid_input", { message });
+			: "This invitation is incomplete. Ask for it again, or for the Secure ID.",
+	);
 }
 
 /** The invitation in a text that was pasted or scanned, or null if it has none. */
@@ -48,7 +48,5 @@ export function invitationIn(text: string): Invitation | null {
 }
 
 export function scannedInvitation(text: string): Invitation {
-	const invitation = invitationIn(text);
-	if (invitation) return invitation;
-	throw new AppError("invalid_input", { message: "That isn’t the code of someone on Alcove." });
+	return invitationIn(text) ?? refuseInput("That isn’t the code of someone on Alcove.");
 }
