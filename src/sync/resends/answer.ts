@@ -3,9 +3,9 @@ import { isSamePeer, type Peer } from "../../crypto/identity";
 import { openRequest, originalOf, wrapResend } from "../../crypto/resend";
 import { shelf } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
-import { expiryTime, runningTimerOf } from "../../stores/expiries";
+import { isExpired } from "../../stores/expiries";
 import { updateMessage } from "../../stores/history";
-import type { Message, MessageRef } from "../../stores/messages";
+import type { MessageRef } from "../../stores/messages";
 import { type Addressee, joinQueue, parcels } from "../../stores/outbox";
 import { people } from "../../stores/people";
 import { type SentCopy, sentCopies } from "../../stores/resends";
@@ -35,11 +35,6 @@ async function retireSessions(tx: Transaction, { id, sessionId }: Addressee): Pr
 	tx.write(sessions, id, retired);
 }
 
-function isExpired({ clock }: SyncContext, message: Message): boolean {
-	const seconds = runningTimerOf(message);
-	return !!seconds && expiryTime(message.stamp, seconds) <= clock.serverNow();
-}
-
 async function resend(
 	context: SyncContext,
 	tx: Transaction,
@@ -49,7 +44,12 @@ async function resend(
 	const { label, plain } = parcel;
 	const count = (parcel.resend?.count ?? 0) + 1;
 	const post = await postBehind(tx, parcel);
-	if (count > MAX_RESENDS || post === "gone" || (post && isExpired(context, post))) return;
+	if (
+		count > MAX_RESENDS ||
+		post === "gone" ||
+		(post && isExpired(post, context.clock.serverNow()))
+	)
+		return;
 
 	const original = originalOf(label.id, plain);
 	const ref = { id: context.newId(), conversationId: label.conversationId };
