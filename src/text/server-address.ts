@@ -1,5 +1,6 @@
+import { INVISIBLE } from "@alcove/protocol/secure-id";
 import { z } from "zod";
-import { AppError } from "../errors";
+import { refuseInput } from "../errors";
 
 /** A server as someone was told of it, before any check. */
 export interface ServerDetails {
@@ -8,7 +9,6 @@ export interface ServerDetails {
 }
 
 const MAX_ADDRESS_LENGTH = 300;
-const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 const TEAM_LINK = /alcove:\/\/join\/?\?([^\s<>"]*[\w=/])/i;
 const WRAPPING = /^[\s<("'“‘]+|[\s>)"'”’.,;]+$/g;
 const HAS_SCHEME = /^[a-z][a-z\d+.-]*:\/\//i;
@@ -19,10 +19,6 @@ const webAddress = z
 	.url({ protocol: /^https?$/, hostname: /^([\w-]+\.)*[\w-]+$|^\[.+]$/ })
 	.max(MAX_ADDRESS_LENGTH)
 	.regex(/^[^@\\\s]+$/);
-
-function refuse(message: string): never {
-	throw new AppError("invalid_input", { message });
-}
 
 /** What an `alcove://join` link in a pasted or scanned text says, or null if there is none. */
 export function teamLinkIn(text: string): ServerDetails | null {
@@ -35,15 +31,15 @@ export function teamLinkIn(text: string): ServerDetails | null {
 /** An address as people type it, in the one form that is stored and compared. */
 export function serverUrlFrom(typed: string, allowsHttp: boolean): string {
 	const text = typed.normalize("NFKC").replace(INVISIBLE, "").replace(WRAPPING, "");
-	if (text === "") refuse("Enter the server’s address.");
+	if (text === "") refuseInput("Enter the server’s address.");
 	const scheme = allowsHttp && NUMERIC_OR_LOCAL.test(text) ? "http" : "https";
 	const address = HAS_SCHEME.test(text) ? text : `${scheme}://${text}`;
 	if (!webAddress.safeParse(address).success)
-		refuse("That isn’t a server address. One looks like chat.example.org.");
+		refuseInput("That isn’t a server address. One looks like chat.example.org.");
 
 	const { protocol, origin, pathname } = new URL(address);
 	if (protocol === "http:" && !allowsHttp)
-		refuse("Alcove connects only over HTTPS. Use the server’s https:// address.");
+		refuseInput("Alcove connects only over HTTPS. Use the server’s https:// address.");
 	return origin + pathname.replace(/\/+$/, "");
 }
 
