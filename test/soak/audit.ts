@@ -3,7 +3,7 @@ import type { Talk } from "./talk";
 
 const PATIENCE_MS = 60_000;
 
-export interface Tally {
+interface Tally {
 	sent: number;
 	lost: number;
 	duplicated: number;
