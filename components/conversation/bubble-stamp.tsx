@@ -29,7 +29,7 @@ export function BubbleStamp({ message, isOwn, status }: BubbleStampProps): React
 				{clockTime(message.time)}
 			</Text>
 			{expiresAfter !== undefined && (
-				<View role="img" aria-label={`Disappears after ${timerName(expiresAfter)}`}>
+				<View role="img" aria-label={`Disappears ${timerName(expiresAfter)} after sending`}>
 					<Icon name="timer" size="xs" color={color} />
 				</View>
 			)}

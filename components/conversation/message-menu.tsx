@@ -55,14 +55,14 @@ export function MessageMenu({ message, onReact, onClose }: MessageMenuProps): Re
 		isAnswerable && tile("Reply", "arrow-undo", () => reply(message)),
 		text && tile("Copy", "copy", () => copy(text)),
 		isWritable && canEdit(client, message) && tile("Edit", "create", () => edit(message)),
-		canForward(client, message) &&
+		canForward(message) &&
 			tile("Forward", "arrow-redo", () =>
 				router.navigate(`/forward?chat=${conversationId}&message=${id}`),
 			),
 	].filter(Boolean);
 
 	return (
-		<Sheet title={author} subtitle={wordingOf(message)} onClose={onClose}>
+		<Sheet title={author} subtitle={wordingOf(message, client.store)} onClose={onClose}>
 			{isAnswerable && (
 				<QuickReactions
 					chosen={message.reactions?.[client.identity.id]?.emoji}

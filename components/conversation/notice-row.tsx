@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { GroupNotice } from "@/components/groups/group-notice";
 import type { IconName } from "@/components/ui/icon";
+import { useNamingText } from "@/hooks/useNamingText";
 import { failureWordingOf, wordingOf } from "@/src/content/wording";
 import type { Message, NoticeBody } from "@/src/stores/messages";
 import { timerName } from "@/src/text/timers";
@@ -17,9 +18,8 @@ const ICONS: Partial<Record<NoticeBody["event"], IconName>> = {
 };
 
 function timerChange(author: string, seconds: number | null): string {
-	return seconds
-		? `${author} set disappearing messages to ${timerName(seconds)}`
-		: `${author} turned disappearing messages off`;
+	if (!seconds) return `${author} turned disappearing messages off`;
+	return `${author} set disappearing messages to ${timerName(seconds)}. They go that long after they are sent, read or not.`;
 }
 
 interface NoticeRowProps {
@@ -29,13 +29,13 @@ interface NoticeRowProps {
 
 export function NoticeRow({ message, notice }: NoticeRowProps): ReactElement {
 	const author = useAuthorName(message.authorId);
+	const wording = useNamingText((reader) => wordingOf(message, reader));
 	if (notice.event === "group_changed" || notice.event === "bad_prekeys")
 		return <GroupNotice message={message} />;
 	if (notice.event === "key_changed" && isGroupId(message.conversationId))
-		return <Notice icon="shield" text={`${wordingOf(message)} with ${author}`} />;
+		return <Notice icon="shield" text={`${wording} with ${author}`} />;
 	const failure = failureWordingOf(message);
-	const text =
-		notice.event === "timer_set" ? timerChange(author, notice.seconds) : wordingOf(message);
+	const text = notice.event === "timer_set" ? timerChange(author, notice.seconds) : wording;
 	return (
 		<View style={styles.row}>
 			<Notice icon={ICONS[notice.event] ?? "information-circle"} text={text} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import { useRow } from "@/hooks/useRow";
 import { wordingOf } from "@/src/content/wording";
 import { isStandingPost, type MessageRef, messageKey } from "@/src/stores/messages";
@@ -21,6 +22,7 @@ interface QuoteProps {
 
 /** Draws the original as it is now, so a quote follows its edits and goes when it does. */
 export function Quote({ original, surface, lines }: QuoteProps): ReactElement {
+	const { store } = useClient();
 	const { colors } = useTheme();
 	const tints = TINTS[surface];
 	const message = useRow(shownMessages, messageKey(original));
@@ -39,7 +41,7 @@ export function Quote({ original, surface, lines }: QuoteProps): ReactElement {
 					</Text>
 				)}
 				<Text variant="detail" color={tints.words} numberOfLines={lines}>
-					{stands ? wordingOf(message).replace(/\s+/g, " ") : "Original message unavailable"}
+					{stands ? wordingOf(message, store).replace(/\s+/g, " ") : "Original message unavailable"}
 				</Text>
 			</View>
 		</View>

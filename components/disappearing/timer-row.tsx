@@ -47,7 +47,7 @@ export function TimerRow({ conversationId }: { conversationId: string }): ReactE
 			/>
 			{isChoosing && (
 				<Sheet title={TITLE} onClose={() => setChoosing(false)}>
-					<RowGroup note="New messages are erased for everyone this long after they are sent, read or not. Anyone in the chat can change this, or copy a message first.">
+					<RowGroup note="New messages are erased for everyone this long after they are sent, read or not, so someone who is away for longer never sees them. Anyone in the chat can change this, or copy a message first.">
 						{CHOICES.map((choice) => (
 							<RadioRow
 								key={choice}

@@ -1,12 +1,12 @@
 import { AppError } from "../errors";
 import { hasFile } from "../stores/attachments";
-import { findMessage } from "../stores/history";
 import type { Message, MessageRef } from "../stores/messages";
+import { findMessage } from "../stores/places";
 import { forwardAttachment } from "./attachments";
 import type { ActionContext } from "./context";
 import { sendText } from "./messages";
 
-export function canForward(_context: ActionContext, { body }: Message): boolean {
+export function canForward({ body }: Message): boolean {
 	return body.type === "text" || ("file" in body && body.presence === "here");
 }
 

@@ -1,8 +1,9 @@
 import { chats } from "../stores/chats";
 import type { Transaction } from "../stores/engine/transaction";
-import { findMessage, isUnread } from "../stores/history";
+import { isUnread } from "../stores/history";
 import { type Message, type MessageRef, messageKey } from "../stores/messages";
 import { walkForward } from "../stores/pages";
+import { findMessage } from "../stores/places";
 import {
 	closeTimeline,
 	extendTimeline,

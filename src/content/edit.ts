@@ -3,9 +3,10 @@ import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { messageText } from "@alcove/protocol/text";
 import { z } from "zod";
 import type { ErrorCode } from "../errors";
-import { findMessage, updateMessage } from "../stores/history";
+import { updateMessage } from "../stores/history";
 import type { Message, NoticeBody } from "../stores/messages";
 import { people } from "../stores/people";
+import { findMessage } from "../stores/places";
 import type { ContentType } from "./content-type";
 
 const schema = z.object({ type: z.literal("edit"), messageId: id, text: messageText });

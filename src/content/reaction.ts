@@ -1,8 +1,9 @@
 import { id } from "@alcove/protocol/fields";
 import { z } from "zod";
-import { findMessage, updateMessage } from "../stores/history";
+import { updateMessage } from "../stores/history";
 import { isStandingPost } from "../stores/messages";
 import { people } from "../stores/people";
+import { findMessage } from "../stores/places";
 import { isEmoji } from "../text/emoji";
 import type { ContentType } from "./content-type";
 

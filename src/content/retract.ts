@@ -1,7 +1,8 @@
 import { id } from "@alcove/protocol/fields";
 import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { z } from "zod";
-import { findMessage, removeMessage, updateMessage } from "../stores/history";
+import { removeMessage, updateMessage } from "../stores/history";
+import { findMessage } from "../stores/places";
 import type { ContentType } from "./content-type";
 
 const schema = z.object({ type: z.literal("retract"), messageId: id });

@@ -36,7 +36,7 @@ async function chatOf(count: number) {
 	await markRead(client, chat);
 	const textOf = (key = "") => {
 		const message = client.store.get(shownMessages, key);
-		return message && wordingOf(message);
+		return message && wordingOf(message, client.store);
 	};
 	const timeline = () => client.store.get(timelines, chat);
 	const shown = () =>

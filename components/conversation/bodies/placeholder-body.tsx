@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import { wordingOf } from "@/src/content/wording";
 import { space } from "@/theme";
 import type { BodyProps } from "./body-props";
@@ -12,12 +13,13 @@ export function PlaceholderBody({
 	isOwn,
 	icon,
 }: BodyProps & { icon: IconName }): ReactElement {
+	const { store } = useClient();
 	const color = isOwn ? "mutedOnInk" : "muted";
 	return (
 		<View style={styles.line}>
 			<Icon name={icon} size="sm" color={color} />
 			<Text variant="detail" color={color} style={styles.words}>
-				{wordingOf(message)}
+				{wordingOf(message, store)}
 			</Text>
 		</View>
 	);

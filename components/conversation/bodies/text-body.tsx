@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as Span, StyleSheet } from "react-native";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import { useOpenLink } from "@/hooks/useOpenLink";
 import { wordingOf } from "@/src/content/wording";
 import { directionOf } from "@/src/text/direction";
@@ -11,8 +12,9 @@ import type { BodyProps } from "./body-props";
 const MOST_ENLARGED = 3;
 
 export function TextBody({ message, isOwn, onLongPress }: BodyProps): ReactElement {
+	const { store } = useClient();
 	const openLink = useOpenLink();
-	const words = wordingOf(message);
+	const words = wordingOf(message, store);
 	return (
 		<Text
 			color={isOwn ? "onInk" : "text"}
