@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { AppError } from "@/src/errors";
+import { refuseInput } from "@/src/errors";
 import { PinEntry } from "./pin-entry";
 
 interface NewPinProps {
@@ -15,7 +15,7 @@ export function NewPin({ title, onChosen }: NewPinProps): ReactElement {
 		if (!first) return setFirst(pin);
 		if (pin === first) return onChosen(pin);
 		setFirst(undefined);
-		throw new AppError("invalid_input", { message: "The two PINs didn’t match. Start again." });
+		refuseInput("The two PINs didn’t match. Start again.");
 	}
 
 	return (

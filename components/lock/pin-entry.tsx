@@ -47,6 +47,14 @@ export function PinEntry({
 		if (typed.length === PIN_LENGTH) submit(typed);
 	}
 
+	const advice = problem ? (
+		<ErrorText message={problem} centered />
+	) : (
+		<Text variant="detail" centered>
+			{hint}
+		</Text>
+	);
+
 	return (
 		<View style={styles.entry}>
 			<View style={styles.prompt}>
@@ -56,18 +64,7 @@ export function PinEntry({
 				</Text>
 				<PinDots digits={digits} onChange={change} disabled={isLockedOut} />
 				<View style={styles.message}>
-					{isLockedOut || problem ? (
-						<ErrorText message={isLockedOut ? "Too many wrong PINs." : `${problem}`} centered />
-					) : (
-						<Text variant="detail" centered>
-							{hint}
-						</Text>
-					)}
-					{isLockedOut && (
-						<Text role="timer" variant="detailStrong" centered>
-							Try again in {formatWait(lockedFor)}
-						</Text>
-					)}
+					{isLockedOut ? <Lockout timeLeft={lockedFor} /> : advice}
 				</View>
 			</View>
 			<Keypad
@@ -78,6 +75,20 @@ export function PinEntry({
 			/>
 			{children}
 		</View>
+	);
+}
+
+function Lockout({ timeLeft }: { timeLeft: number }): ReactElement {
+	return (
+		<>
+			<ErrorText message="Too many wrong PINs." centered />
+			<Text role="timer" variant="detailStrong" centered>
+				Try again in {formatWait(timeLeft)}
+			</Text>
+			<Text variant="detail" centered>
+				Keep Alcove open, or the wait pauses.
+			</Text>
+		</>
 	);
 }
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { AccountEndDialog } from "@/components/account/account-end-dialog";
 import { ProfileFields } from "@/components/account/profile-fields";
 import { SecureIdCard } from "@/components/account/secure-id-card";
+import { OtherProfilesButton } from "@/components/profiles/other-profiles-button";
 import { Button } from "@/components/ui/button";
 import { LargeHeader } from "@/components/ui/header";
 import { Screen } from "@/components/ui/screen";
@@ -32,6 +33,7 @@ export function ProfileSetup(): ReactElement {
 		>
 			<ProfileFields form={form} />
 			<SecureIdCard />
+			<OtherProfilesButton />
 			{isDiscarding && <AccountEndDialog ending="delete" onClose={() => setDiscarding(false)} />}
 		</Screen>
 	);

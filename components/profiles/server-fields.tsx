@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 import { CodeScanner } from "@/components/invitations/code-scanner";
 import { Button } from "@/components/ui/button";
 import { TextField } from "@/components/ui/text-field";
-import { AppError } from "@/src/errors";
+import { refuseInput } from "@/src/errors";
 import { teamLinkIn } from "@/src/text/server-address";
 import type { ServerForm } from "./useServerForm";
 
@@ -13,9 +13,7 @@ export function ServerFields({ form }: { form: ServerForm }): ReactElement {
 	const [isScanning, setScanning] = useState(false);
 
 	function takeScan(text: string): void {
-		const scanned = teamLinkIn(text);
-		if (!scanned) throw new AppError("invalid_input", { message: "That isn’t a team’s QR code." });
-		edit(scanned);
+		edit(teamLinkIn(text) ?? refuseInput("That isn’t a team’s QR code."));
 		setScanning(false);
 	}
 

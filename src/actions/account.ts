@@ -30,7 +30,7 @@ export async function saveProfile(
 	});
 }
 
-/** After a 401, once the user has unlocked. `sessionStatus` ends as "valid" or "gone". */
+/** For after a 401. `sessionStatus` ends as "valid" or "gone". */
 export function renewSession({ store }: ActionContext): void {
 	if (store.value(sessionStatus) !== "valid") store.set(sessionStatus, "renewing");
 }

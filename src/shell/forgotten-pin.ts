@@ -1,5 +1,5 @@
 import { millisecondsInDay } from "date-fns/constants";
-import { AppError } from "../errors";
+import { AppError, refuseInput } from "../errors";
 import { distinct } from "../support/lists";
 import { formatWait } from "../text/waits";
 import type { ShellParts } from "./parts";
@@ -34,8 +34,7 @@ export async function eraseWithoutPin(shell: ShellParts): Promise<void> {
 	const { lock, profiles } = shell;
 	const now = Math.min(...(await serverTimes(shell)));
 	const left = (lock.settings.get().eraseAt ?? now + millisecondsInDay) - now;
-	if (left > 0)
-		throw new AppError("invalid_input", { message: `The wait ends in ${formatWait(left)}.` });
+	if (left > 0) refuseInput(`The wait ends in ${formatWait(left)}.`);
 
 	await Promise.allSettled(profiles.get().map(({ id }) => profiles.deleteOnServer(id)));
 	for (const { id } of profiles.get()) await forgetProfile(shell, id);

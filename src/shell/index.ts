@@ -1,4 +1,4 @@
-import { hasCode } from "../errors";
+import { AppError, hasCode } from "../errors";
 import { scopedLogger } from "../logger";
 import type { Device } from "../ports/device";
 import { type Observable, observable } from "../support/observable";
@@ -45,8 +45,16 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 	profiles.onOpened(({ id, client }) => guardSession(parts, id, client));
 	profiles.onOpened(({ client }) => dropUnsentOnClose(parts, client));
 
+	// One profile's database mustn't hold up the others, so it is waited for after start-up.
+	const openStragglers = tasks.chore("opening a profile", async () => {
+		const isAnyWaiting = (): boolean =>
+			profiles.get().some(({ trouble }) => trouble === "storage_failed");
+		if (isAnyWaiting()) await profiles.open();
+		if (isAnyWaiting()) throw new AppError("storage_failed");
+	});
+
 	const start = tasks.chore("starting", async () => {
-		if (startup.get() === "ready") return;
+		if (startup.get() === "ready") return openStragglers();
 		try {
 			await preferences.load();
 			await profiles.open();
@@ -61,6 +69,7 @@ export function createShell(device: Device, timing: Timing = DEFAULT_TIMING): Sh
 		clearPlainFiles(parts);
 		notifications.start();
 		startup.set("ready");
+		openStragglers();
 	});
 
 	tasks.onStop(

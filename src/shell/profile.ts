@@ -8,7 +8,12 @@ import type { ProfilePorts } from "../stores/profile-data";
 import type { Timing } from "../support/timing";
 import { PROFILE_COLORS, type ProfileSettings } from "./records";
 
-const STORE_TROUBLES = ["store_damaged", "store_too_new", "migration_failed"] as const;
+const STORE_TROUBLES = [
+	"storage_failed",
+	"store_damaged",
+	"store_too_new",
+	"migration_failed",
+] as const;
 
 /** Why a profile that is on this phone can't be opened. */
 export type Trouble = "data_lost" | "keys_lost" | (typeof STORE_TROUBLES)[number];
@@ -17,7 +22,7 @@ export type Opening = { client: Client; trouble?: never } | { client?: never; tr
 
 export type LocalProfile = Opening & { id: string; settings: ProfileSettings };
 
-/** Null if the phone holds nothing of it. Rejects if storage didn't answer, which proves nothing. */
+/** Null if the phone holds nothing of it. Rejects if it can't even tell whether there is one. */
 export async function openProfile(ports: ProfilePorts, timing: Timing): Promise<Opening | null> {
 	try {
 		const condition = await inspectProfile(ports);
@@ -26,7 +31,8 @@ export async function openProfile(ports: ProfilePorts, timing: Timing): Promise<
 		return { client: await createClient(ports, timing) };
 	} catch (error) {
 		const trouble = STORE_TROUBLES.find((code) => hasCode(error, code));
-		if (!trouble) throw error;
+		const isOnRecord = ports.serverUrl !== "";
+		if (!trouble || (trouble === "storage_failed" && !isOnRecord)) throw error;
 		return { trouble };
 	}
 }

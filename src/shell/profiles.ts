@@ -1,6 +1,6 @@
 import { createAccount, deleteAccount, recoverAccount, wipeProfile } from "../actions/enrolment";
 import type { Client } from "../client";
-import { AppError } from "../errors";
+import { AppError, refuseInput } from "../errors";
 import type { Device } from "../ports/device";
 import { clearProfileData, type ProfilePorts } from "../stores/profile-data";
 import type { SecretRecord } from "../stores/secret-record";
@@ -93,7 +93,7 @@ export function createProfiles(device: Device, timing: Timing): Profiles {
 		add: ({ joinCode, ...settings }) =>
 			inTurn(async () => {
 				const slot = slots.find(({ opening }) => !opening);
-				if (!slot) throw new AppError("invalid_input", { message: PROFILE_LIMIT_NOTE });
+				if (!slot) refuseInput(PROFILE_LIMIT_NOTE);
 				await slot.record.update({ ...NEW_PROFILE, ...settings });
 				await createAccount(portsOf(slot), joinCode).finally(async () => {
 					await open(slot);

@@ -31,7 +31,10 @@ export function startSessionRenewal(
 	const renew = tasks.chore("renewing the session", async () => {
 		if (store.value(sessionStatus) !== "renewing") return;
 		try {
-			await saveToken(await proveIdentity(context));
+			const token = await proveIdentity(context);
+			// The profile may have been erased meanwhile, and saving would write its keys back.
+			if (tasks.isStopped) return;
+			await saveToken(token);
 		} catch (error) {
 			if (!hasCode(error, "account_gone")) throw error;
 			return store.set(sessionStatus, "gone");

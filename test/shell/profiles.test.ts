@@ -105,6 +105,27 @@ test("a server that is down, or a deleted profile, leaves the other whole", asyn
 	await expectTexts(ben, atHome, ["still there?", "yes"]);
 });
 
+test("a database that doesn't answer holds up only its own profile, until it does", async () => {
+	await app.signUp("Dr Stone");
+	const reads = jest.spyOn(app.device.openStorage("alcove-1"), "getMany");
+	await app.restart(() => reads.mockRejectedValue(new Error("disk I/O error")));
+	expect(app.shell.profiles.get().map(({ trouble }) => trouble)).toEqual([
+		"storage_failed",
+		undefined,
+	]);
+	reads.mockRestore();
+	await eventually(() => expect(app.client("1").store.value(account).displayName).toBe("Ava"));
+});
+
+test("a 401 for a profile that isn't in front gets a new token without locking", async () => {
+	await app.signUp("Dr Stone");
+	const before = await app.device.secrets.get("account.1");
+	await home.server.query("delete from sessions where user_id = $1", [app.client("1").identity.id]);
+	app.client("1").link.dial();
+	await eventually(async () => expect(await app.device.secrets.get("account.1")).not.toBe(before));
+	expect(app.isLocked).toBe(false);
+});
+
 test("a file is kept under its own profile only, and goes with it", async () => {
 	const { cy, atWork } = await withWorkProfile();
 	await addAndMessage(app.client("2"), await lookUp(app.client("2"), cy.secureId));

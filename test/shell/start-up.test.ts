@@ -1,6 +1,7 @@
 import { deleteAccount } from "@/src/actions/enrolment";
 import { discardEarlierInstall } from "@/src/shell/forgotten-pin";
 import { deleteProfile, forgetProfile } from "@/src/shell/profile-actions";
+import { askAbout } from "@/src/shell/servers";
 import { account } from "@/src/stores/account";
 import { chats } from "@/src/stores/chats";
 import { connectionStatus, sessionStatus } from "@/src/stores/connection";
@@ -109,6 +110,18 @@ test("a 401 locks the app and gets a new token, and one soon after only the toke
 		expect(app.isLocked).toBe(isLocked);
 		await app.shell.lock.unlock(PIN);
 	}
+});
+
+test("a token that arrives after its profile was erased doesn't bring the keys back", async () => {
+	const { id } = ownAccount();
+	const session = () =>
+		world.server.query("select token_hash from sessions where user_id = $1", [id]);
+	const before = await session();
+	app.client().store.set(sessionStatus, "renewing");
+	await forgetProfile(app.shell, "1");
+	await eventually(async () => expect(await session()).not.toEqual(before));
+	await askAbout(world.server.url);
+	await expectFreshInstall();
 });
 
 test("an account that its server has lost keeps its chats", async () => {
