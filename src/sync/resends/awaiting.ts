@@ -1,7 +1,8 @@
 import { subjectOf, typeOf } from "../../content";
 import type { Transaction } from "../../stores/engine/transaction";
-import { findMessage, removeMessage } from "../../stores/history";
+import { removeMessage } from "../../stores/history";
 import { type MessageOrigin, messageKey } from "../../stores/messages";
+import { findMessage } from "../../stores/places";
 import { type AwaitedMessage, awaitedMessages } from "../../stores/resends";
 import type { OpenedMessage } from "../groups/admission";
 import { oweRequest } from "./ask";

@@ -3,10 +3,10 @@ import { decodeContent, subjectOf } from "../../content";
 import { originalOf } from "../../crypto/resend";
 import { shelf } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
-import { findMessage } from "../../stores/history";
 import { isStandingPost, type Message } from "../../stores/messages";
 import type { Parcel } from "../../stores/outbox";
 import { othersIn } from "../../stores/participants";
+import { findMessage } from "../../stores/places";
 import { type SentCopy, sentCopies } from "../../stores/resends";
 
 // A copy lasts only until its recipients have confirmed delivery. They ask for resends before

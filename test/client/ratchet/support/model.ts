@@ -115,9 +115,12 @@ export class Model {
 			}
 			for (const { member } of this.devices) expect(member.client.store.ids(queue)).toEqual([]);
 			for (const { id, devices, texts } of this.conversations) {
-				const histories = await Promise.all(devices.map(({ member }) => member.history(id)));
-				const [first = [], ...others] = histories.map((history) =>
-					history.filter(({ body }) => body.type !== "notice").map((each) => wordingOf(each)),
+				const [first = [], ...others] = await Promise.all(
+					devices.map(async ({ member }) =>
+						(await member.history(id))
+							.filter(({ body }) => body.type !== "notice")
+							.map((each) => wordingOf(each, member.client.store)),
+					),
 				);
 				expect([...first].sort()).toEqual([...texts].sort());
 				for (const shown of others) expect(shown).toEqual(first);
