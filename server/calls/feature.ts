@@ -20,6 +20,7 @@ import { watchDeadlines } from "./deadlines";
 import {
 	callUnderWayIn,
 	conversationsWithCalls,
+	eraseCallsStartedBy,
 	eraseEndedCalls,
 	membersOf,
 	renewLeases,
@@ -111,5 +112,6 @@ export const calls: Feature = {
 	async eraseAccount(services, commit, userId) {
 		const found = await commit.transaction.lookUp(conversationsWithCalls, userId);
 		for (const id of found?.ids ?? []) await putOutOfCall(services, commit, id, userId);
+		await eraseCallsStartedBy(commit.transaction.db, userId);
 	},
 };

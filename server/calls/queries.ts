@@ -144,3 +144,12 @@ export async function eraseEndedCalls(db: Db): Promise<void> {
 		.where("ended_at", "<", sql<Date>`now() - interval '1 hour'`)
 		.execute();
 }
+
+/** Spares a group call that goes on without them. */
+export async function eraseCallsStartedBy(db: Db, userId: string): Promise<void> {
+	await db
+		.deleteFrom("calls")
+		.where("started_by", "=", userId)
+		.where("ended_at", "is not", null)
+		.execute();
+}
