@@ -36,7 +36,8 @@ module.exports = {
 		{
 			...inNode,
 			displayName: "node",
-			testMatch: ["<rootDir>/**/*.test.ts", "!<rootDir>/test/services/**"],
+			testMatch: ["<rootDir>/**/*.test.ts"],
+			testPathIgnorePatterns: ["/node_modules/", "<rootDir>/test/services/"],
 		},
 		{ ...inNode, displayName: "services", testMatch: ["<rootDir>/test/services/*.test.ts"] },
 		screens("ios"),
