@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { openChat, showOlderMessages } from "@/src/actions/timeline";
 import { timelines } from "@/src/stores/timeline";
 import { eventually } from "../harness/eventually";
@@ -13,7 +14,8 @@ test("3,000 messages of 4,000 characters fit storage that refuses 2 MB values, a
 		["Ava", "Cy", "Dee"].map(async (name) => {
 			const sender = await world.join(name);
 			const chat = await sender.add(ben);
-			for (const text of texts) await sender.say(chat, text);
+			// The server shares this event loop, and the first claim of a prekey mustn't time out.
+			for (const text of texts) await Promise.all([sender.say(chat, text), nextTurn()]);
 			return chat;
 		}),
 	);
