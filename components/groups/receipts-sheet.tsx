@@ -4,6 +4,7 @@ import { LinkRow } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import { useRow } from "@/hooks/useRow";
 import { useTick } from "@/hooks/useTick";
 import { wordingOf } from "@/src/content/wording";
@@ -24,6 +25,7 @@ interface ReceiptsSheetProps {
 }
 
 export function ReceiptsSheet({ message, onClose }: ReceiptsSheetProps): ReactElement {
+	const { store } = useClient();
 	const byMember = useRow(memberTicks, message.conversationId) ?? {};
 	const sections = SECTIONS.map(({ status, label }) => ({
 		label,
@@ -31,7 +33,7 @@ export function ReceiptsSheet({ message, onClose }: ReceiptsSheetProps): ReactEl
 	})).filter(({ userIds }) => userIds.length > 0);
 
 	return (
-		<Sheet title="Message info" subtitle={wordingOf(message)} onClose={onClose}>
+		<Sheet title="Message info" subtitle={wordingOf(message, store)} onClose={onClose}>
 			{sections.map(({ label, userIds }) => (
 				<RowGroup key={label} label={label}>
 					{userIds.map((userId) => (

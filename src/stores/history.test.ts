@@ -3,9 +3,10 @@ import sodium from "libsodium-wrappers-sumo";
 import { createDisk } from "@/test/harness/disk";
 import { Store } from "./engine/store";
 import type { Transaction } from "./engine/transaction";
-import { addMessage, findMessage, removeMessage, updateMessage } from "./history";
+import { addMessage, removeMessage, updateMessage } from "./history";
 import type { Message } from "./messages";
 import { walkBack } from "./pages";
+import { findMessage } from "./places";
 import { openTimeline } from "./timeline";
 
 const CHAT = "chat";

@@ -53,7 +53,7 @@ test("order and times follow the server's clock, however wrong the devices' are"
 		await member.restart();
 		const { last } = member.chat(chat);
 		expect(await member.texts(chat)).toEqual(["1", "2", "3"]);
-		expect(last && wordingOf(last)).toBe("3");
+		expect(last && wordingOf(last, member.client.store)).toBe("3");
 		expect(Math.abs((last?.time ?? 0) - Date.now())).toBeLessThan(HOUR);
 	}
 });

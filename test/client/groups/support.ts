@@ -44,7 +44,7 @@ async function postsOf(member: Member, groupId: string): Promise<string[]> {
 	const history = await member.history(groupId);
 	return history
 		.filter(({ body, unsent }) => body.type !== "notice" && !unsent)
-		.map((message) => wordingOf(message));
+		.map((message) => wordingOf(message, member.client.store));
 }
 
 export function expectPosts(member: Member, groupId: string, texts: string[]): Promise<void> {
