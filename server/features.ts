@@ -1,5 +1,6 @@
 import { accounts } from "./accounts/feature";
 import { attachments } from "./attachments/feature";
+import { retiredBlobs } from "./blobs/retirement";
 import { calls } from "./calls/feature";
 import { contacts } from "./contacts/feature";
 import { conversations } from "./conversations/feature";
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
 	attachments,
 	receipts,
 	resends,
+	retiredBlobs,
 	retention,
 	operations,
 ];

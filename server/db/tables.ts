@@ -21,6 +21,7 @@ export interface Tables {
 	signed_prekeys: PrekeysTable;
 	one_time_prekeys: PrekeysTable;
 	push_tokens: { user_id: string; token: string; platform: "ios" | "android" };
+	retired_blobs: { key: string };
 	contacts: {
 		owner_id: string;
 		contact_id: string;

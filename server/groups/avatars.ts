@@ -1,9 +1,8 @@
 import { buffer } from "node:stream/consumers";
 import { seatOf } from "@alcove/protocol/roster";
 import type { Services } from "../feature";
-import type { Commit } from "../mailbox/commit";
 import { Refusal } from "../refusal";
-import { findGroup, type StoredGroup } from "./queries";
+import { findGroup } from "./queries";
 
 export async function readGroupAvatar(
 	{ database, blobs }: Services,
@@ -15,15 +14,6 @@ export async function readGroupAvatar(
 	const content = group.avatarKey && (await blobs.get(group.avatarKey));
 	if (!content) throw new Refusal("not_found");
 	return (await buffer(content)).toString("base64");
-}
-
-/** Deletes the group's present avatar once the commit is through. */
-export function retireGroupAvatar(
-	{ blobs }: Services,
-	commit: Commit,
-	{ avatarKey }: StoredGroup,
-): void {
-	if (avatarKey) commit.afterwards(() => blobs.delete(avatarKey));
 }
 
 /** For an upload whose change was refused, or had been stored before. */

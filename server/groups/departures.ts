@@ -1,7 +1,7 @@
 import { afterDeparture, seatOf } from "@alcove/protocol/roster";
+import { retireBlob } from "../blobs/retirement";
 import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
-import { retireGroupAvatar } from "./avatars";
 import { deleteGroup, deleteSeat, findGroup, saveSeats, updateGroup } from "./queries";
 
 export async function unseat(
@@ -36,7 +36,7 @@ export async function depart(
 	await unseat(services, commit, groupId, userId);
 	const staying = afterDeparture(group.seats, userId);
 	if (staying.length === 0) {
-		retireGroupAvatar(services, commit, group);
+		await retireBlob(services, commit, group.avatarKey);
 		for (const feature of services.features) await feature.eraseGroup?.(services, commit, groupId);
 		return deleteGroup(db, groupId);
 	}

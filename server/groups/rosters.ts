@@ -2,6 +2,7 @@ import type { RefusalBody } from "@alcove/protocol/errors";
 import type { RosterMessage } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import { absentFrom, afterDeparture, isAdmin, seatOf } from "@alcove/protocol/roster";
+import { retireBlob } from "../blobs/retirement";
 import { reachableAmong } from "../contacts/acceptance";
 import type { Db } from "../db/tables";
 import type { Transaction } from "../db/transaction";
@@ -10,7 +11,6 @@ import type { Commit } from "../mailbox/commit";
 import { messageById } from "../messages/queries";
 import { prepareSend } from "../messages/send";
 import { Refusal } from "../refusal";
-import { retireGroupAvatar } from "./avatars";
 import { depart, unseat } from "./departures";
 import {
 	findGroup,
@@ -95,7 +95,7 @@ export async function storeRoster(
 	for (const { id } of absentFrom(roster.seats, group.seats)) {
 		await unseat(services, commit, groupId, id);
 	}
-	if (avatarKey !== undefined) retireGroupAvatar(services, commit, group);
+	if (avatarKey !== undefined) await retireBlob(services, commit, group.avatarKey);
 	await updateGroup(db, groupId, { epoch, avatar_key: avatarKey });
 	return stamp;
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
+import { retireBlob } from "../blobs/retirement";
 import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import { Refusal } from "../refusal";
@@ -29,13 +30,11 @@ export async function discardUnusedAvatar(services: Services, key: string): Prom
 	if (!(await isInUse(services, key))) await services.blobs.delete(key);
 }
 
-/** Deletes the user's present avatar once the commit is through. */
 export async function retireAvatar(
-	{ blobs }: Services,
+	services: Services,
 	commit: Commit,
 	userId: string,
 ): Promise<void> {
 	const [profile] = await findProfiles(commit.transaction.db, "id", [userId]);
-	const key = profile?.avatarKey;
-	if (key) commit.afterwards(() => blobs.delete(key));
+	await retireBlob(services, commit, profile?.avatarKey);
 }

@@ -33,4 +33,7 @@ export const accounts = `
 		primary key (owner_id, contact_id)
 	);
 	create index on contacts (contact_id, owner_id);
+
+	-- Avatars that are out of use and may still be in the blob store.
+	create table retired_blobs (key uuid primary key);
 `;
