@@ -24,7 +24,7 @@ async function checkSend(
 	return {
 		onAccept(commit, services) {
 			if (retracts) {
-				transaction.defer(condemnByMessage, retracts);
+				transaction.defer(condemnByMessage, retracts, senderId);
 				commit.afterwards(async () => void (await eraseDue(services, { message_id: retracts })));
 			}
 			if (!attachmentId) return;
@@ -46,7 +46,7 @@ export const attachments: Feature = {
 			return {};
 		}),
 		route(getAttachment, async ({ database, blobs }, { userId, params, raw }) =>
-			readAttachment(blobs, await attachmentFor(database.db, params.id, userId), raw.headers.range),
+			readAttachment(blobs, await attachmentFor(database, params.id, userId), raw.headers.range),
 		),
 		route(releaseAttachment, async (services, { userId, params }) => {
 			await release(services, userId, params.id);

@@ -1,6 +1,6 @@
 import { type Generated, type Selectable, sql } from "kysely";
 import type { Bulk } from "../db/bulk";
-import type { Db } from "../db/tables";
+import type { Database } from "../db/database";
 import { Refusal } from "../refusal";
 
 export interface AttachmentsTable {
@@ -22,7 +22,10 @@ export interface AttachmentsTable {
 	erase_at: Date;
 }
 
-export type Attachment = Selectable<AttachmentsTable>;
+export type Attachment = Pick<
+	Selectable<AttachmentsTable>,
+	"id" | "object_key" | "owner_id" | "size_bytes" | "missing_chunks"
+>;
 
 // Not now(), which stands still in a transaction and could revive what a sweep is deleting.
 export const NOW = sql<Date>`clock_timestamp()`;
@@ -34,15 +37,24 @@ export const TOMORROW = sql.raw<Date>(IN_A_DAY);
 export const chunkKey = ({ object_key }: Attachment, index: number): string =>
 	`${object_key}.${index}`;
 
+const visibleAttachment: Bulk<[id: string, userId: string], Attachment> = {
+	name: "visible_attachment",
+	text: `
+		select call, id, object_key, owner_id, size_bytes, missing_chunks
+		from unnest($1::uuid[], $2::uuid[]) with ordinality as asked (id, user_id, call)
+		join attachments using (id)
+		where user_id = any(recipient_ids || owner_id) and erase_at > clock_timestamp()`,
+};
+
 /** To anyone but its owner and its recipients, an attachment doesn't exist. */
-export function attachmentFor(db: Db, id: string, userId: string): Promise<Attachment> {
-	return db
-		.selectFrom("attachments")
-		.selectAll()
-		.where("id", "=", id)
-		.where("erase_at", ">", NOW)
-		.where(sql<boolean>`${userId} = any(recipient_ids || owner_id)`)
-		.executeTakeFirstOrThrow(() => new Refusal("not_found"));
+export async function attachmentFor(
+	database: Database,
+	id: string,
+	userId: string,
+): Promise<Attachment> {
+	const attachment = await database.lookUp(visibleAttachment, id, userId);
+	if (!attachment) throw new Refusal("not_found");
+	return attachment;
 }
 
 export const lockFinishedUpload: Bulk<[id: string, ownerId: string], object> = {
@@ -75,7 +87,11 @@ export const attachToMessage: Bulk<
 		from sent where attachments.id = sent.id`,
 };
 
-export const condemnByMessage: Bulk<[messageId: string]> = {
+/** Checks the sender itself, because a file that is still awaited outlives its message's row. */
+export const condemnByMessage: Bulk<[messageId: string, senderId: string]> = {
 	name: "condemn_attachment",
-	text: "update attachments set erase_at = '-infinity' where message_id = any($1::uuid[])",
+	text: `
+		update attachments set erase_at = '-infinity'
+		from unnest($1::uuid[], $2::uuid[]) as retracted (id, sender_id)
+		where message_id = retracted.id and owner_id = retracted.sender_id`,
 };

@@ -6,6 +6,9 @@ import { Refusal } from "../refusal";
 import { eraseDue } from "./erasure";
 import { attachmentFor, chunkKey, NOW, TOMORROW } from "./queries";
 
+// If a crash forgets a chunk, it is asked for again. The commit of its message flushes all before it.
+const WITHOUT_FLUSH = sql`set_config('synchronous_commit', 'off', true)`.as("unflushed");
+
 /** Starts an upload or picks it up again, and gives the chunks that it still lacks. */
 export async function startUpload(
 	services: Services,
@@ -49,12 +52,12 @@ function checkLength({ headers }: IncomingMessage, length: number): void {
 }
 
 export async function storeChunk(
-	{ database: { db }, blobs, limits }: Services,
+	{ database, blobs, limits }: Services,
 	ownerId: string,
 	{ id, index }: { id: string; index: number },
 	request: IncomingMessage,
 ): Promise<void> {
-	const upload = await attachmentFor(db, id, ownerId);
+	const upload = await attachmentFor(database, id, ownerId);
 	if (upload.owner_id !== ownerId) throw new Refusal("not_found");
 	const { length } = chunkSpan(upload.size_bytes, index);
 	if (length <= 0) throw new Refusal("invalid_request", "index: The file has no such chunk");
@@ -65,14 +68,15 @@ export async function storeChunk(
 	await blobs.put(chunkKey(upload, index), request, length).catch((error: unknown) => {
 		throw request.errored ? new Refusal("invalid_request", "The chunk was cut short.") : error;
 	});
-	const { numUpdatedRows } = await db
+	const noted = await database.db
 		.updateTable("attachments")
 		.set({ missing_chunks: sql`array_remove(missing_chunks, ${index})` })
 		.where("id", "=", id)
 		.where("object_key", "=", upload.object_key)
 		.where("erase_at", ">", NOW)
-		.executeTakeFirstOrThrow();
-	if (numUpdatedRows > 0) return;
+		.returning(WITHOUT_FLUSH)
+		.executeTakeFirst();
+	if (noted) return;
 
 	// It was erased while this chunk was arriving.
 	await blobs.delete(chunkKey(upload, index));

@@ -77,12 +77,17 @@ export async function turnIntoPhotos(desk: Desk): Promise<void> {
 	}
 }
 
-/** Sends each as a message of its own. The caption and the quote go with the last. */
+/** A screen that is reopened while a file is being sealed offers Send again. */
+function inTurn<Result>(desk: Desk, send: () => Promise<Result>): Promise<Result> {
+	return desk.context.tasks.inTurn(`sending files/${desk.conversationId}`, send);
+}
+
+/** Sends each as a message of its own, the last with the caption. False if that one didn't go. */
 export async function sendTray(
 	desk: Desk,
 	typed: string,
 	traits: ChosenTraits = {},
-): Promise<void> {
+): Promise<boolean> {
 	const { context, device, conversationId } = desk;
 	const text = typed.trim() && checkInput(messageText, typed);
 	context.typing.report(conversationId, false);
@@ -90,14 +95,22 @@ export async function sendTray(
 	// Sealing a large file takes long enough for the user to take one back.
 	const isStillWanted = ({ uri }: TrayItem): boolean =>
 		itemsOn(desk).some((item) => item.uri === uri);
-	for (const item of items) {
-		if (!isStillWanted(item)) continue;
-		const isLast = item === items.findLast(isStillWanted);
-		const details = isLast ? { ...item.details, ...traits, text } : item.details;
-		const ref = await sendFile(context, device.plainFiles, conversationId, { ...item, details });
-		if (isStillWanted(item)) removeFromTray(desk, item);
-		else await deleteForMe(context, ref);
-	}
+
+	return inTurn(desk, async () => {
+		for (const item of items) {
+			if (!isStillWanted(item)) continue;
+			const isLast = item === items.findLast(isStillWanted);
+			const details = isLast ? { ...item.details, ...traits, text } : item.details;
+			const ref = await sendFile(context, device.plainFiles, conversationId, { ...item, details });
+			if (!isStillWanted(item)) {
+				await deleteForMe(context, ref);
+				continue;
+			}
+			removeFromTray(desk, item);
+			if (isLast) return true;
+		}
+		return false;
+	});
 }
 
 export function keepTake({ context, conversationId }: Desk, take: Take): void {
@@ -111,13 +124,15 @@ export function discardTake({ context: { store }, device, conversationId }: Desk
 }
 
 /** If this fails, the take is still there to try again. */
-export async function sendTake(desk: Desk, traits: ChosenTraits = {}): Promise<void> {
+export function sendTake(desk: Desk, traits: ChosenTraits = {}): Promise<void> {
 	const { context, device, conversationId } = desk;
-	const take = context.store.get(takes, conversationId);
-	if (!take) return;
-	const details = { ...take.details, ...traits };
-	await sendFile(context, device.plainFiles, conversationId, { uri: take.uri, details });
-	discardTake(desk);
+	return inTurn(desk, async () => {
+		const take = context.store.get(takes, conversationId);
+		if (!take) return;
+		const details = { ...take.details, ...traits };
+		await sendFile(context, device.plainFiles, conversationId, { uri: take.uri, details });
+		discardTake(desk);
+	});
 }
 
 /** Discards all that was picked or recorded but not sent. */

@@ -4,7 +4,7 @@ import type { UploadReply, UploadRequest } from "../ports/files";
 import { errorFromRefusal } from "./answers";
 import type { Credentials } from "./rest";
 
-type Watch = Pick<UploadRequest, "signal" | "onProgress">;
+export type Watch = Pick<UploadRequest, "signal" | "onProgress">;
 
 /** The two calls whose bodies are bytes. Neither has a timeout: their caller watches the progress. */
 export interface ChunkApi {

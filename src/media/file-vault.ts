@@ -14,10 +14,10 @@ import type { SealedFiles, UploadReply, UploadRequest } from "../ports/files";
 import type { Sodium } from "../ports/sodium";
 import type { Clock } from "../ports/system";
 import { type MessageRef, messageKey } from "../stores/messages";
+import { startPacing } from "../support/yielding";
 
 // libsodium's base64_variants.URLSAFE_NO_PADDING.
 const PATH_SAFE_BASE64 = 7;
-const FRAME_MS = 16;
 
 export interface FileContent {
 	size: number;
@@ -33,7 +33,6 @@ export class FileVault {
 	readonly #files: SealedFiles;
 	readonly #sodium: Sodium;
 	readonly #clock: Clock;
-	#lastBreak = 0;
 
 	constructor(files: SealedFiles, sodium: Sodium, clock: Clock) {
 		this.#files = files;
@@ -44,7 +43,10 @@ export class FileVault {
 	async seal(ref: MessageRef, { size, chunk }: FileContent): Promise<FileSecret> {
 		const key = newFileKey(this.#sodium, size);
 		const hashes: Uint8Array[] = [];
+		// A phone's file calls are synchronous, so awaiting them lets no touch or frame through.
+		const pace = startPacing(this.#clock);
 		for (const index of chunkIndexes(sealedSize(size))) {
+			await pace();
 			const sealed = sealChunk(this.#sodium, key, index, await chunk(index));
 			hashes.push(hashChunk(this.#sodium, sealed));
 			await this.write(ref, index, sealed);
@@ -53,9 +55,11 @@ export class FileVault {
 	}
 
 	open(ref: MessageRef, secret: FileSecret): FileContent {
+		const pace = startPacing(this.#clock);
 		return {
 			size: secret.size,
 			chunk: async (index) => {
+				await pace();
 				const sealed = await this.read(ref, index);
 				const content = sealed && openChunk(this.#sodium, secret, index, sealed);
 				if (!content) throw new AppError("file_damaged");
@@ -64,16 +68,14 @@ export class FileVault {
 		};
 	}
 
-	async read(ref: MessageRef, index: number): Promise<Uint8Array | undefined> {
-		await this.#letScreenDraw();
+	read(ref: MessageRef, index: number): Promise<Uint8Array | undefined> {
 		return this.#files.read(this.#nameOf(ref), index);
 	}
 
-	async write(ref: MessageRef, index: number, sealed: Uint8Array): Promise<void> {
-		await this.#files.write(this.#nameOf(ref), index, sealed).catch((cause: unknown) => {
+	write(ref: MessageRef, index: number, sealed: Uint8Array): Promise<void> {
+		return this.#files.write(this.#nameOf(ref), index, sealed).catch((cause: unknown) => {
 			throw new AppError("disk_full", { cause });
 		});
-		await this.#letScreenDraw();
 	}
 
 	upload(ref: MessageRef, index: number, request: UploadRequest): Promise<UploadReply> {
@@ -87,12 +89,5 @@ export class FileVault {
 	#nameOf(ref: MessageRef): string {
 		const hash = this.#sodium.crypto_generichash(24, toUtf8(messageKey(ref)), null);
 		return this.#sodium.to_base64(hash, PATH_SAFE_BASE64);
-	}
-
-	// A phone's file calls are synchronous, so awaiting them never lets a touch or a frame through.
-	async #letScreenDraw(): Promise<void> {
-		if (this.#clock.monotonic() - this.#lastBreak < FRAME_MS) return;
-		await new Promise((resolve) => setTimeout(resolve));
-		this.#lastBreak = this.#clock.monotonic();
 	}
 }

@@ -36,10 +36,10 @@ export function startTransfers(context: MediaContext): (ref: MessageRef) => Prom
 		});
 	}
 
-	/** Time without a link or a session uses no retries, and getting further earns them back. */
+	/** Waiting for a link, a session or a busy server uses no retries, and getting further earns them back. */
 	function mayRetry(key: string, error: unknown): boolean {
 		if (isFinal(error)) return false;
-		if (!link.isUp() || hasCode(error, "unauthorized")) return true;
+		if (!link.isUp() || hasCode(error, "unauthorized", "rate_limited", "unavailable")) return true;
 		const percent = store.get(transferProgress, key) ?? 0;
 		const before = failures.get(key);
 		const now =

@@ -137,6 +137,14 @@ test("an attachment belongs to one person and one message", async () => {
 	await expect(put(ben, id, 1)).rejects.toEqual(refusal("not_found"));
 });
 
+test("only its sender's deletion erases an attachment, also once the message's row is gone", async () => {
+	const { ava, ben, id, message } = await uploaded();
+	await ava.send(message);
+	await world.server.query("delete from messages where id = $1", [message.id]);
+	await ben.send(sealed(ben, ava, { kind: "system", retracts: message.id }));
+	expect(await statusFor(ava, id)).toBe(200);
+});
+
 test("an upload that is never sent is swept after a day, and can then start again", async () => {
 	const { ava, id } = await uploaded();
 	expect(await blobsAfter(23, id)).toBe(2);

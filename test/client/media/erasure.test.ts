@@ -4,18 +4,19 @@ import { setBlocked } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
 import { deleteAccount, wipeProfile } from "@/src/actions/enrolment";
 import { deleteForEveryone, deleteForMe } from "@/src/actions/messages";
-import { clearDesk } from "@/src/actions/tray";
+import { addPhotos, clearDesk, sendTray } from "@/src/actions/tray";
+import type { FileMessage } from "@/src/stores/attachments";
 import { eventually } from "@/test/harness/eventually";
 import { expectTexts, expectTicks } from "@/test/harness/world";
 import { gate, MEGABYTE, setUpMediaWorld } from "./support";
 
-const { join, contacts, rowOf, blobsOf } = setUpMediaWorld();
+const { join, regular, contacts, rowOf, blobsOf } = setUpMediaWorld();
 
 const expectNoFiles = ({ sealedFiles }: { sealedFiles: Map<string, unknown> }) =>
 	eventually(() => expect(sealedFiles.size).toBe(0));
 
-async function delivered() {
-	const people = await contacts();
+async function delivered(meet = regular) {
+	const people = await contacts(meet);
 	const message = await people.ava.sendDocument(people.chat, randomBytes(3000));
 	await people.ben.opened(message);
 	await expectTicks(people.ava, people.chat, ["delivered"]);
@@ -23,14 +24,15 @@ async function delivered() {
 }
 
 test("delete for me, delete chat and wiping a profile each take the file off that phone only", async () => {
-	const first = await delivered();
-	await deleteForMe(first.ben.client, first.message);
-	await expectNoFiles(first.ben);
-	expect(first.ava.sealedFiles.size).toBe(1);
-	await deleteChat(first.ava.client, first.chat);
-	await expectNoFiles(first.ava);
+	const { ava, ben, chat, message } = await delivered(join);
+	await deleteForMe(ben.client, message);
+	await expectNoFiles(ben);
+	expect(ava.sealedFiles.size).toBe(1);
+	await ben.opened(await ava.sendDocument(chat, randomBytes(3000)));
+	await deleteChat(ava.client, chat);
+	await expectNoFiles(ava);
+	expect(ben.sealedFiles.size).toBe(1);
 
-	const { ben } = await delivered();
 	await ben.client.close();
 	await wipeProfile(ben.phone.ports);
 	expect(ben.sealedFiles.size).toBe(0);
@@ -48,14 +50,20 @@ test("delete for everyone takes it off both phones and the server", async () => 
 		expect(phone.disk.unsealedText()).not.toContain(message.body.file.key);
 });
 
-test("a disappearing message takes its file along", async () => {
-	const { ava, ben, chat } = await contacts();
+test("a disappearing message takes its file along, also if its time ran out on the server", async () => {
+	const { ava, ben, chat } = await contacts(join);
+	const expectReleased = (message: FileMessage) =>
+		eventually(async () =>
+			expect(await rowOf(message)).toMatchObject({ recipient_ids: [ben.id], awaited_ids: [] }),
+		);
 	await setTimer(ava.client, chat, 1);
-	const message = await ava.sendDocument(chat, randomBytes(3000));
-	await eventually(async () =>
-		expect(await rowOf(message)).toMatchObject({ recipient_ids: [ben.id], awaited_ids: [] }),
-	);
+	await expectReleased(await ava.sendDocument(chat, randomBytes(3000)));
+	await ben.goOffline();
+	const unseen = await ava.sendDocument(chat, randomBytes(3000));
 	await Promise.all([ava, ben].map(expectNoFiles));
+
+	await ben.goOnline();
+	await expectReleased(unseen);
 });
 
 test("a cancelled upload leaves nothing on the phone or the server", async () => {
@@ -74,15 +82,17 @@ test("a cancelled upload leaves nothing on the phone or the server", async () =>
 	await expectTexts(ben, chat, ["Never mind"]);
 });
 
-test("a file taken off the tray while it is being sealed isn't sent", async () => {
+test("a file taken off the tray while it is being sealed isn't sent, nor is its caption", async () => {
 	const { ava, chat } = await contacts();
 	const { trap, open, reaches } = gate();
 	ava.traps.write = trap;
-	const sending = ava.sendDocument(chat, randomBytes(3000));
+	await addPhotos(ava.desk(chat), [ava.device.plainFiles.add(randomBytes(3000))]);
+	const sending = sendTray(ava.desk(chat), "Stays in the composer");
 	await reaches(0);
 	clearDesk(ava.desk(chat));
 	open();
-	await expect(sending).rejects.toThrow("No file was sent");
+	expect(await sending).toBe(false);
+	expect(await ava.texts(chat)).toEqual([]);
 	await expectNoFiles(ava);
 });
 
@@ -109,14 +119,14 @@ test("chunks that were being sealed when the app stopped are gone after the next
 });
 
 test("deleting a stranger's file unfetched lets the server drop it", async () => {
-	const [ava, ben] = await Promise.all([join("Ava"), join("Ben")]);
-	const message = await ava.sendDocument(await ava.add(ben), randomBytes(3000));
-	await deleteForMe(ben.client, await ben.fileIs(message, "unfetched"));
+	const [ava, cy] = await Promise.all([regular("Ava"), join("Cy")]);
+	const message = await ava.sendDocument(await ava.add(cy), randomBytes(3000));
+	await deleteForMe(cy.client, await cy.fileIs(message, "unfetched"));
 	await eventually(async () => expect((await rowOf(message))?.awaited_ids).toEqual([]));
 });
 
 test("a file for someone who blocks its sender doesn't stay on the server", async () => {
-	const { ava, ben, chat } = await contacts();
+	const { ava, ben, chat } = await contacts(join);
 	await setBlocked(ben.client, ava.id, true);
 	const message = await ava.sendDocument(chat, randomBytes(3000));
 	await expectTicks(ava, chat, ["refused"]);
@@ -124,7 +134,7 @@ test("a file for someone who blocks its sender doesn't stay on the server", asyn
 });
 
 test("the unfetched file of a deleted account is no longer available", async () => {
-	const { ava, ben, chat } = await contacts();
+	const { ava, ben, chat } = await contacts(join);
 	await ben.goOffline();
 	const message = await ava.sendDocument(chat, randomBytes(3000));
 	await expectTicks(ava, chat, ["sent"]);

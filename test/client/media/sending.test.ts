@@ -11,15 +11,15 @@ import { expectTexts, expectTicks } from "@/test/harness/world";
 import { gifWith } from "@/test/pictures";
 import { hashOf, setUpMediaWorld } from "./support";
 
-const { world, join, contacts, rowOf, blobsOf } = setUpMediaWorld();
+const { world, regular, contacts, rowOf, blobsOf } = setUpMediaWorld();
 
 test("a file of exactly the limit arrives, and one byte more uploads nothing", async () => {
 	const { ava, ben, chat } = await contacts();
 	const tooLarge = randomBytes(MAX_FILE_BYTES + 1);
+	const uploads = () => world.server.query("select id from attachments order by id");
+	const before = await uploads();
 	await expect(ava.sendDocument(chat, tooLarge)).rejects.toThrow("File too large (max 100 MB)");
-	expect(await world.server.query("select from attachments where owner_id = $1", [ava.id])).toEqual(
-		[],
-	);
+	expect(await uploads()).toEqual(before);
 	expect(ava.device.plainFiles.contents.size).toBe(0);
 
 	const largest = tooLarge.subarray(1);
@@ -53,26 +53,27 @@ test("neither the server nor a phone's disk holds the content, name, type or tru
 });
 
 test("a stranger's file waits until it is asked for", async () => {
-	const [ava, ben] = await Promise.all([join("Ava"), join("Ben")]);
-	const chat = await ava.add(ben);
+	const [ava, cy] = await Promise.all([regular("Ava"), regular("Cy")]);
+	const chat = await ava.add(cy);
 	const content = randomBytes(5000);
 	const message = await ava.sendDocument(chat, content);
 	await expectTicks(ava, chat, ["delivered"]);
-	await ben.fileIs(message, "unfetched");
-	expect(ben.sealedFiles.size).toBe(0);
+	await cy.fileIs(message, "unfetched");
+	expect(cy.sealedFiles.size).toBe(0);
 
-	await fetchFile(ben.client, message);
-	expect(await ben.opened(message)).toBe(hashOf(content));
+	await fetchFile(cy.client, message);
+	expect(await cy.opened(message)).toBe(hashOf(content));
 });
 
-test("photos go shrunk and in order, an animation as it is, and the caption with the last", async () => {
+test("photos go once, shrunk and in order, an animation as it is, and the caption with the last", async () => {
 	const { ava, ben, chat } = await contacts();
 	const originals = [gifWith(1), gifWith(2), randomBytes(9000)];
 	await addPhotos(
 		ava.desk(chat),
 		originals.map((bytes) => ava.device.plainFiles.add(bytes)),
 	);
-	await sendTray(ava.desk(chat), " From the roof ");
+	const send = () => sendTray(ava.desk(chat), " From the roof ");
+	expect(await Promise.all([send(), send()])).toEqual([true, false]);
 
 	await expectTexts(ben, chat, ["Photo", "Photo", "From the roof"]);
 	const arrived = await Promise.all((await ben.history(chat)).map(ben.opened));
@@ -106,7 +107,7 @@ test("the tray takes ten, and keeps them if the caption is too long", async () =
 
 test("a forwarded file arrives under a key and an id of its own", async () => {
 	const { ava, ben, chat } = await contacts();
-	const cy = await join("Cy");
+	const cy = await regular("Cy");
 	const [, onward] = await Promise.all([cy.add(ben), ben.add(cy)]);
 	const content = randomBytes(1_500_000);
 	const original = await ava.sendDocument(chat, content);
@@ -124,7 +125,7 @@ test("a forwarded file arrives under a key and an id of its own", async () => {
 
 test("a group's file is uploaded once, and kept until its last member has it", async () => {
 	const { ava, ben } = await contacts();
-	const cy = await join("Cy");
+	const cy = await regular("Cy");
 	await ava.add(cy);
 	const group = ava.client.newId();
 	await createGroup(ava.client, { id: group, name: "Team", memberIds: [ben.id, cy.id] });

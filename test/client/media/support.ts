@@ -1,14 +1,16 @@
 import { createHash } from "node:crypto";
 import { readdir } from "node:fs/promises";
 import path from "node:path";
+import { directConversationId } from "@alcove/protocol/conversations";
 import { memoryFiles } from "@/dev/headless/memory-files";
 import { plainCopyOf } from "@/src/actions/attachments";
+import { deleteChat } from "@/src/actions/chat-list";
 import { addDocuments, type Desk, sendTray } from "@/src/actions/tray";
 import { type FileMessage, hasFile, type Presence } from "@/src/stores/attachments";
 import type { MessageRef } from "@/src/stores/messages";
 import { fakeMedia } from "@/test/fakes/media";
 import { eventually } from "@/test/harness/eventually";
-import type { MemberOptions } from "@/test/harness/member";
+import type { Member } from "@/test/harness/member";
 import { setUpWorld } from "@/test/harness/world";
 
 export const MEGABYTE = 1024 * 1024;
@@ -22,13 +24,13 @@ type Trap = (index: number) => Promise<unknown> | undefined;
 export function setUpMediaWorld() {
 	const world = setUpWorld();
 
-	/** A member whose files a test can look into and break. */
-	async function join(name: string, options?: MemberOptions) {
+	/** Restarts a member on an empty folder of files, which a test can look into and break. */
+	async function equip(member: Member) {
 		const device = fakeMedia();
 		const sealedFiles = new Map<string, Uint8Array[]>();
 		const memory = memoryFiles(sealedFiles);
 		const traps: { upload?: Trap; write?: Trap } = {};
-		const openSealedFiles = (): typeof memory => ({
+		member.phone.ports.openSealedFiles = () => ({
 			...memory,
 			async write(file, index, chunk) {
 				await traps.write?.(index);
@@ -39,7 +41,7 @@ export function setUpMediaWorld() {
 				return memory.upload(file, index, request);
 			},
 		});
-		const member = await world.join(name, { ...options, ports: { openSealedFiles } });
+		await member.restart();
 		const desk = (conversationId: string): Desk => ({
 			context: member.client,
 			device,
@@ -86,6 +88,9 @@ export function setUpMediaWorld() {
 		});
 	}
 
+	const join = (name: string) => world.join(name).then(equip);
+	const regular = (name: string) => world.regular(name).then(equip);
+
 	const rowOf = async ({ body }: FileMessage) =>
 		(await world.server.query("select * from attachments where id = $1", [body.file.id]))[0];
 
@@ -93,11 +98,15 @@ export function setUpMediaWorld() {
 		world,
 		join,
 		rowOf,
-		/** Two people who have added each other, so that their files download by themselves. */
-		async contacts(options?: MemberOptions) {
-			const [ava, ben] = await Promise.all([join("Ava", options), join("Ben", options)]);
-			await ben.add(ava);
-			return { ava, ben, chat: await ava.add(ben) };
+		regular,
+		/** Two people in an empty chat, who have added each other, so that files download by themselves. */
+		async contacts(meet = regular) {
+			const [ava, ben] = await Promise.all([meet("Ava"), meet("Ben")]);
+			const chat = directConversationId(ava.id, ben.id);
+			await Promise.all([ava, ben].map(({ client }) => deleteChat(client, chat)));
+			await Promise.all([ava.add(ben), ben.add(ava)]);
+			await Promise.all([ava, ben].map((member) => member.is("online")));
+			return { ava, ben, chat };
 		},
 		/** The paths of an attachment's blobs, by its row. */
 		async blobsOf(row: Awaited<ReturnType<typeof rowOf>>) {
