@@ -3,6 +3,9 @@ import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { type BlobStore, checkedKey } from "./blob-store";
 
+// Each read is a trip to the thread pool, which costs more than Node's usual 64 KiB are worth.
+const READ_BYTES = 384 * 1024;
+
 export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 	await mkdir(directory, { recursive: true, mode: 0o700 });
 	const pathOf = (key: string): string => join(directory, checkedKey(key));
@@ -14,13 +17,14 @@ export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 			try {
 				await writeFile(draft, content, { flush: true });
 				await rename(draft, pathOf(key));
-			} finally {
+			} catch (error) {
 				await rm(draft, { force: true });
+				throw error;
 			}
 		},
 		async get(key, range) {
 			try {
-				return (await open(pathOf(key))).createReadStream(range);
+				return (await open(pathOf(key))).createReadStream({ ...range, highWaterMark: READ_BYTES });
 			} catch (error) {
 				if ((error as NodeJS.ErrnoException).code === "ENOENT") return undefined;
 				throw error;
