@@ -66,8 +66,8 @@ export function useComposition(conversationId: string, onPosted: () => void): Co
 			await editMessage(client, editing.message, editing.text);
 			return setEditing(undefined);
 		}
-		if (hasFiles) await sendTray(desk, draft, { replyTo });
-		else await sendText(client, conversationId, draft, { replyTo });
+		if (!hasFiles) await sendText(client, conversationId, draft, { replyTo });
+		else if (!(await sendTray(desk, draft, { replyTo }))) return;
 		// What was typed while the message was being stored stays.
 		setDraft((current) => (current.startsWith(draft) ? current.slice(draft.length) : current));
 		onSent();
