@@ -3,6 +3,16 @@ import type { Clock } from "../ports/system";
 // Half a frame at 60 Hz.
 const SLICE_MS = 8;
 
+/** Returns a function to await between steps of slow work, which lets touches and drawing through. */
+export function startPacing(clock: Clock): () => Promise<void> {
+	let sliceStart = clock.monotonic();
+	return async () => {
+		if (clock.monotonic() - sliceStart <= SLICE_MS) return;
+		await new Promise((resume) => setTimeout(resume, 0));
+		sliceStart = clock.monotonic();
+	};
+}
+
 /** Maps slow work over a list, and lets touches and drawing through in between. */
 export async function mapYielding<Item, Result>(
 	clock: Clock,
@@ -10,12 +20,9 @@ export async function mapYielding<Item, Result>(
 	work: (item: Item) => Result,
 ): Promise<Result[]> {
 	const results: Result[] = [];
-	let sliceStart = clock.monotonic();
+	const pace = startPacing(clock);
 	for (const item of items) {
-		if (clock.monotonic() - sliceStart > SLICE_MS) {
-			await new Promise((resume) => setTimeout(resume, 0));
-			sliceStart = clock.monotonic();
-		}
+		await pace();
 		results.push(work(item));
 	}
 	return results;

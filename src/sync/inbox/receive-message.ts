@@ -11,6 +11,7 @@ import { markKnown, whichAreKnown } from "../../stores/history";
 import type { MessageOrigin } from "../../stores/messages";
 import { people } from "../../stores/people";
 import { withTimer } from "../../stores/timers";
+import { oweRelease } from "../../stores/transfers";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
 import { hasExpired } from "../expiry";
@@ -91,7 +92,10 @@ async function deliver(
 	if (typeof content === "string") {
 		return post(tx, origin, withTimer(tx, origin.conversationId, { type: content }));
 	}
-	if (hasExpired(context, origin, content)) return;
+	if (hasExpired(context, origin, content)) {
+		if ("file" in content) oweRelease(tx, content.file);
+		return;
+	}
 	if (await keepIfEarly(tx, { origin, senderKey, content })) return;
 
 	const type = typeOf(content);
