@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import { markRead } from "@/src/actions/chats";
 import { openChat, showOlderMessages } from "@/src/actions/timeline";
 import { timelines } from "@/src/stores/timeline";
 import { eventually } from "../harness/eventually";
@@ -33,6 +34,7 @@ test("3,000 messages of 4,000 characters fit storage that refuses 2 MB values, a
 	expect(ben.phone.disk.traffic.read).toBeLessThan(20_000);
 	expect(await ben.texts(chat)).toEqual([...texts, "queued"]);
 
+	await markRead(ben.client, chat);
 	await openChat(ben.client, chat);
 	await showOlderMessages(ben.client, chat);
 	expect(ben.client.store.get(timelines, chat)?.items).toHaveLength(60);

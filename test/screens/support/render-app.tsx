@@ -1,4 +1,4 @@
-import { render } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { DeviceContext } from "@/contexts/device";
@@ -26,4 +26,11 @@ export function renderApp(device: Device, route = "/"): Shell {
 		</DeviceContext>,
 	);
 	return shell;
+}
+
+/** The list of messages draws nothing until it has been laid out, which only a device does. */
+export async function layOutMessages(): Promise<void> {
+	fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", {
+		nativeEvent: { layout: { width: 390, height: 600 } },
+	});
 }
