@@ -5,6 +5,7 @@ import {
 	type RecordingOptions,
 	RecordingPresets,
 	setAudioModeAsync,
+	setIsAudioActiveAsync,
 } from "expo-audio";
 import { Platform } from "react-native";
 import type { Player, PlayerStatus, Recorder } from "@/src/ports/media";
@@ -24,6 +25,12 @@ export const VOICE_OPTIONS: RecordingOptions = {
 	isMeteringEnabled: true,
 };
 
+/** Lets other apps' sound resume. Android sees to that itself. */
+async function leaveSession(): Promise<void> {
+	// iOS reports an error if sound was still running out, but leaves all the same.
+	if (Platform.OS === "ios") await setIsAudioActiveAsync(false).catch(() => {});
+}
+
 export async function startRecorder(
 	recorder: AudioRecorder,
 	mime: "audio/mp4" | "audio/webm",
@@ -31,7 +38,7 @@ export async function startRecorder(
 	// While recording is allowed, iOS plays through the earpiece.
 	function release(): Promise<void> {
 		recorder.release();
-		return setAudioModeAsync({ ...SESSION, allowsRecording: false });
+		return setAudioModeAsync({ ...SESSION, allowsRecording: false }).then(leaveSession);
 	}
 
 	try {
@@ -57,7 +64,11 @@ export async function openPlayer(
 	onStatus: (status: PlayerStatus) => void,
 ): Promise<Player> {
 	await setAudioModeAsync({ ...SESSION, allowsRecording: false });
-	const player = createAudioPlayer(uri, { updateInterval: STATUS_INTERVAL_MS });
+	const player = createAudioPlayer(uri, {
+		updateInterval: STATUS_INTERVAL_MS,
+		// Or it would end the session 100 ms after a pause, under the recording or ring that follows.
+		keepAudioSessionActive: true,
+	});
 	let hasPlayed = false;
 
 	function stateOf(status: AudioStatus): PlayerStatus["state"] | undefined {
@@ -85,6 +96,7 @@ export async function openPlayer(
 			player.pause();
 			player.remove();
 			player.release();
+			return leaveSession();
 		},
 	};
 }
