@@ -7,12 +7,14 @@ import {
 	recoverAccount,
 	wipeProfile,
 } from "@/src/actions/enrolment";
+import { leaveGroup } from "@/src/actions/groups";
 import { account } from "@/src/stores/account";
 import { type SessionStatus, sessionStatus } from "@/src/stores/connection";
 import { nameOf, people } from "@/src/stores/people";
 import { eventually } from "../harness/eventually";
 import type { Member } from "../harness/member";
 import { expectTexts, expectTicks, setUpWorld } from "../harness/world";
+import { expectRoster, found } from "./groups/support";
 
 const world = setUpWorld();
 
@@ -56,6 +58,22 @@ test("a deleted account's waiting text still arrives, under Deleted account", as
 	expect(nameOf(ben.client.store.get(people, ava.id))).toBe("Deleted account");
 	await ben.say(chat, "wait");
 	await expectTicks(ben, chat, ["refused"]);
+});
+
+test("someone who left a group, and then deleted their account, loses their name there too", async () => {
+	const [ava, ben, cy] = await Promise.all([
+		world.join("Ava"),
+		world.join("Ben"),
+		world.join("Cy"),
+	]);
+	const group = await found(ava, [ben, cy]);
+	for (const { client } of [ava, cy]) await leaveGroup(client, group);
+	await expectRoster(ben, group, [ben], [ben]);
+	await deleteAccount(ava.phone.ports);
+
+	await ben.restart();
+	const names = () => [ava, cy].map(({ id }) => nameOf(ben.client.store.get(people, id)));
+	await eventually(() => expect(names()).toEqual(["Deleted account", "Cy"]));
 });
 
 test("an account that is gone keeps its history on the device until that is wiped", async () => {
