@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from "expo-router";
+import { type ErrorBoundaryProps, useNavigationContainerRef } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -12,13 +12,21 @@ import { ThemeProvider } from "@/theme";
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
 	const { device, preferences } = useShell();
 	const { appearance } = useObserved(preferences);
+	const navigation = useNavigationContainerRef();
 	useEffect(() => {
 		scopedLogger(device.log, "screens").error("drawing failed", error);
 	}, [device, error]);
 
+	// A link stays in the root route until it has been drawn, and would crash the same way again.
+	function startOver(): void {
+		const root = navigation.getRootState();
+		navigation.resetRoot({ ...root, routes: root.routes.map(({ key, name }) => ({ key, name })) });
+		void retry();
+	}
+
 	return (
 		<ThemeProvider appearance={appearance}>
-			<Screen footer={<Button label="Try again" onPress={retry} />}>
+			<Screen footer={<Button label="Try again" onPress={startOver} />}>
 				<EmptyState
 					icon="alert-circle"
 					title="Something went wrong"
