@@ -14,6 +14,7 @@ import { DEFAULT_TIMING, type Timing } from "./support/timing";
 import { startConnection } from "./sync/connection";
 import type { SyncContext } from "./sync/context";
 import { startExpiry } from "./sync/expiry";
+import { checkOnFormerMembers } from "./sync/former-members";
 import { republishRosters, startRosterRequests } from "./sync/groups/recovery";
 import { startInbox } from "./sync/inbox";
 import { startOutbox } from "./sync/outbox";
@@ -76,6 +77,7 @@ export async function createClient(
 	startOutbox(context);
 	startReadReceipts(context);
 	startRosterRequests(context);
+	checkOnFormerMembers(context);
 	trackSharedNames(store);
 
 	return {
