@@ -3,6 +3,26 @@ import type { ExpoConfig } from "expo/config";
 const APP_ID = "app.alcove.messenger";
 const DEEP_GREEN = "#06301F";
 
+// expo-notifications brings these, for numbers on the app's icon, which Alcove never sets.
+const LAUNCHER_BADGES = [
+	"android.permission.READ_APP_BADGE",
+	"com.anddoes.launcher.permission.UPDATE_COUNT",
+	"com.htc.launcher.permission.READ_SETTINGS",
+	"com.htc.launcher.permission.UPDATE_SHORTCUT",
+	"com.huawei.android.launcher.permission.CHANGE_BADGE",
+	"com.huawei.android.launcher.permission.READ_SETTINGS",
+	"com.huawei.android.launcher.permission.WRITE_SETTINGS",
+	"com.majeur.launcher.permission.UPDATE_BADGE",
+	"com.oppo.launcher.permission.READ_SETTINGS",
+	"com.oppo.launcher.permission.WRITE_SETTINGS",
+	"com.sec.android.provider.badge.permission.READ",
+	"com.sec.android.provider.badge.permission.WRITE",
+	"com.sonyericsson.home.permission.BROADCAST_BADGE",
+	"com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+	"me.everything.badger.permission.BADGE_COUNT_READ",
+	"me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
 	name: "Alcove",
 	slug: "alcove",
@@ -17,6 +37,8 @@ const config: ExpoConfig = {
 		infoPlist: {
 			// The local network is for development builds. A release accepts only an https server.
 			NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+			NSLocalNetworkUsageDescription:
+				"Alcove uses the local network to reach a server, or someone you call, on the same Wi-Fi.",
 			// A call goes on when the user leaves the app.
 			UIBackgroundModes: ["audio"],
 		},
@@ -42,13 +64,15 @@ const config: ExpoConfig = {
 			"android.permission.SYSTEM_ALERT_WINDOW",
 			"android.permission.WRITE_EXTERNAL_STORAGE",
 			"com.google.android.c2dm.permission.RECEIVE",
+			"com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+			...LAUNCHER_BADGES,
 		],
 	},
 	plugins: [
 		// First, so that it runs after expo-notifications: a plugin's edits apply in reverse order.
 		"./plugins/no-apple-push.ts",
 		"./plugins/no-ios-backup.ts",
-		"./plugins/messaging-service.ts",
+		"./plugins/android-services.ts",
 		["expo-router", { sitemap: false }],
 		"expo-secure-store",
 		"@config-plugins/react-native-webrtc",
