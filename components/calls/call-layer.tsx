@@ -42,7 +42,7 @@ function CallScreens(): ReactElement {
 	const incoming = useValue(incomingCall);
 	const ended = useValue(endedCall);
 	return (
-		<Cover label={incoming ? "Incoming call" : "Call"} onBack={() => isMinimized.set(!incoming)}>
+		<Cover label={incoming ? "Incoming call" : "Call"} onClose={() => isMinimized.set(!incoming)}>
 			{call && <CallScreen call={call} />}
 			{incoming && <IncomingScreen key={incoming.callId} call={incoming} />}
 			{ended && !call && !incoming && <EndedScreen {...ended} />}

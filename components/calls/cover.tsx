@@ -1,36 +1,13 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
-import { FullWindowOverlay } from "react-native-screens";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard } from "react-native";
+import { Layer, type LayerProps } from "@/components/ui/layer";
 
-interface CoverProps {
-	label: string;
-	/** Android's Back button. */
-	onBack: () => void;
-	children: ReactNode;
-}
-
-/** Fills the screen, above any sheet or dialog that is open. */
-export function Cover({ label, onBack, children }: CoverProps): ReactElement {
-	// A field underneath, such as Unlock's, must not put the keyboard over Accept.
+/** A layer that no field underneath, such as Unlock's, can put the keyboard over. */
+export function Cover(props: LayerProps): ReactElement {
 	useEffect(() => {
 		Keyboard.dismiss();
 		const subscription = Keyboard.addListener("keyboardDidShow", Keyboard.dismiss);
 		return () => subscription.remove();
 	}, []);
-
-	// iOS won't present a modal while another is up.
-	if (Platform.OS === "ios") {
-		return (
-			<FullWindowOverlay>
-				<View onAccessibilityEscape={onBack} style={StyleSheet.absoluteFill}>
-					{children}
-				</View>
-			</FullWindowOverlay>
-		);
-	}
-	return (
-		<Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onBack}>
-			{children}
-		</Modal>
-	);
+	return <Layer {...props} />;
 }

@@ -43,5 +43,9 @@ export const telephony: Telephony = {
 	setSpeaker(isOn) {
 		// @ts-expect-error The types omit null, "the usual route". False would bypass a headset.
 		InCallManager.setForceSpeakerphoneOn(isOn || null);
+		if (Platform.OS !== "ios") return;
+		// Otherwise a hand near the top of the screen would blank a video call.
+		if (isOn) InCallManager.stopProximitySensor();
+		else InCallManager.startProximitySensor();
 	},
 };
