@@ -90,7 +90,7 @@ test("a removed member is put out of the call and can't return, and a new one ca
 	await expectHungUp(cy, "You are no longer in this call");
 	await expectTalking(ava, ben);
 	await expect(cy.client.link.request(callAccept, { callId, wantsCamera: false })).rejects.toThrow(
-		"You aren't in this conversation.",
+		"You aren’t in this chat.",
 	);
 
 	const dee = await join("Dee");

@@ -169,7 +169,7 @@ test.each(["blocks the caller", "is deleted"])(
 test("a microphone that won't open rings nobody", async () => {
 	const { ava, chat } = await pair();
 	ava.webrtc.broken.add("microphone");
-	await expect(dial(ava, chat)).rejects.toThrow("The microphone couldn't be started");
+	await expect(dial(ava, chat)).rejects.toThrow("The microphone couldn’t be started");
 	await expectHungUp(ava);
 	expect(await world.server.query("select from calls where started_by = $1", [ava.id])).toEqual([]);
 });

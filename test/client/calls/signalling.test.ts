@@ -104,7 +104,7 @@ describe("without a relay", () => {
 		await eventually(() => expect(ben.client.store.value(serverHasRelay)).toBe(false));
 		await setAlwaysRelay(ben.client, true);
 		await dial(ava, chat);
-		await expect(answer(ben)).rejects.toThrow("This server can't relay calls.");
+		await expect(answer(ben)).rejects.toThrow("This server can’t relay calls.");
 		await setAlwaysRelay(ben.client, false);
 		await answer(ben);
 		expect(ben.webrtc.connections[0]?.route).toMatchObject({
