@@ -8,7 +8,7 @@ const READING_MS = 600;
 const TYPING_MS = 1200;
 
 const ANSWERS = [
-	"Hello! I'm the demo contact. Your message was encrypted on your device, and only mine could open it.",
+	"Hello! I’m the demo contact. Your message was encrypted on your device, and only mine could open it.",
 	"Hold a message to copy it or delete it. Yours can be deleted for everyone for an hour.",
 	"Tap my name above to see our safety number. Two people compare theirs to be sure that nobody sits between them.",
 	"To be both sides of a chat, open this address in a new window with ?device=second at the end.",

@@ -6,10 +6,10 @@ import { groups } from "@/src/stores/groups";
 import { readAndAnswer } from "./answer-chats";
 
 const ANSWERS = [
-	"Hello, everyone! The server can read neither this message nor the group's name.",
+	"Hello, everyone! The server can read neither this message nor the group’s name.",
 	"Hold a message of yours and open Message info to see which of us has read it.",
-	"Tap the group's name to rename it, give it a photo, or make one of us an admin.",
-	"Remove one of us, write something, then add them again. They won't see what they missed.",
+	"Tap the group’s name to rename it, give it a photo, or make one of us an admin.",
+	"Remove one of us, write something, then add them again. They won’t see what they missed.",
 ];
 
 /** In a group, all the demo contacts read, and they take turns to answer anyone but each other. */

@@ -13,7 +13,7 @@ export function errorFromRefusal(body: unknown): AppError {
 	}
 	const retryAfterMs = Math.min(refusal.retryAfterMs, LONGEST_WAIT_MS);
 	const wait = formatDistanceStrict(0, retryAfterMs, { roundingMethod: "ceil" });
-	const message = `That's more than this server allows for now. Try again in ${wait}.`;
+	const message = `That’s more than this server allows for now. Try again in ${wait}.`;
 	return new AppError("rate_limited", { message, retryAfterMs });
 }
 

@@ -17,7 +17,7 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 		case "key_changed":
 			return "Safety number changed";
 		case "bad_prekeys":
-			return `Not sent to ${reader ? distinctNameOf(reader, notice.userId) : "one member"}, whose encryption keys couldn't be verified.`;
+			return `Not sent to ${reader ? distinctNameOf(reader, notice.userId) : "one member"}, whose encryption keys couldn’t be verified.`;
 		case "group_changed":
 			return groupChangeWording(reader, notice.actorId, notice.change);
 		case "gap":
@@ -32,7 +32,7 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 		case "edit_refused":
 		case "reaction_refused":
 			return `${UNSHARED[notice.event]} only on this phone, because ${
-				notice.reason === "too_late" ? "its hour had passed" : "the request couldn't be delivered"
+				notice.reason === "too_late" ? "its hour had passed" : "the request couldn’t be delivered"
 			}.`;
 	}
 }
@@ -51,7 +51,7 @@ export function wordingOf({ body }: Message, reader?: Reader): string {
 		case "retracted":
 			return "This message was deleted";
 		case "unreadable":
-			return "This message couldn't be opened";
+			return "This message couldn’t be opened";
 		case "unsupported":
 			return "Update Alcove to see this message";
 		case "notice":

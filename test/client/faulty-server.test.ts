@@ -151,7 +151,7 @@ describe("receiving", () => {
 		["another message's id", { messageId: randomUUID() }],
 	])("%s leaves a placeholder and blocks nothing", async (_, changes) => {
 		fake.emit("message:new", [mail("tampered", changes), mail("after")]);
-		await expectTexts(ava, chat, ["This message couldn't be opened", "after"]);
+		await expectTexts(ava, chat, ["This message couldn’t be opened", "after"]);
 	});
 
 	test("content that is malformed, or from a newer version, says which", async () => {
@@ -160,7 +160,7 @@ describe("receiving", () => {
 		mail({ version: 2, type: "text", text: "hello" });
 		fake.emit("message:new", fake.mailbox);
 		await expectTexts(ava, chat, [
-			"This message couldn't be opened",
+			"This message couldn’t be opened",
 			"Update Alcove to see this message",
 			"Update Alcove to see this message",
 		]);

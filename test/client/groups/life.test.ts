@@ -134,7 +134,7 @@ test("a refused change says why, and changes nothing", async () => {
 	const empty = { id: ava.client.newId(), name: "Solo", memberIds: [] };
 	await expect(createGroup(ava.client, empty)).rejects.toThrow("at least one contact");
 	await ava.goOffline();
-	await expect(renameGroup(ava.client, group, "Later")).rejects.toThrow("Can't reach the server");
+	await expect(renameGroup(ava.client, group, "Later")).rejects.toThrow("Can’t reach the server");
 	await ava.goOnline();
 	await ava.say(group, "flush");
 	await expectTexts(ben, group, ["Ava created the group “Crew”", "flush"]);

@@ -100,7 +100,7 @@ test("one member's text isn't shown as another's, under either one's key", async
 		]);
 	}
 	await ben.goOnline();
-	await expectPosts(ben, group, Array(2).fill("This message couldn't be opened"));
+	await expectPosts(ben, group, Array(2).fill("This message couldn’t be opened"));
 });
 
 test("a member's changed key holds messages to the group, but not that member's removal", async () => {
