@@ -66,6 +66,7 @@ export function joinSession(
 	sentAt: number,
 ): { session: Session; oneTimeId?: string } | null {
 	const { sodium } = context;
+	if (slip.sessionId !== keyIdOf(toBase64(sodium, slip.handshake))) return null;
 	const accepted = acceptHandshake(context, peer, slip.handshake, findPrekey);
 	if (!accepted) return null;
 	const session = {

@@ -15,12 +15,16 @@ export interface SentCopy {
 /** By message id. */
 export const sentCopies = shelf<SentCopy>("sent-copy");
 
-/** A message that didn't open, and that its author was asked to send again. */
-export interface AwaitedMessage {
+/** What is known of a received message without opening it. */
+export interface MessageSource {
 	origin: MessageOrigin;
 	senderKey: string;
+}
+
+/** A message that didn't open, and that its author was asked to send again. */
+export interface AwaitedMessage extends MessageSource {
 	/** Edits and reactions that came in the meantime. */
-	followers: { origin: MessageOrigin; senderKey: string; content: Content }[];
+	followers: (MessageSource & { content: Content })[];
 }
 
 /** By `messageKey`. */

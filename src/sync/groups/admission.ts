@@ -10,17 +10,10 @@ import { expectEpoch, missedRosters } from "../../stores/missed-rosters";
 import { hasLeft } from "../../stores/participants";
 import { people } from "../../stores/people";
 import type { SyncContext } from "../context";
+import type { OpenedMessage } from "../sealing/open";
 import { adoptRoster } from "./adopt";
 
 const MOST_WAITING = 500;
-
-export interface OpenedMessage {
-	origin: MessageOrigin;
-	senderKey: string;
-	content: Content | "unsupported" | "unreadable";
-	/** It didn't open the first time, and may have a placeholder to replace. */
-	isResent?: boolean;
-}
 
 const waitingForRoster = shelf<OpenedMessage>("waiting-for-roster");
 

@@ -17,10 +17,9 @@ import { followMembers, memberTicks } from "../../stores/member-ticks";
 import type { MessageOrigin } from "../../stores/messages";
 import { hasLeft } from "../../stores/participants";
 import { proposals, settleProposal } from "../../stores/proposals";
-import { sentCopies } from "../../stores/resends";
 import type { SyncContext } from "../context";
 import { witnessKey } from "../directory";
-import { copiesIn } from "../resends/copies";
+import { eraseCopiesIn } from "../resends/copies";
 import { changesFor } from "./changes";
 
 async function saveGroup(tx: Transaction, group: Group): Promise<void> {
@@ -34,9 +33,7 @@ async function saveGroup(tx: Transaction, group: Group): Promise<void> {
 		if (isOvertaken) settleProposal(tx, id, "overtaken");
 	}
 	// A former member can't resend, and gets none of the receipts that would erase their copies.
-	for (const { parcel } of hasLeft(tx, group.id) ? await copiesIn(tx, group.id) : []) {
-		tx.write(sentCopies, parcel.label.id, undefined);
-	}
+	if (hasLeft(tx, group.id)) await eraseCopiesIn(tx, group.id);
 }
 
 /** For a group that the user has left, when they delete its chat. */

@@ -12,7 +12,6 @@ import { timerOf } from "../../stores/timers";
 import type { SyncContext } from "../context";
 import { enqueue } from "../outbox/enqueue";
 import { prepareSessions } from "../sealing/prepare";
-import { amendParcel } from "./parcels";
 
 /** Queues a roster, together with what the server has to know of it. Returns the message's id. */
 export async function propose(
@@ -22,9 +21,9 @@ export async function propose(
 	roster: Roster,
 	avatar?: RosterLabel["avatar"],
 ): Promise<string> {
-	const ref = await enqueue(context, tx, groupId, rosterContent(roster, timerOf(tx, groupId)));
+	const content = rosterContent(roster, timerOf(tx, groupId));
 	const seats = roster.members.map(({ id, role }) => ({ id, role }));
-	await amendParcel(tx, ref, ({ label }) => ({ label: { ...label, roster: { seats, avatar } } }));
+	const ref = await enqueue(context, tx, groupId, content, { roster: { seats, avatar } });
 	tx.put(proposals, ref.id, { ...ref, roster });
 	return ref.id;
 }

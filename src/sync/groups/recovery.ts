@@ -10,7 +10,6 @@ import { timerOf } from "../../stores/timers";
 import type { SyncContext } from "../context";
 import { enqueue } from "../outbox/enqueue";
 import { askForResends } from "../resends/ask";
-import { amendParcel } from "./parcels";
 import { propose } from "./propose";
 
 /** Asks for each missed roster: once on every connection, and again if the group changes meanwhile. */
@@ -42,8 +41,8 @@ export async function sendRosterCopy(
 ): Promise<void> {
 	const group = tx.get(groups, groupId);
 	if (!group || hasLeft(tx, groupId) || !seatOf(group.members, askerId)) return;
-	const copy = await enqueue(context, tx, groupId, rosterContent(group, timerOf(tx, groupId)));
-	await amendParcel(tx, copy, () => ({ onlyFor: [askerId] }));
+	const copy = rosterContent(group, timerOf(tx, groupId));
+	await enqueue(context, tx, groupId, copy, { onlyFor: [askerId] });
 }
 
 /** Brings a server that was restored from a backup up to date with the groups that the user runs. */

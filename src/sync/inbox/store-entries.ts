@@ -13,8 +13,9 @@ import { applyGroupNews } from "../groups/news";
 import { applyReceipt } from "../receipts";
 import { answerResendRequest } from "../resends/answer";
 import { noteConfirmation } from "../resends/copies";
-import { showGap } from "./gaps";
-import { markUnreadable, originOf, receiveMessage } from "./receive-message";
+import { originOf } from "./claim";
+import { markUnreadable, showGap } from "./placeholders";
+import { receiveMessage } from "./receive-message";
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
 	if ("senderId" in news) return reader.get(people, news.senderId) ? [] : [news.senderId];

@@ -1,18 +1,25 @@
-import { type Content, encodeContent, typeOf } from "../../content";
+import { type Content, encodeContent, subjectOf, typeOf } from "../../content";
 import { chats } from "../../stores/chats";
 import type { Transaction } from "../../stores/engine/transaction";
 import { updateMessage } from "../../stores/history";
 import type { MessageOrigin, MessageRef } from "../../stores/messages";
-import { joinQueue, parcels, queueOf } from "../../stores/outbox";
+import { joinQueue, type Parcel, parcels, queueOf } from "../../stores/outbox";
 import { hasLeft } from "../../stores/participants";
 import { withTimer } from "../../stores/timers";
 import { uploadFirst } from "../../stores/transfers";
 import type { SyncContext } from "../context";
-import { copiesIn } from "../resends/copies";
+import { copiesIn, subjectOfParcel } from "../resends/copies";
 
-export function pack(tx: Transaction, { id, conversationId }: MessageRef, content: Content): void {
-	const label = { id, conversationId, ...typeOf(content).label(content) };
-	tx.write(parcels, id, { label, plain: encodeContent(content) });
+type Directions = Pick<Parcel, "onlyFor"> & Pick<Parcel["label"], "roster">;
+
+export function pack(
+	tx: Transaction,
+	{ id, conversationId }: MessageRef,
+	content: Content,
+	{ onlyFor, roster }: Directions = {},
+): void {
+	const label = { id, conversationId, roster, ...typeOf(content).label(content) };
+	tx.write(parcels, id, { label, plain: encodeContent(content), onlyFor });
 }
 
 /** Applies content on this device and queues it for the others. Sending starts on commit. */
@@ -21,26 +28,28 @@ export async function enqueue(
 	tx: Transaction,
 	conversationId: string,
 	content: Content,
-	id = newId(),
+	{ id = newId(), ...directions }: Directions & { id?: string } = {},
 ): Promise<MessageRef> {
 	const ref = { conversationId, id };
 	const origin: MessageOrigin = {
 		...ref,
 		authorId: identity.id,
-		stamp: joinQueue(tx, ref),
+		stamp: joinQueue(tx, ref, subjectOf(id, content)),
 		time: clock.serverNow(),
 		unsent: { state: "queued" },
 	};
 	const type = typeOf(content);
 	const timed = type.role === "post" ? withTimer(tx, conversationId, content) : content;
-	pack(tx, ref, timed);
+	pack(tx, ref, timed, directions);
 	await type.apply(tx, origin, timed);
 	return ref;
 }
 
 /** Puts a message whose parcel is still there back at the end of the queue. */
 export async function requeue(tx: Transaction, ref: MessageRef): Promise<void> {
-	await updateMessage(tx, ref, { stamp: joinQueue(tx, ref), unsent: { state: "queued" } });
+	const parcel = await tx.read(parcels, ref.id);
+	const stamp = joinQueue(tx, ref, parcel && subjectOfParcel(parcel));
+	await updateMessage(tx, ref, { stamp, unsent: { state: "queued" } });
 	await uploadFirst(tx, ref);
 }
 

@@ -3,9 +3,11 @@ import { isThrottled } from "../../stores/connection";
 import { groups } from "../../stores/groups";
 import { type QueueEntry, queue } from "../../stores/outbox";
 import { people } from "../../stores/people";
+import { transfers } from "../../stores/transfers";
 import { distinct } from "../../support/lists";
 import type { SyncContext } from "../context";
-import { inSendingOrder, isHeld } from "./audience";
+import { isHeld } from "../sealing/audience";
+import { inSendingOrder } from "./order";
 import { giveUp } from "./outcomes";
 import { transmit } from "./transmit";
 
@@ -61,8 +63,9 @@ export function startOutbox(context: SyncContext): void {
 		const entry = store.get(queue, id);
 		if (entry) wake(entry.conversationId);
 	});
-	// Accepting a changed key ends a hold.
+	// Each of these can end a wait: an accepted key, a later roster, the end of an upload.
 	store.watch(people, wakeAll);
 	store.watch(groups, wakeAll);
+	store.watch(transfers, wakeAll);
 	link.onUp(wakeAll);
 }

@@ -2,7 +2,7 @@ import { mailboxCursor } from "../../stores/connection";
 import { editKeyring } from "../../stores/prekeys";
 import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
-import { afterDraining, currentSigned, isLowOnOneTime } from "./lifetime";
+import { afterDraining, currentSigned, oneTimeShortfall } from "./lifetime";
 import { alignPrekeys, topUpPrekeys } from "./publish";
 
 // Only the server knows of prekeys that were claimed but not used.
@@ -10,7 +10,7 @@ const ASK_EVERY_MS = 60 * 60 * 1000;
 
 /** Keeps this device's prekeys published, replenished and rotated, and erases the old ones. */
 export function startPrekeyUpkeep(context: SyncContext, connection: Connection): void {
-	const { store, link, clock, tasks } = context;
+	const { store, link, clock, tasks, timing } = context;
 	let askedAt = clock.monotonic();
 
 	const publish = tasks.chore("publishing prekeys", async () => {
@@ -27,7 +27,8 @@ export function startPrekeyUpkeep(context: SyncContext, connection: Connection):
 			editKeyring(context, tx, (keys) => (isDrained ? afterDraining(keys, now) : keys)),
 		);
 		const isTimeToAsk = clock.monotonic() - askedAt > ASK_EVERY_MS;
-		if (isTimeToAsk || isLowOnOneTime(keyring) || !currentSigned(keyring, now)) publish();
+		const isLow = oneTimeShortfall(keyring, timing.oneTimePrekeys) > 0;
+		if (isTimeToAsk || isLow || !currentSigned(keyring, now)) publish();
 	}
 
 	link.onUp(publish);

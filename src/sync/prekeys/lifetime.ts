@@ -1,4 +1,3 @@
-import { MAX_ONE_TIME_PREKEYS } from "@alcove/protocol/prekeys";
 import { SESSION_LIFETIME_MS } from "../../crypto/session-list";
 import type { OwnPrekey } from "../../stores/prekeys";
 
@@ -16,8 +15,10 @@ export function offeredOneTime(keyring: OwnPrekey[]): OwnPrekey[] {
 	return keyring.filter(({ kind, isWithdrawn }) => kind === "one-time" && !isWithdrawn);
 }
 
-export function isLowOnOneTime(keyring: OwnPrekey[]): boolean {
-	return offeredOneTime(keyring).length <= MAX_ONE_TIME_PREKEYS * 0.8;
+/** How many one-time prekeys to make. It is none until a fifth of the stock is gone. */
+export function oneTimeShortfall(keyring: OwnPrekey[], stock: number): number {
+	const missing = stock - offeredOneTime(keyring).length;
+	return missing >= stock / 5 ? missing : 0;
 }
 
 /** Marks all but the keys that the server offers. */

@@ -4,7 +4,7 @@ import { boxRequest } from "../../crypto/resend";
 import { savedTable, shelf } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
 import { messageKey } from "../../stores/messages";
-import { type AwaitedMessage, awaitedMessages } from "../../stores/resends";
+import { awaitedMessages, type MessageSource } from "../../stores/resends";
 import { distinct, inChunks } from "../../support/lists";
 import type { SyncContext } from "../context";
 import { alignPrekeys } from "../prekeys/publish";
@@ -26,7 +26,7 @@ const latelyAsked = shelf<string[]>("lately-asked");
 
 export async function oweRequest(
 	tx: Transaction,
-	{ origin, senderKey }: Pick<AwaitedMessage, "origin" | "senderKey">,
+	{ origin, senderKey }: MessageSource,
 ): Promise<void> {
 	const { conversationId, authorId } = origin;
 	const id = `${conversationId}/${authorId}/${senderKey}`;

@@ -1,10 +1,7 @@
-import { subjectOf, typeOf } from "../../content";
+import { subjectOf } from "../../content";
 import type { Transaction } from "../../stores/engine/transaction";
-import { removeMessage } from "../../stores/history";
-import { type MessageOrigin, messageKey } from "../../stores/messages";
-import { findMessage } from "../../stores/places";
-import { type AwaitedMessage, awaitedMessages } from "../../stores/resends";
-import type { OpenedMessage } from "../groups/admission";
+import { type MessageOrigin, type MessageRef, messageKey } from "../../stores/messages";
+import { type AwaitedMessage, awaitedMessages, type MessageSource } from "../../stores/resends";
 import { oweRequest } from "./ask";
 
 const MOST_FOLLOWERS = 64;
@@ -20,9 +17,9 @@ export async function findAwaited(
 	return isTheirs ? awaited : undefined;
 }
 
-export async function startAwaiting(tx: Transaction, awaited: AwaitedMessage): Promise<void> {
-	tx.write(awaitedMessages, messageKey(awaited.origin), awaited);
-	await oweRequest(tx, awaited);
+export async function startAwaiting(tx: Transaction, source: MessageSource): Promise<void> {
+	tx.write(awaitedMessages, messageKey(source.origin), { ...source, followers: [] });
+	await oweRequest(tx, source);
 }
 
 /** Keeps an edit or a reaction until the message that it is about has come. Returns whether it did. */
@@ -41,18 +38,12 @@ export async function keepIfEarly(
 	return true;
 }
 
-/** Takes a resent message's placeholder away, and returns what is to be applied in its place. */
+/** Returns what was awaited, unless it was supplied or deleted meanwhile. */
 export async function stopAwaiting(
 	tx: Transaction,
-	{ isResent, ...message }: OpenedMessage,
-): Promise<OpenedMessage[]> {
-	const { origin, content } = message;
-	const awaited = await tx.read(awaitedMessages, messageKey(origin));
-	if (!awaited) return [];
-	tx.write(awaitedMessages, messageKey(origin), undefined);
-	const placeholder = await findMessage(tx, origin);
-	if (placeholder) await removeMessage(tx, placeholder);
-	// Or an author could slip a post into the past, where nothing had stood.
-	else if (typeof content === "string" || typeOf(content).role === "post") return [];
-	return [message, ...awaited.followers];
+	ref: MessageRef,
+): Promise<AwaitedMessage | undefined> {
+	const awaited = await tx.read(awaitedMessages, messageKey(ref));
+	tx.write(awaitedMessages, messageKey(ref), undefined);
+	return awaited;
 }

@@ -35,16 +35,21 @@ export function copyOf({ sealed, ...parcel }: Parcel, stamp: number): SentCopy {
 	return { parcel: { ...parcel, label, onlyFor }, addressees, stamp };
 }
 
-/** The post that a parcel holds or changes, or "gone" if that was deleted. */
-export async function postBehind(
-	tx: Transaction,
-	{ label, plain }: SentCopy["parcel"],
-): Promise<Message | "gone" | undefined> {
+/** The id of the post that a parcel holds or changes. */
+export function subjectOfParcel({ label, plain }: Parcel): string | undefined {
 	const original = originalOf(label.id, plain);
 	const content = decodeContent(original.plain);
-	const id = typeof content === "string" ? undefined : subjectOf(original.id, content);
+	return typeof content === "string" ? undefined : subjectOf(original.id, content);
+}
+
+/** That post, or "gone" if it was deleted. */
+export async function postBehind(
+	tx: Transaction,
+	parcel: Parcel,
+): Promise<Message | "gone" | undefined> {
+	const id = subjectOfParcel(parcel);
 	if (!id) return undefined;
-	const message = await findMessage(tx, { conversationId: label.conversationId, id });
+	const message = await findMessage(tx, { conversationId: parcel.label.conversationId, id });
 	return message && isStandingPost(message) ? message : "gone";
 }
 
@@ -98,4 +103,10 @@ export async function copiesIn(tx: Transaction, conversationId: string): Promise
 	const places = Array.from({ length: next - first }, (_, n) => `${conversationId}/${first + n}`);
 	const ids = new Set((await tx.readMany(idsByPlace, places)).filter((id) => id !== undefined));
 	return (await tx.readMany(sentCopies, [...ids])).filter((copy) => copy !== undefined);
+}
+
+export async function eraseCopiesIn(tx: Transaction, conversationId: string): Promise<void> {
+	for (const { parcel } of await copiesIn(tx, conversationId)) {
+		tx.write(sentCopies, parcel.label.id, undefined);
+	}
 }

@@ -1,12 +1,20 @@
 import { stampToTime } from "@alcove/protocol/fields";
 import type { IncomingMessage } from "@alcove/protocol/messages";
+import type { Content } from "../../content";
 import { fromUtf8 } from "../../crypto/bytes";
 import { openMessage, type Unopened } from "../../crypto/message";
 import { withoutLapsed, withSessionFirst } from "../../crypto/session-list";
 import type { Transaction } from "../../stores/engine/transaction";
 import { editKeyring, prekeyFinder } from "../../stores/prekeys";
+import type { MessageSource } from "../../stores/resends";
 import { saveSession, sessions, sessionsWith } from "../../stores/sessions";
 import type { SyncContext } from "../context";
+
+export interface OpenedMessage extends MessageSource {
+	content: Content | "unsupported" | "unreadable";
+	/** It didn't open the first time, and may have a placeholder to replace. */
+	isResent?: boolean;
+}
 
 /** Gives a message's encoded content and erases the keys that opened it. A failure changes nothing. */
 export async function openIncoming(
@@ -22,7 +30,8 @@ export async function openIncoming(
 	const { session, oneTimeId, content } = opened;
 	const others = withoutLapsed(known, stampToTime(message.stamp));
 	tx.write(sessions, message.senderId, withSessionFirst(others, session));
-	await editKeyring(context, tx, (keys) => keys.filter(({ id }) => id !== oneTimeId));
+	if (oneTimeId)
+		await editKeyring(context, tx, (keys) => keys.filter(({ id }) => id !== oneTimeId));
 	return { plain: fromUtf8(content) };
 }
 

@@ -7,9 +7,11 @@ import type { MessageRef } from "../../stores/messages";
 import { discardParcel, type Parcel, parcels, type Sealing } from "../../stores/outbox";
 import { saveSession } from "../../stores/sessions";
 import type { SyncContext } from "../context";
-import { audienceOf, isHeld } from "../outbox/audience";
+import { audienceOf, isHeld } from "./audience";
 import { prepareSessions, sendingSessions } from "./prepare";
 import { objectToUnverified } from "./unverified";
+
+export type SealedParcel = SealedMessage & Parcel["label"];
 
 const isAmong = (peers: Peer[], peer: Peer): boolean =>
 	peers.some((each) => isSamePeer(each, peer));
@@ -36,21 +38,16 @@ async function addEnvelopes(
 	return sealed;
 }
 
-function isMeantFor({ onlyFor, resend }: Parcel, { id, publicKey }: Peer): boolean {
-	return (!onlyFor || onlyFor.includes(id)) && (!resend || resend.publicKey === publicKey);
-}
-
 /** Gives the people who need a session first, unless starting one with them was `tried` already. */
 async function trySealing(
 	context: SyncContext,
 	tx: Transaction,
 	ref: MessageRef,
 	tried: Peer[],
-): Promise<{ message?: SealedMessage; needy?: Peer[] }> {
+): Promise<{ message?: SealedParcel; needy?: Peer[] }> {
 	const parcel = await tx.read(parcels, ref.id);
 	if (!parcel || isHeld(tx, ref)) return {};
-	const { recipients: everyone, ...terms } = audienceOf(tx, ref);
-	const recipients = everyone.filter((peer) => isMeantFor(parcel, peer));
+	const { recipients, epoch } = audienceOf(tx, parcel);
 	if (parcel.resend && recipients.length === 0) {
 		discardParcel(tx, ref.id);
 		return {};
@@ -67,7 +64,7 @@ async function trySealing(
 	const envelopes = sealed.envelopes
 		.filter(({ to }) => isAmong(recipients, to))
 		.map(({ to, envelope }) => ({ recipientId: to.id, envelope }));
-	return { message: { ...parcel.label, ...terms, nonce, ciphertext, envelopes } };
+	return { message: { ...parcel.label, epoch, nonce, ciphertext, envelopes } };
 }
 
 /** A parcel as it goes to its present audience, or nothing if it was discarded or is held. */
@@ -75,7 +72,7 @@ export async function sealParcel(
 	context: SyncContext,
 	ref: MessageRef,
 	tried: Peer[] = [],
-): Promise<SealedMessage | undefined> {
+): Promise<SealedParcel | undefined> {
 	const { store } = context;
 	const { message, needy } = await store.transact((tx) => trySealing(context, tx, ref, tried));
 	if (!needy) return message;

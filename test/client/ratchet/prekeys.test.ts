@@ -42,14 +42,16 @@ test("a first message to someone offline uses up a one-time prekey, on the serve
 	await expectTexts(ben, chat, ["hello"]);
 
 	const { signedId, oneTimeIds } = await offerOf(ben);
-	expect(oneTimeIds).toHaveLength(MAX_ONE_TIME_PREKEYS - 1);
+	expect(oneTimeIds).toHaveLength(ben.phone.timing.oneTimePrekeys - 1);
 	expect(await idsOf(ben)).toEqual(
 		before.filter((id) => id === signedId || oneTimeIds.includes(id)),
 	);
 });
 
 test("one-time prekeys are replenished with new ones", async () => {
-	const { ava, ben } = await world.pair();
+	const { ava, ben } = await world.pair({
+		ben: { timing: { oneTimePrekeys: MAX_ONE_TIME_PREKEYS } },
+	});
 	await isStocked(ben);
 	const before = (await offerOf(ben)).oneTimeIds;
 	for (let claims = 0; claims < 10; claims++) {

@@ -1,5 +1,4 @@
 import { resendRequest } from "@alcove/protocol/resends";
-import { sendFile } from "@/src/actions/attachments";
 import { markRead } from "@/src/actions/chats";
 import { refreshPerson } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
@@ -11,13 +10,20 @@ import { groups } from "@/src/stores/groups";
 import type { MessageRef } from "@/src/stores/messages";
 import { sentCopies } from "@/src/stores/resends";
 import { timerOf } from "@/src/stores/timers";
-import { fakePlainFiles } from "@/test/fakes/plain-files";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import { asSeenBy, replaceKey } from "@/test/harness/people";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
 import { found } from "../groups/support";
-import { hasSentAll, loseSessions, setDay, tell, UNOPENED } from "./support/keys";
+import {
+	hasSentAll,
+	loseSessions,
+	resendsIn,
+	sendPlan,
+	setDay,
+	tell,
+	UNOPENED,
+} from "./support/keys";
 
 const world = setUpWorld();
 
@@ -62,13 +68,7 @@ test("every kind of content is sent again, and takes its first place and time", 
 	await editMessage(ava.client, typo, "typo");
 	await react(ava.client, typo, "👍");
 	await setTimer(ava.client, chat, 3600);
-	const plainFiles = fakePlainFiles();
-	const label = { name: "plan.txt", mime: "text/plain" };
-	const uri = await plainFiles.write(label, [Uint8Array.of(1, 2, 3)]);
-	const file = await sendFile(ava.client, plainFiles, chat, {
-		uri,
-		details: { type: "file", text: "", ...label },
-	});
+	const file = await sendPlan(ava, chat);
 	await expectTicks(ava, chat, ["delivered", "sent", "sent"]);
 
 	await ben.goOnline();
@@ -83,7 +83,7 @@ test("every kind of content is sent again, and takes its first place and time", 
 	expect(timerOf(ben.client.store, chat)).toBe(3600);
 });
 
-test("a placeholder waits for an author who is away, even once it was read", async () => {
+test("a placeholder waits for an author who is away, and what replaces it is unread again", async () => {
 	const { ava, ben, chat } = await brokenPair();
 	await ava.say(chat, "worth the wait");
 	await hasSentAll(ava);
@@ -94,6 +94,21 @@ test("a placeholder waits for an author who is away, even once it was read", asy
 	await ben.restart();
 	await ava.goOnline();
 	await expectTexts(ben, chat, ["hello", "hi", "worth the wait"]);
+	expect(ben.chat(chat).unread).toBe(1);
+	await markRead(ben.client, chat);
+	expect(ben.chat(chat).unread).toBe(0);
+});
+
+test("deleting a message for everyone erases its resend from the server too", async () => {
+	const { ava, ben, chat } = await brokenPair();
+	await ben.goOnline();
+	const sent = await tell(ava, ben, chat, "regret");
+	const resends = await resendsIn(world.server, chat);
+	await deleteForEveryone(ava.client, await ava.message(sent));
+	await hasSentAll(ava);
+	const erased =
+		"select id from messages where conversation_id = $1 and ciphertext is null order by stamp";
+	expect(await world.server.query(erased, [chat])).toEqual([{ id: sent.id }, resends[0]]);
 });
 
 test.each<[string, (ava: Member, sent: MessageRef) => unknown, string]>([

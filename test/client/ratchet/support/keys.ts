@@ -1,11 +1,14 @@
 import { messageNew } from "@alcove/protocol/mailbox";
 import { type IncomingMessage, messageNews } from "@alcove/protocol/messages";
-import { MAX_ONE_TIME_PREKEYS, offeredPrekeys } from "@alcove/protocol/prekeys";
+import { offeredPrekeys } from "@alcove/protocol/prekeys";
+import { sendFile } from "@/src/actions/attachments";
 import { queue } from "@/src/stores/outbox";
 import { readKeyring } from "@/src/stores/prekeys";
 import { sessions, sessionsWith } from "@/src/stores/sessions";
+import { fakePlainFiles } from "@/test/fakes/plain-files";
 import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
+import type { TestServer } from "@/test/harness/server";
 
 export const UNOPENED = "This message couldn't be opened";
 
@@ -24,7 +27,7 @@ export const offerOf = ({ client }: Member) => client.rest(offeredPrekeys, {});
 
 export const isStocked = (member: Member) =>
 	eventually(async () =>
-		expect((await offerOf(member)).oneTimeIds).toHaveLength(MAX_ONE_TIME_PREKEYS),
+		expect((await offerOf(member)).oneTimeIds).toHaveLength(member.phone.timing.oneTimePrekeys),
 	);
 
 export const hasSentAll = ({ client }: Member) =>
@@ -49,4 +52,15 @@ export function recordMail({ client }: Member): IncomingMessage[] {
 		recorded.push(...entries.flatMap((entry) => messageNews.safeParse(entry).data ?? [])),
 	);
 	return recorded;
+}
+
+/** In a chat with nothing but posts, only resends are `system` messages. */
+export const resendsIn = (server: TestServer, chat: string) =>
+	server.query("select id from messages where conversation_id = $1 and kind = 'system'", [chat]);
+
+export async function sendPlan({ client }: Member, chat: string) {
+	const plainFiles = fakePlainFiles();
+	const label = { name: "plan.txt", mime: "text/plain" };
+	const uri = await plainFiles.write(label, [Uint8Array.of(1, 2, 3)]);
+	return sendFile(client, plainFiles, chat, { uri, details: { type: "file", text: "", ...label } });
 }
