@@ -7,6 +7,7 @@ import { biometrics } from "@/device/biometrics";
 import { telephony } from "@/device/calls/telephony";
 import { webrtc } from "@/device/calls/webrtc";
 import { clipboard, haptics, launcher, sharing } from "@/device/interaction";
+import { withLargeBatches } from "@/device/large-batches";
 import { mediaPorts } from "@/device/media";
 import { createNotifier } from "@/device/notifier";
 import { openPushGateway } from "@/device/push-gateway";
@@ -29,7 +30,7 @@ const device: Device = {
 	allowsHttp: __DEV__,
 	sodium,
 	randomBytes,
-	openStorage: createAsyncStorage,
+	openStorage: (name) => withLargeBatches(createAsyncStorage(name)),
 	secrets,
 	network,
 	webrtc,
