@@ -104,7 +104,7 @@ test.each(["signed_prekeys", "one_time_prekeys"])(
 		const sent = await ava.say(chat, "hello");
 		await expectTicks(ava, chat, ["refused"]);
 		expect(failureWordingOf(await ava.message(sent))).toBe(
-			"Not sent, because this person's encryption keys couldn't be verified.",
+			"Not sent, because this person’s encryption keys couldn’t be verified.",
 		);
 		expect(await world.server.query("select 1 from messages where id = $1", [sent.id])).toEqual([]);
 	},

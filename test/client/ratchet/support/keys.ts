@@ -10,7 +10,7 @@ import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 import type { TestServer } from "@/test/harness/server";
 
-export const UNOPENED = "This message couldn't be opened";
+export const UNOPENED = "This message couldn’t be opened";
 
 const DAY = 24 * 3_600_000;
 
