@@ -77,7 +77,6 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 			<AboveKeyboard>
 				<MessageControlsContext value={controls}>
 					<MessageList ref={listRef} conversationId={chat.id} messageId={messageId} />
-					{sheet && <MessageSheet {...sheet} onClose={() => setSheet(undefined)} />}
 				</MessageControlsContext>
 				<View style={styles.footer}>
 					{group ? (
@@ -89,6 +88,9 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 					)}
 				</View>
 			</AboveKeyboard>
+			<MessageControlsContext value={controls}>
+				{sheet && <MessageSheet {...sheet} onClose={() => setSheet(undefined)} />}
+			</MessageControlsContext>
 		</ScreenFrame>
 	);
 }
