@@ -8,8 +8,8 @@ import { removeMessage } from "../stores/history";
 import { isStandingPost, type Message, type MessageRef } from "../stores/messages";
 import { discardParcel } from "../stores/outbox";
 import { findMessage } from "../stores/places";
-import { keepFromNewcomers } from "../sync/groups/parcels";
 import { enqueue, pack, requeue } from "../sync/outbox/enqueue";
+import { witnessesOf } from "../sync/sealing/audience";
 import type { ActionContext } from "./context";
 
 /** Resolves once the message is on disk, which is when the composer may clear. */
@@ -49,7 +49,7 @@ export async function react(
 
 /** Also stops a message that hasn't gone out yet. */
 export function discardMessage(tx: Transaction, message: Message): Promise<void> {
-	if (message.unsent) for (const id of withEdits(message)) discardParcel(tx, id);
+	if (message.unsent) for (const id of carriersOf(message)) discardParcel(tx, id);
 	return removeMessage(tx, message);
 }
 
@@ -70,15 +70,15 @@ export function canDeleteForEveryone(
 	return unsent ? unsent.state !== "refused" : isWithinAmendWindow(stamp, clock.serverNow());
 }
 
-/** Each edit travelled as a message of its own, and holds the words too. */
-function withEdits({ id, ownEditIds = [] }: Message): string[] {
-	return [id, ...ownEditIds];
+/** Each edit and resend travelled as a message of its own, and holds the words too. */
+function carriersOf({ id, ownEditIds = [], resendIds = [] }: Message): string[] {
+	return [id, ...ownEditIds, ...resendIds];
 }
 
 export async function deleteForEveryone(context: ActionContext, message: Message): Promise<void> {
 	if (!canDeleteForEveryone(context, message)) throw new AppError("too_late");
 	await context.store.transact(async (tx) => {
-		for (const messageId of withEdits(message)) {
+		for (const messageId of carriersOf(message)) {
 			discardParcel(tx, messageId);
 			await enqueue(context, tx, message.conversationId, { type: "retract", messageId });
 		}
@@ -103,6 +103,6 @@ export async function editMessage(
 		// If it fails and is retried, it will arrive after its edit.
 		if (message.unsent) pack(tx, message, { ...message.body, text });
 		const edit = { type: "edit", messageId: ref.id, text } as const;
-		await keepFromNewcomers(tx, await enqueue(context, tx, ref.conversationId, edit), message);
+		await enqueue(context, tx, ref.conversationId, edit, { onlyFor: witnessesOf(tx, message) });
 	});
 }

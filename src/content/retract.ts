@@ -1,7 +1,7 @@
 import { id } from "@alcove/protocol/fields";
 import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { z } from "zod";
-import { removeMessage, updateMessage } from "../stores/history";
+import { markKnown, removeMessage, updateMessage } from "../stores/history";
 import { findMessage } from "../stores/places";
 import type { ContentType } from "./content-type";
 
@@ -14,7 +14,9 @@ export const retract: ContentType<z.infer<typeof schema>> = {
 	role: "instruction",
 	async apply(tx, { conversationId, authorId, time }, { messageId }) {
 		const target = await findMessage(tx, { conversationId, id: messageId });
-		if (target?.authorId !== authorId || target.body.type === "notice") return;
+		// A server that is restored from a backup may still bring it.
+		if (!target) return markKnown(tx, { conversationId, id: messageId });
+		if (target.authorId !== authorId || target.body.type === "notice") return;
 		if (target.unsent) return removeMessage(tx, target);
 		// The server holds the hour too, but only against a sender who names the target to it.
 		if (!isWithinAmendWindow(target.stamp, time)) return;
