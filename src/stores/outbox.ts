@@ -34,6 +34,8 @@ export const parcels = shelf<Parcel>("parcel");
 
 export interface QueueEntry extends MessageRef {
 	stamp: number;
+	/** The post that it makes or changes. */
+	subjectId?: string;
 }
 
 export const queue = savedTable<QueueEntry>("queue");
@@ -42,10 +44,14 @@ export const queue = savedTable<QueueEntry>("queue");
 const lastQueueStamp = savedValue("lastQueueStamp", 8e15);
 
 /** Returns the stamp that the message has while it waits. */
-export function joinQueue(tx: Transaction, { id, conversationId }: MessageRef): number {
+export function joinQueue(
+	tx: Transaction,
+	{ id, conversationId }: MessageRef,
+	subjectId?: string,
+): number {
 	const stamp = tx.value(lastQueueStamp) + 1;
 	tx.set(lastQueueStamp, stamp);
-	tx.put(queue, id, { id, conversationId, stamp });
+	tx.put(queue, id, { id, conversationId, stamp, subjectId });
 	return stamp;
 }
 

@@ -1,6 +1,7 @@
+import { MAX_ONE_TIME_PREKEYS } from "@alcove/protocol/prekeys";
 import { AppError } from "../errors";
 
-/** The client's waits, in milliseconds. */
+/** The client's waits, in milliseconds, and how far ahead it prepares. */
 export const DEFAULT_TIMING = {
 	timeout: 10_000,
 	heartbeat: 30_000,
@@ -9,6 +10,7 @@ export const DEFAULT_TIMING = {
 	/** Between restarts of a call's connection that is down, and until it counts as failed. */
 	callRetry: 6000,
 	callPatience: 25_000,
+	oneTimePrekeys: MAX_ONE_TIME_PREKEYS,
 };
 
 export type Timing = typeof DEFAULT_TIMING;

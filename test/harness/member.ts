@@ -16,6 +16,9 @@ import { type Cable, layCable } from "./cable";
 import { createDisk, type Disk } from "./disk";
 import { eventually } from "./eventually";
 
+// A full stock of one-time prekeys would be most of what a sign-up costs.
+const TEST_TIMING = { ...DEFAULT_TIMING, firstRetry: 10, longestRetry: 100, oneTimePrekeys: 6 };
+
 export interface MemberOptions {
 	/** How far ahead this device's clock is, in milliseconds. */
 	clockError?: number;
@@ -59,7 +62,7 @@ export class Member {
 			log: (level, line) => logged.push(`${level} ${line}`),
 			...options.ports,
 		};
-		const timing = { ...DEFAULT_TIMING, firstRetry: 10, longestRetry: 100, ...options.timing };
+		const timing = { ...TEST_TIMING, ...options.timing };
 		await createAccount(ports);
 		const member = new Member(
 			{ ports, timing, cable, disk, logged },

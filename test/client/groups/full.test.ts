@@ -3,16 +3,10 @@ import type { Member } from "@/test/harness/member";
 import { expectTicks, setUpWorld } from "@/test/harness/world";
 import { expectPosts, expectRoster, found, groupOf } from "./support";
 
-// Making 2,550 one-time prekeys would take most of the time. Sessions start from the signed ones.
-jest.mock("@/src/sync/prekeys/publish", () => ({
-	...jest.requireActual("@/src/sync/prekeys/publish"),
-	topUpPrekeys: async () => {},
-}));
-
 const world = setUpWorld();
 
 test("two adds race for the fiftieth place, and then 4,000 emoji reach everyone in order", async () => {
-	const patient = { timing: { timeout: 60_000 } };
+	const patient = { timing: { timeout: 60_000, oneTimePrekeys: 0 } };
 	const { ava, ben } = await world.pair({ ava: patient, ben: patient });
 	const rest: Member[] = [];
 	while (rest.length < 47) rest.push(await world.join(`Member ${rest.length}`, patient));
