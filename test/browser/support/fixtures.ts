@@ -1,6 +1,7 @@
 import { type BrowserContextOptions, test as base, expect } from "@playwright/test";
 import { type Cable, layCable } from "@/test/harness/cable";
 import { startTestServer, type TestServer } from "@/test/harness/server";
+import { keepWebRtcOnLoopback } from "./loopback";
 import { createPhone, type Phone } from "./phone";
 import { type Person, signUp } from "./steps";
 import { watchForProblems } from "./watchdog";
@@ -65,6 +66,7 @@ export const test = base.extend<Fixtures, { server: TestServer }>({
 			opened.push(context, ...(sharedCable ? [] : [cable]));
 			const serverUrls = [cable.url, ...otherServerUrls];
 			watchForProblems(context, { previewUrl, serverUrls }, problems);
+			await keepWebRtcOnLoopback(context);
 			if (hasFakeClock) await context.clock.install();
 
 			const phone = await createPhone(context, cable);
