@@ -20,7 +20,7 @@ import { END_ZONE, useScrolling } from "./useScrolling";
 disableMaintenanceNotice();
 
 const RUN_GAP_MS = 5 * 60_000;
-const ROWS_ON_A_SCREEN = 16;
+const ROWS_ON_A_SCREEN = 12;
 
 /** The list only places messages. Each row reads its own, so a change redraws one bubble. */
 function toEntry({ key, authorId, time, isNotice }: TimelineItem): IMessage {

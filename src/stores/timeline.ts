@@ -91,7 +91,7 @@ export function openTimeline(tx: Transaction, conversationId: string): Promise<v
 }
 
 export function openTimelineAt(tx: Transaction, { conversationId, stamp }: Message): Promise<void> {
-	return show(tx, conversationId, { pivot: stamp, before: HALF_STEP, from: STEP });
+	return show(tx, conversationId, { pivot: stamp, before: HALF_STEP, from: HALF_STEP });
 }
 
 /** Stops following, so that new messages push out none of those being read. */

@@ -47,22 +47,22 @@ async function chatOf(count: number) {
 }
 
 test("a chat opens at its oldest message and pages to the newest and back, in bounded memory", async () => {
-	const { client, chat, oldest, timeline, shown } = await chatOf(300);
+	const { client, chat, oldest, timeline, shown } = await chatOf(315);
 	await openChat(client, chat, oldest.id);
 	expect(timeline()).toMatchObject({ hasOlder: false, hasNewer: true });
-	for (let end = 30; end < 300; end += 30) {
+	for (let end = 15; end < 315; end += 30) {
 		expect(shown()).toEqual(range(Math.max(0, end - 120), end));
 		await showNewerMessages(client, chat);
 	}
 	expect(timeline()).toMatchObject({ hasOlder: true, hasNewer: false });
-	for (let start = 180; start > 0; start -= 30) {
+	for (let start = 195; start > 15; start -= 30) {
 		expect(shown()).toEqual(range(start, start + 120));
 		await showOlderMessages(client, chat);
 	}
 	expect(client.store.ids(shownMessages)).toHaveLength(120);
 
 	await showLatestMessages(client, chat);
-	expect(shown()).toEqual(range(270, 300));
+	expect(shown()).toEqual(range(285, 315));
 	closeChat(client, chat);
 	await eventually(() => expect(client.store.ids(shownMessages)).toEqual([]));
 });
@@ -77,7 +77,7 @@ test("new messages push out old ones only for a reader who is at the end", async
 	expect(shown()).toEqual(range(80, 120));
 	await showMessage(client, oldest);
 	await receive(10);
-	expect(shown()).toEqual(range(0, 30));
+	expect(shown()).toEqual(range(0, 15));
 });
 
 test("a chat opens at its first unread message, and keeps the mark while it is open", async () => {
@@ -88,7 +88,7 @@ test("a chat opens at its first unread message, and keeps the mark while it is o
 	const mark = client.store.get(unreadMarks, chat);
 	expect([textOf(mark?.key), mark?.count]).toEqual(["100", 200]);
 	expect(client.store.get(jumps, chat)?.key).toBe(mark?.key);
-	expect(shown()).toEqual(range(85, 130));
+	expect(shown()).toEqual(range(85, 115));
 });
 
 test("a quoted message far outside the window is at hand until it is deleted", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { expectTexts, expectTicks, setUpWorld } from "@/test/harness/world";
 import { PIN, setUpApps } from "@/test/shell/support/apps";
-import { renderApp } from "./support/render-app";
+import { layOutMessages, renderApp } from "./support/render-app";
 
 const world = setUpWorld();
 const install = setUpApps();
@@ -16,10 +16,7 @@ test("a conversation opens at what is unread, and replies from a message's menu"
 	renderApp(app.device);
 	fireEvent.changeText(await screen.findByLabelText("PIN"), PIN);
 	fireEvent.press(await screen.findByText("Lunch?"));
-	// The list draws nothing until it has been laid out, which only a device does.
-	fireEvent(await screen.findByTestId("GC_WRAPPER"), "layout", {
-		nativeEvent: { layout: { width: 390, height: 600 } },
-	});
+	await layOutMessages();
 	await screen.findByText("1 unread message");
 	await expectTicks(ben, chat, ["read"]);
 
