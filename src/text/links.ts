@@ -1,6 +1,8 @@
 import { tokenize } from "linkifyjs";
 
 const WEB_ADDRESS = /^https?:\/\//i;
+// Spares most messages the tokenizer, which is slow to start and to run.
+const COULD_BE_ADDRESS = /\S\.\S|:\/\//;
 // These reorder what follows them, so an address could read as another.
 const DIRECTION_OVERRIDE = /[\u202D\u202E]/;
 
@@ -12,7 +14,8 @@ export interface TextPart {
 }
 
 export function splitLinks(text: string): TextPart[] {
-	if (DIRECTION_OVERRIDE.test(text)) return [{ start: 0, text, url: null }];
+	if (!COULD_BE_ADDRESS.test(text) || DIRECTION_OVERRIDE.test(text))
+		return [{ start: 0, text, url: null }];
 	return tokenize(text).map((token) => {
 		const href = token.toHref("https");
 		const url = token.isLink && WEB_ADDRESS.test(href) ? href : null;
