@@ -5,6 +5,7 @@ import { SearchResults } from "@/components/search/search-results";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { SearchPill } from "@/components/ui/search-pill";
+import { useBackButton } from "@/hooks/useBackButton";
 import { useChatList } from "@/hooks/useChatList";
 import { queryOf } from "@/src/text/query";
 import { column, space } from "@/theme";
@@ -27,6 +28,8 @@ export function Chats(): ReactElement {
 	const isSearching = queryOf(typed).length > 0;
 	const hasChats = listings.some(({ peer, putAway }) => putAway !== "deleted" || !peer);
 	const shown = hasChats ? filter : ALL;
+	const stepBack = (): void => (isSearching ? setTyped("") : setFilter(ALL));
+	useBackButton(isSearching || shown !== ALL ? stepBack : undefined);
 
 	return (
 		<View style={styles.area}>

@@ -4,6 +4,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { SearchPill } from "@/components/ui/search-pill";
 import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/client";
+import { useBackButton } from "@/hooks/useBackButton";
 import { type MessageSearch, useSearch } from "@/hooks/useSearch";
 import { showMessage } from "@/src/actions/timeline";
 import { queryOf } from "@/src/text/query";
@@ -32,6 +33,7 @@ export function ChatSearchBar({ conversationId, onClose }: ChatSearchBarProps): 
 	const count = search.messages.length;
 	const index = Math.min(steps, count - 1);
 	const id = search.messages[index]?.id;
+	useBackButton(onClose);
 
 	useEffect(() => {
 		if (id) client.tasks.detach("showing a match", showMessage(client, { conversationId, id }));

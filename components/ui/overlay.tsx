@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
 	Easing,
@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "@/theme";
+import { Layer } from "./layer";
 import { SwitcherCover } from "./switcher-cover";
 
 const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -22,10 +23,7 @@ interface OverlayProps {
 	children: ReactNode;
 }
 
-/**
- * The panel and scrim of sheets and dialogs. Modal confines the focus and answers Back and Escape;
- * it is drawn by its screen, so it goes when the lock takes that screen away.
- */
+/** The panel and scrim of sheets and dialogs. */
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
 	const styles = useStyles();
 	const { top, bottom } = useSafeAreaInsets();
@@ -38,15 +36,9 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
 	const margins = { marginTop: top + space.xl, marginBottom: Math.max(bottom, space.sm) };
 
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={label}
-			onRequestClose={onClose}
-		>
+		<Layer label={label} onClose={onClose}>
 			<KeyboardAvoidingView behavior="padding" style={[styles.stage, styles[placement]]}>
-				<Animated.View onAccessibilityEscape={onClose} style={[styles.panel, margins, rise]}>
+				<Animated.View style={[styles.panel, margins, rise]}>
 					<ScrollView
 						bounces={false}
 						keyboardShouldPersistTaps="handled"
@@ -59,9 +51,9 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
 					<Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
 				</Animated.View>
 			</KeyboardAvoidingView>
-			{/* A modal is drawn above the root's cover. */}
+			{/* A layer is drawn above the root's cover. */}
 			<SwitcherCover />
-		</Modal>
+		</Layer>
 	);
 }
 

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, space, themedStyles } from "@/theme";
 import { Glow, type GlowStrength } from "./glow";
 import { Header } from "./header";
+import { useFieldInView } from "./useFieldInView";
 
 interface ScreenProps {
 	/** Gives the screen the usual header, with a back button. */
@@ -29,11 +30,13 @@ export function Screen({
 	children,
 }: ScreenProps): ReactElement {
 	const styles = useStyles();
+	const scrollRef = useFieldInView();
 	return (
 		<ScreenFrame glow={glow}>
 			{title ? <Header title={title} /> : header}
 			<AboveKeyboard inTabs={inTabs}>
 				<ScrollView
+					ref={scrollRef}
 					keyboardShouldPersistTaps="handled"
 					contentContainerStyle={[column, styles.content]}
 				>

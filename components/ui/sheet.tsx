@@ -13,7 +13,7 @@ interface SheetProps {
 	children: ReactNode;
 }
 
-/** Open for as long as it is rendered. Close it before opening a dialog: iOS shows one at a time. */
+/** Open for as long as it is rendered. Close it before opening a picker, which it would hide. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
 	return (
 		<Overlay label={title} placement="bottom" onClose={onClose}>

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 import { ownInvitation } from "@/src/actions/invitations";
 import { invitationLink } from "@/src/text/invitation";
 import { expectTicks, setUpWorld } from "@/test/harness/world";
@@ -7,6 +8,8 @@ import { renderApp } from "./support/render-app";
 
 const world = setUpWorld();
 const install = setUpApps();
+
+const pressBack = () => act(async () => DeviceEventEmitter.emit("hardwareBackPress"));
 
 test("a stranger is scanned, pinned by a screen reader's action, and searched", async () => {
 	const [app, ben] = await Promise.all([install(world.server.url), world.join("Ben")]);
@@ -36,4 +39,12 @@ test("a stranger is scanned, pinned by a screen reader's action, and searched", 
 	await screen.findByLabelText("Pinned");
 	fireEvent.changeText(screen.getByLabelText("Search"), "CAFE");
 	expect(await screen.findByText("café")).toBeOnTheScreen();
+
+	if (Platform.OS !== "android") return;
+	fireEvent.press(screen.getByText("café"));
+	await screen.findByLabelText("Message");
+	await pressBack();
+	expect(await screen.findByLabelText("Search")).toHaveDisplayValue("CAFE");
+	await pressBack();
+	expect(screen.getByLabelText("Search")).toHaveDisplayValue("");
 });
