@@ -1,31 +1,21 @@
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement, ReactNode } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FeedbackProvider } from "@/components/ui/feedback-provider";
+import { Layer, type LayerProps } from "@/components/ui/layer";
 import { ScreenFrame } from "@/components/ui/screen";
+import { SwitcherCover } from "@/components/ui/switcher-cover";
 import { ThemeProvider } from "@/theme";
 
-interface DarkroomProps {
-	/** The accessible name. */
-	label: string;
-	onClose: () => void;
-	children: ReactNode;
-}
-
 /** A full black screen over the chat, for looking at a picture or taking one. */
-export function Darkroom({ label, onClose, children }: DarkroomProps): ReactElement {
+export function Darkroom({ children, ...layer }: LayerProps): ReactElement {
 	const { bottom } = useSafeAreaInsets();
 	return (
-		<Modal
-			statusBarTranslucent
-			navigationBarTranslucent
-			aria-label={label}
-			onRequestClose={onClose}
-		>
+		<Layer {...layer}>
 			<StatusBar style="light" />
-			{/* On Android a modal is a window of its own, outside the app's gesture root. */}
+			{/* On Android a layer is a window of its own, outside the app's gesture root. */}
 			<GestureHandlerRootView style={styles.fill}>
 				<ThemeProvider appearance="dark">
 					<FeedbackProvider>
@@ -35,7 +25,8 @@ export function Darkroom({ label, onClose, children }: DarkroomProps): ReactElem
 					</FeedbackProvider>
 				</ThemeProvider>
 			</GestureHandlerRootView>
-		</Modal>
+			<SwitcherCover />
+		</Layer>
 	);
 }
 

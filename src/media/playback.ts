@@ -51,8 +51,9 @@ export function play(
 			if (outcome === "playing") player.play();
 			await settled;
 		} finally {
-			player.close();
+			const closed = player.close();
 			player = undefined;
+			await closed;
 		}
 		if (outcome === "failed") throw new AppError("unplayable");
 	}

@@ -55,7 +55,7 @@ export interface Player {
 	seek(positionMs: number): Promise<void>;
 	setRate(rate: number): void;
 	play(): void;
-	close(): void;
+	close(): Promise<void>;
 }
 
 /** One thing at a time may use the microphone or the speaker, whichever profile it belongs to. */

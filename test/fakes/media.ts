@@ -84,7 +84,7 @@ export function fakeMedia(): FakeMedia {
 				seek: async (positionMs) => change({ positionMs }),
 				setRate: (rate) => change({ rate }),
 				play: () => change({ isPlaying: true }),
-				close: () => change({ isPlaying: false }),
+				close: async () => change({ isPlaying: false }),
 			};
 		},
 	};

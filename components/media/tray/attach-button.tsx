@@ -19,13 +19,14 @@ export function AttachButton({ conversationId }: { conversationId: string }): Re
 	const close = (): void => setOpen(undefined);
 	const { run, isBusy } = useAction((task: () => Promise<void>) => task());
 
-	// The menu stays until the picker is back: iOS can't present one over a sheet that is closing.
 	async function pickPhotos(): Promise<void> {
-		await addPhotos(desk, await pickers.photos(MAX_TRAY_ITEMS).finally(close));
+		close();
+		await addPhotos(desk, await pickers.photos(MAX_TRAY_ITEMS));
 	}
 
 	async function pickDocuments(): Promise<void> {
-		await addDocuments(desk, await pickers.documents().finally(close));
+		close();
+		await addDocuments(desk, await pickers.documents());
 	}
 
 	async function openCamera(): Promise<void> {

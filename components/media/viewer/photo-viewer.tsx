@@ -26,7 +26,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ message, onClose }: PhotoViewerProps): ReactElement | null {
 	if (!hasFile(message) || message.body.type !== "image") return null;
 	return (
-		<Darkroom label="Photo" onClose={onClose}>
+		<Darkroom label="Photo" opensSystemSheets onClose={onClose}>
 			<Contents message={message} photo={message.body} onClose={onClose} />
 		</Darkroom>
 	);
