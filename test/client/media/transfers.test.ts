@@ -135,7 +135,7 @@ test("a full disk says so on either side, and loses nothing", async () => {
 	const { ava, ben, chat } = await contacts();
 	ava.traps.write = (index) => (index > 1 ? fail() : undefined);
 	ben.traps.write = ava.traps.write;
-	await expect(ava.sendDocument(chat, content)).rejects.toThrow("There isn't enough space");
+	await expect(ava.sendDocument(chat, content)).rejects.toThrow("There isn’t enough space");
 	expect(ava.sealedFiles.size).toBe(0);
 
 	ava.traps.write = undefined;
