@@ -43,7 +43,7 @@ async function sealAndSend(
 		const file = { id: newId(), ...(await files.seal(ref, content)) };
 		return await store.transact((tx) => {
 			tx.put(strayFiles, key, undefined);
-			return enqueue(context, tx, conversationId, { ...details, file }, ref.id);
+			return enqueue(context, tx, conversationId, { ...details, file }, { id: ref.id });
 		});
 	} catch (error) {
 		await files.remove(ref);
