@@ -1,4 +1,5 @@
 import { type News, news as newsSchema, type PlacedEntry } from "@alcove/protocol/mailbox";
+import type { Receipt } from "@alcove/protocol/messages";
 import { applyCallResult } from "../../calls/results";
 import { AppError, hasCode } from "../../errors";
 import { mailboxCursor } from "../../stores/connection";
@@ -27,6 +28,12 @@ function profilesNeededBy(reader: Reader, news: News): string[] {
 	return [];
 }
 
+async function takeReceipt(tx: Transaction, receipt: Receipt): Promise<void> {
+	await noteConfirmation(tx, receipt);
+	const isHidden = receipt.status === "read" && !tx.value(privacy).readReceipts;
+	applyReceipt(tx, isHidden ? { ...receipt, status: "delivered" } : receipt);
+}
+
 async function applyNews(
 	context: SyncContext,
 	tx: Transaction,
@@ -41,11 +48,7 @@ async function applyNews(
 		case "resend_wanted":
 			return answerResendRequest(context, tx, news);
 		case "receipt":
-			await noteConfirmation(tx, news);
-			return applyReceipt(
-				tx,
-				tx.value(privacy).readReceipts ? news : { ...news, status: "delivered" },
-			);
+			return takeReceipt(tx, news);
 		case "epoch_reached":
 		case "roster_stored":
 		case "member_left":
