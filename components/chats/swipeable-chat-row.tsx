@@ -1,5 +1,12 @@
 import { useRouter } from "expo-router";
-import { type Dispatch, type ReactElement, type SetStateAction, useEffect, useRef } from "react";
+import {
+	type Dispatch,
+	memo,
+	type ReactElement,
+	type SetStateAction,
+	useEffect,
+	useRef,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Icon } from "@/components/ui/icon";
@@ -19,7 +26,8 @@ interface SwipeableChatRowProps extends ChatListing, Pick<ChatActionsProps, "onP
 	setSwipedId: Dispatch<SetStateAction<string | undefined>>;
 }
 
-export function SwipeableChatRow({
+// The list calls its render function for every row whenever any chat changes.
+export const SwipeableChatRow = memo(function SwipeableChatRow({
 	isSwiped,
 	setSwipedId,
 	onPrompt,
@@ -54,7 +62,7 @@ export function SwipeableChatRow({
 			/>
 		</Swipeable>
 	);
-}
+});
 
 function Actions({ onDone, ...props }: ChatActionsProps & { onDone: () => void }): ReactElement[] {
 	return useChatActions(props).map(({ label, icon, danger, run }) => (
