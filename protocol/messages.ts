@@ -74,12 +74,15 @@ export const gapNews = z.object({
 
 export type Gap = z.infer<typeof gapNews>;
 
-/** `userIds` have all of this mailbox owner's messages in the conversation, up to a stamp. */
+/**
+ * `userIds` have all of this mailbox owner's messages in the conversation, up to a stamp. "missed"
+ * makes an exception of the one with that very stamp, which the server didn't keep for them.
+ */
 export const receiptNews = z.object({
 	type: z.literal("receipt"),
 	conversationId: id,
 	userIds: z.array(id).max(MAX_RECIPIENTS),
-	status: z.enum(["delivered", "read"]),
+	status: z.enum(["delivered", "read", "missed"]),
 	upTo: stamp,
 });
 

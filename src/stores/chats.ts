@@ -8,6 +8,8 @@ import type { Message } from "./messages";
 export interface Ticks {
 	delivered: number;
 	read: number;
+	/** Spans of stamps that the server didn't keep for them, and that stay at "sent". */
+	missed?: [first: number, last: number][];
 }
 
 /** All that the chat list needs, so that start-up reads no history. */
@@ -64,6 +66,7 @@ export type DeliveryStatus = "sending" | "failed" | "refused" | "sent" | "delive
 /** Derived from the chat's ticks, so that a receipt rewrites no history. */
 export function deliveryStatus({ unsent, stamp }: Message, ticks: Ticks): DeliveryStatus {
 	if (unsent) return unsent.state === "queued" ? "sending" : unsent.state;
+	if (ticks.missed?.some(([first, last]) => first <= stamp && stamp <= last)) return "sent";
 	if (stamp <= ticks.read) return "read";
 	return stamp <= ticks.delivered ? "delivered" : "sent";
 }

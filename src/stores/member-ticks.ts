@@ -17,7 +17,7 @@ type TicksByMember = Record<string, MemberTicks>;
 export const memberTicks = savedTable<TicksByMember>("memberTicks");
 
 /** A newcomer holds nothing up from before they joined, but doesn't stand in for a reader either. */
-function reachedByAll(members: MemberTicks[], status: keyof Ticks): number {
+function reachedByAll(members: MemberTicks[], status: "delivered" | "read"): number {
 	const furthest = Math.max(0, ...members.map((each) => each[status]));
 	return Math.min(furthest, ...members.map((each) => Math.max(each.since, each[status])));
 }
@@ -29,8 +29,9 @@ export function saveMemberTicks(tx: Transaction, groupId: string, byMember: Tick
 	const members = Object.values(byMember);
 	const delivered = Math.max(shown.delivered, reachedByAll(members, "delivered"));
 	const read = Math.max(shown.read, reachedByAll(members, "read"));
-	if (delivered > shown.delivered || read > shown.read) {
-		tx.patch(chats, groupId, { ticks: { delivered, read } });
+	const missed = members.flatMap((each) => each.missed ?? []);
+	if (delivered > shown.delivered || read > shown.read || `${missed}` !== `${shown.missed ?? []}`) {
+		tx.patch(chats, groupId, { ticks: { delivered, read, missed } });
 	}
 }
 

@@ -36,8 +36,19 @@ export function startReadReceipts({ store, link, tasks }: SyncContext): void {
 	link.onUp(report);
 }
 
+/** All that someone misses in one absence makes one span. */
+function withMissed(ticks: Ticks, stamp: number): Ticks {
+	const { delivered, missed = [] } = ticks;
+	if (stamp <= delivered) return ticks;
+	const earlier = missed.filter(([first]) => first <= delivered);
+	const latest = [...missed.slice(earlier.length).flat(), stamp];
+	return { ...ticks, missed: [...earlier, [Math.min(...latest), Math.max(...latest)]] };
+}
+
 function advance(ticks: Ticks, { status, upTo }: Receipt): Ticks {
+	if (status === "missed") return withMissed(ticks, upTo);
 	return {
+		...ticks,
 		delivered: Math.max(ticks.delivered, upTo),
 		read: status === "read" ? Math.max(ticks.read, upTo) : ticks.read,
 	};
