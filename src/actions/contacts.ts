@@ -4,10 +4,15 @@ import { typedSecureId } from "@alcove/protocol/secure-id";
 import { displayName, hasVisibleText } from "@alcove/protocol/text";
 import { AppError, checkInput } from "../errors";
 import { account } from "../stores/account";
-import { people } from "../stores/people";
+import { type Person, people } from "../stores/people";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../sync/directory";
 import { startChat } from "./chats";
 import type { ActionContext } from "./context";
+
+/** Keys are pinned by account, so an ID that moved to another account would get round its pin. */
+function isMixedUp(found: Profile, { id, profile }: Person): boolean {
+	return profile !== null && (found.id === id) !== (found.secureId === profile.secureId);
+}
 
 /** Finds someone by a Secure ID as it was typed or pasted. */
 export async function lookUp({ rest, store }: ActionContext, typed: string): Promise<Profile> {
@@ -16,7 +21,9 @@ export async function lookUp({ rest, store }: ActionContext, typed: string): Pro
 		throw new AppError("invalid_input", { message: "That is your own Secure ID." });
 	}
 	const profile = await rest(profileBySecureId, { params: { id } });
-	if (profile.secureId !== id) throw new AppError("bad_response");
+	if (profile.secureId !== id || store.all(people).some((known) => isMixedUp(profile, known))) {
+		throw new AppError("bad_response");
+	}
 	return profile;
 }
 

@@ -76,3 +76,16 @@ test("scanning the new code ends the hold on a changed key", async () => {
 	await verifyByScan(ava.client, asSeenBy(ava, ben), codeOf(ben, ava));
 	await expectTexts(ben, chat, ["held"]);
 });
+
+test("a Secure ID that the server has moved to another account is refused", async () => {
+	const [{ ava, ben }, cy] = await Promise.all([world.pair(), world.join("Cy")]);
+	const move = (to: Member, secureId: string) =>
+		world.server.query("update users set secure_id = $1 where id = $2", [secureId, to.id]);
+	await move(ben, "AAAAAAAAAA");
+	await move(cy, ben.secureId);
+
+	for (const secureId of [ben.secureId, "AAAAAAAAAA"]) {
+		await expect(ava.add({ secureId })).rejects.toMatchObject({ code: "bad_response" });
+	}
+	expect(ava.client.store.ids(people)).toEqual([ben.id]);
+});
