@@ -1,7 +1,7 @@
 import { eraseCalls } from "../stores/call-log";
 import { chatMarks, FOREVER, markChat } from "../stores/chat-marks";
 import { chats } from "../stores/chats";
-import { drafts } from "../stores/drafts";
+import { drafts, replyDrafts } from "../stores/drafts";
 import type { Transaction } from "../stores/engine/transaction";
 import { stampAtEnd } from "../stores/history";
 import type { Message } from "../stores/messages";
@@ -76,6 +76,7 @@ export async function deleteChat({ store }: ActionContext, conversationId: strin
 	let isDone = await store.transact(async (tx) => {
 		end = await stampAtEnd(tx, conversationId);
 		tx.put(drafts, conversationId, undefined);
+		tx.put(replyDrafts, conversationId, undefined);
 		await eraseCalls(tx, conversationId);
 		return eraseSome(tx, conversationId, end);
 	});

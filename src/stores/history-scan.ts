@@ -55,8 +55,9 @@ export class HistoryScan {
 	/** The matches so far, without those that an unread page could still come before. */
 	settled(): Message[] {
 		const unreadUpTo = this.#cursors.at(-1)?.upTo ?? 0;
-		const ready = [...this.#waiting].filter(([, { stamp }]) => stamp >= unreadUpTo);
-		for (const [key, message] of ready.sort(([, a], [, b]) => b.stamp - a.stamp)) {
+		const ready = [...this.#waiting.values()].filter(({ stamp }) => stamp >= unreadUpTo);
+		for (const message of ready.sort((a, b) => b.stamp - a.stamp)) {
+			const key = messageKey(message);
 			this.#waiting.delete(key);
 			this.#settled.set(key, message);
 		}
