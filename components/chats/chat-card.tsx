@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { ChatAvatar } from "@/components/groups/chat-avatar";
 import { Text } from "@/components/ui/text";
 import { Touchable, type TouchableProps } from "@/components/ui/touchable";
-import { radius, space, themedStyles } from "@/theme";
+import { type ColorName, radius, space, themedStyles } from "@/theme";
 
 interface ChatCardProps extends TouchableProps {
 	conversationId: string;
@@ -12,25 +12,27 @@ interface ChatCardProps extends TouchableProps {
 	signs?: ReactNode;
 	time: string;
 	isFresh?: boolean;
+	titleColor?: ColorName;
 }
 
-/** The shape that a chat in the list and a message found by search have in common. */
+/** The shape that a chat, a call and a message found by search have in common. */
 export function ChatCard({
 	conversationId,
 	title,
 	signs,
 	time,
 	isFresh,
+	titleColor,
 	children,
 	...rest
 }: ChatCardProps): ReactElement {
 	const styles = useStyles();
-	return (
-		<Touchable {...rest} style={styles.card}>
+	const content = (
+		<>
 			<ChatAvatar conversationId={conversationId} size="lg" />
 			<View style={styles.words}>
 				<View style={styles.heading}>
-					<Text variant="strong" numberOfLines={1} style={styles.title}>
+					<Text variant="strong" color={titleColor} numberOfLines={1} style={styles.title}>
 						{title}
 					</Text>
 					{signs}
@@ -40,7 +42,17 @@ export function ChatCard({
 				</View>
 				{children}
 			</View>
+		</>
+	);
+	// A disabled control would be faded, and the card is still there to be read.
+	return rest.onPress ? (
+		<Touchable {...rest} style={styles.card}>
+			{content}
 		</Touchable>
+	) : (
+		<View accessible role="group" aria-label={rest["aria-label"]} style={styles.card}>
+			{content}
+		</View>
 	);
 }
 

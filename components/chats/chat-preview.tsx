@@ -20,7 +20,7 @@ export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
 	const { last, unread } = chat;
 	const isGroup = chat.peerId === null;
 	const words = useNamingText((reader) => {
-		if (!last) return "Nothing here yet";
+		if (!last) return "No messages yet";
 		const wording = wordingOf(last, reader);
 		// The user's own has a tick in place of a name.
 		const needsName = isGroup && isStandingPost(last) && !status;

@@ -9,17 +9,12 @@ import { useMutedUntil } from "@/hooks/useMutedUntil";
 import { useToday } from "@/hooks/useToday";
 import { muteFor } from "@/src/actions/chat-list";
 import { FOREVER } from "@/src/stores/chat-marks";
-import { clockTime } from "@/src/text/times";
+import { clockTime, dateAndTime } from "@/src/text/times";
 import { MuteSheet } from "./mute-sheet";
-
-const DAY_AND_TIME = new Intl.DateTimeFormat(undefined, {
-	dateStyle: "medium",
-	timeStyle: "short",
-});
 
 function muteWording(until: number, today: number): string {
 	if (until === FOREVER) return "Muted";
-	return `Muted until ${isSameDay(until, today) ? clockTime(until) : DAY_AND_TIME.format(until)}`;
+	return `Muted until ${isSameDay(until, today) ? clockTime(until) : dateAndTime(until)}`;
 }
 
 /** What Contact info and Group info both offer for their chat, for a `RowGroup`. */

@@ -25,7 +25,7 @@ export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogPr
 	const hasLeft = useHasLeft(conversationId);
 	return (
 		<Dialog
-			title={isGroup ? `Delete the chat in ${title}?` : `Delete your chat with ${title}?`}
+			title={isGroup ? `Delete the chat in “${title}”?` : `Delete your chat with ${title}?`}
 			message={
 				isGroup && !hasLeft ? `${LOSS} You stay a member, and can find it under Groups.` : LOSS
 			}

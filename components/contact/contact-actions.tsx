@@ -5,11 +5,14 @@ import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
+import { useValue } from "@/hooks/useValue";
 import { setBlocked, setContact } from "@/src/actions/contacts";
 import { nameOf, type Person } from "@/src/stores/people";
+import { privacy } from "@/src/stores/privacy";
 
 export function ContactActions({ person }: { person: Person }): ReactElement | null {
 	const client = useClient();
+	const { contactsOnly } = useValue(privacy);
 	const [question, setQuestion] = useState<"block" | "delete">();
 	const add = useAction(() => setContact(client, person.id, true));
 	const unblock = useAction(() => setBlocked(client, person.id, false));
@@ -35,11 +38,7 @@ export function ContactActions({ person }: { person: Person }): ReactElement | n
 			{question === "delete" && (
 				<Dialog
 					title={`Delete ${nameOf(person)} from your contacts?`}
-					message={
-						person.isBlocked
-							? "Your chat stays, and so does the block."
-							: "Your chat stays, and they can still write to you."
-					}
+					message={`Your chat stays, and they ${person.isBlocked || contactsOnly ? "can’t" : "can still"} write to you.`}
 					confirm={{
 						label: "Delete",
 						danger: true,

@@ -20,7 +20,7 @@ export function ContactChat({ person }: { person: Person }): ReactElement | null
 	if (!chat && !person.profile) return null;
 	return (
 		<RowGroup label="Chat">
-			{person.profile && <LinkRow label="Write to them" icon="chatbubble" onPress={write.run} />}
+			{person.profile && <LinkRow label="Send a message" icon="chatbubble" onPress={write.run} />}
 			{chat && <ChatSettingsRows conversationId={chat.id} />}
 		</RowGroup>
 	);

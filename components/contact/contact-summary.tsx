@@ -1,11 +1,11 @@
 import { formatSecureId } from "@alcove/protocol/secure-id";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { NamePlate } from "@/components/people/name-plate";
 import { PersonAvatar } from "@/components/people/person-avatar";
 import { IconButton } from "@/components/ui/icon-button";
 import { LinkRow, Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Text } from "@/components/ui/text";
 import { useCopy } from "@/hooks/useCopy";
 import { nameOf, type Person } from "@/src/stores/people";
 import { space } from "@/theme";
@@ -17,19 +17,11 @@ export function ContactSummary({ person }: { person: Person }): ReactElement {
 	const { profile } = person;
 	return (
 		<>
-			<View style={styles.portrait}>
-				<PersonAvatar profile={profile} size="xl" />
-				<View style={styles.names}>
-					<Text variant="title" centered>
-						{nameOf(person)}
-					</Text>
-					{profile?.nickname ? (
-						<Text variant="detail" color="muted" centered>
-							Goes by {profile.displayName}
-						</Text>
-					) : null}
-				</View>
-			</View>
+			<NamePlate
+				avatar={<PersonAvatar profile={profile} size="xl" />}
+				name={nameOf(person)}
+				detail={profile?.nickname && `Goes by ${profile.displayName}`}
+			/>
 			{profile && (
 				<RowGroup>
 					<Row
@@ -46,7 +38,7 @@ export function ContactSummary({ person }: { person: Person }): ReactElement {
 							/>
 						}
 					/>
-					<LinkRow label="Nickname" icon="pencil" onPress={() => setNaming(true)} />
+					<LinkRow label="Nickname" icon="create" onPress={() => setNaming(true)} />
 				</RowGroup>
 			)}
 			{isNaming && <NicknameDialog person={person} onClose={() => setNaming(false)} />}
@@ -54,8 +46,4 @@ export function ContactSummary({ person }: { person: Person }): ReactElement {
 	);
 }
 
-const styles = StyleSheet.create({
-	portrait: { alignItems: "center", gap: space.md, paddingTop: space.sm },
-	names: { gap: space.xxs, maxWidth: "100%" },
-	copy: { margin: -space.sm },
-});
+const styles = StyleSheet.create({ copy: { margin: -space.sm } });

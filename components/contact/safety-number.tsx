@@ -13,8 +13,13 @@ import { latestKeyOf, type Person } from "@/src/stores/people";
 import { inChunks } from "@/src/support/lists";
 import { radius, space, typography } from "@/theme";
 
-const GROUPS_PER_LINE = 4;
-const EN_SPACE = "\u2002";
+/** Four groups to a line, which large text breaks evenly into two. */
+function setOut(groups: string[]): string {
+	const pairs = inChunks(groups, 2).map((pair) => pair.join("\u00A0\u00A0"));
+	return inChunks(pairs, 2)
+		.map((line) => line.join("\u00A0 "))
+		.join("\n");
+}
 
 export function SafetyNumber({ person }: { person: Person }): ReactElement | null {
 	const client = useClient();
@@ -26,7 +31,6 @@ export function SafetyNumber({ person }: { person: Person }): ReactElement | nul
 	);
 	const groups = safetyNumberWith(client, person);
 	if (!groups) return null;
-	const lines = inChunks(groups, GROUPS_PER_LINE).map((line) => line.join(EN_SPACE));
 	return (
 		<>
 			{person.changedKey ? <HoldBanner person={person} /> : null}
@@ -36,7 +40,7 @@ export function SafetyNumber({ person }: { person: Person }): ReactElement | nul
 			>
 				<Card style={styles.card}>
 					<Text variant="code" centered selectable style={styles.digits}>
-						{lines.join("\n")}
+						{setOut(groups)}
 					</Text>
 				</Card>
 				<LinkRow

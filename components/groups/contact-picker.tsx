@@ -1,7 +1,7 @@
-import { formatSecureId } from "@alcove/protocol/secure-id";
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
+import { NothingFound } from "@/components/search/nothing-found";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Header } from "@/components/ui/header";
 import { GroupLabel, ListedRow } from "@/components/ui/row-group";
@@ -10,7 +10,7 @@ import { SearchPill } from "@/components/ui/search-pill";
 import { useFeedback } from "@/contexts/feedback";
 import type { Contact } from "@/hooks/useContacts";
 import { AppError } from "@/src/errors";
-import { fold } from "@/src/text/fold";
+import { isNamed, queryOf } from "@/src/text/query";
 import { column, space } from "@/theme";
 import { PickRow } from "./pick-row";
 import { PickedChips } from "./picked-chips";
@@ -29,12 +29,6 @@ interface ContactPickerProps {
 	footer: ReactNode;
 }
 
-function matches({ name, displayName, secureId }: Contact, wanted: string): boolean {
-	return [name, displayName, secureId, formatSecureId(secureId)].some((text) =>
-		fold(text).includes(wanted),
-	);
-}
-
 /** A whole screen for choosing a group's members. */
 export function ContactPicker({
 	title,
@@ -48,8 +42,8 @@ export function ContactPicker({
 }: ContactPickerProps): ReactElement {
 	const { toast } = useFeedback();
 	const [search, setSearch] = useState("");
-	const wanted = fold(search).trim();
-	const shown = contacts.filter((contact) => matches(contact, wanted));
+	const query = queryOf(search);
+	const shown = contacts.filter((contact) => isNamed(query, contact.name, contact));
 	const picked = pickedIds.flatMap((id) => contacts.find((contact) => contact.id === id) ?? []);
 
 	function toggle(id: string): void {
@@ -89,7 +83,7 @@ export function ContactPicker({
 					}
 					ListEmptyComponent={
 						contacts.length > 0 ? (
-							<EmptyState icon="search" title="No contact matches" message="Try another name." />
+							<NothingFound />
 						) : (
 							<EmptyState
 								icon="person-add"

@@ -1,16 +1,14 @@
 import { isAdmin } from "@alcove/protocol/roster";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { ChatSettingsRows } from "@/components/chats/chat-settings-rows";
 import { ConnectionBanner } from "@/components/navigation/connection-banner";
+import { NamePlate } from "@/components/people/name-plate";
 import { Header } from "@/components/ui/header";
 import { RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import { useClient } from "@/contexts/client";
 import { useHasLeft } from "@/hooks/useHasLeft";
 import type { Group } from "@/src/stores/groups";
-import { space } from "@/theme";
 import { AdminButtons } from "./admin-buttons";
 import { GroupAvatar } from "./group-avatar";
 import { ReadOnlyBanner } from "./group-standing";
@@ -28,13 +26,9 @@ export function GroupInfo({ group }: { group: Group }): ReactElement {
 	);
 	return (
 		<Screen header={header}>
-			<View style={styles.portrait}>
-				<GroupAvatar group={group} size="xl" />
-				<Text variant="title" centered style={styles.name}>
-					{group.name}
-				</Text>
+			<NamePlate avatar={<GroupAvatar group={group} size="xl" />} name={group.name}>
 				{isAdmin(group.members, identity.id) && <AdminButtons group={group} />}
-			</View>
+			</NamePlate>
 			{hasLeft && <ReadOnlyBanner />}
 			<RowGroup label="Chat">
 				<ChatSettingsRows conversationId={group.id} />
@@ -44,8 +38,3 @@ export function GroupInfo({ group }: { group: Group }): ReactElement {
 		</Screen>
 	);
 }
-
-const styles = StyleSheet.create({
-	portrait: { alignItems: "center", gap: space.md, paddingTop: space.sm },
-	name: { maxWidth: "100%" },
-});

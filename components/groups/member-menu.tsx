@@ -64,7 +64,7 @@ export function MemberMenu({ group, person, onClose }: MemberMenuProps): ReactEl
 	return (
 		<Sheet title={nameOf(person)} subtitle={secureId} onClose={onClose}>
 			<RowGroup>
-				<Row label="Message privately" icon="chatbubble" onPress={message.run} />
+				<Row label="Send a message" icon="chatbubble" onPress={message.run} />
 				<Row label="Contact info" icon="information-circle" onPress={showInfo} />
 			</RowGroup>
 			{isAdmin(group.members, client.identity.id) && (

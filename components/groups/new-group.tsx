@@ -1,5 +1,4 @@
 import { groupName, MAX_GROUP_MEMBERS } from "@alcove/protocol/roster";
-import { useNavigation, useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import type { FlatList } from "react-native";
 import { Button } from "@/components/ui/button";
@@ -7,6 +6,7 @@ import { TextField } from "@/components/ui/text-field";
 import { useClient } from "@/contexts/client";
 import { useAction } from "@/hooks/useAction";
 import { type Contact, useContacts } from "@/hooks/useContacts";
+import { useEnterChat } from "@/hooks/useEnterChat";
 import { useValue } from "@/hooks/useValue";
 import { createGroup } from "@/src/actions/groups";
 import { newGroupDraft } from "@/src/stores/groups";
@@ -14,8 +14,7 @@ import { ContactPicker } from "./contact-picker";
 
 export function NewGroup(): ReactElement {
 	const client = useClient();
-	const router = useRouter();
-	const navigation = useNavigation();
+	const enterChat = useEnterChat();
 	const contacts = useContacts();
 	const draft = useValue(newGroupDraft);
 	const [id] = useState(client.newId);
@@ -29,10 +28,7 @@ export function NewGroup(): ReactElement {
 		if (nameProblem) return listRef.current?.scrollToOffset({ offset: 0 });
 		await createGroup(client, { id, name: draft.name, memberIds });
 		client.store.set(newGroupDraft, newGroupDraft.initial);
-		if (!navigation.isFocused()) return;
-		// Back leads from the new group to Chats, not through the screens that made it.
-		router.dismissTo("/");
-		router.push(`/chat/${id}`);
+		enterChat(id);
 	});
 
 	return (

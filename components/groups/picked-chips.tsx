@@ -26,6 +26,7 @@ export function PickedChips({ contacts, onRemove }: PickedChipsProps): ReactElem
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
 			onContentSizeChange={() => strip.current?.scrollToEnd({ animated: false })}
+			style={styles.toTheEdges}
 			contentContainerStyle={styles.strip}
 		>
 			{contacts.map((contact) => (
@@ -47,7 +48,8 @@ export function PickedChips({ contacts, onRemove }: PickedChipsProps): ReactElem
 }
 
 const useStyles = themedStyles((colors) => ({
-	strip: { gap: space.sm },
+	toTheEdges: { marginHorizontal: -space.lg },
+	strip: { gap: space.sm, paddingHorizontal: space.lg },
 	chip: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -47,7 +47,7 @@ export function CodeScanner({ hint, onScan }: CodeScannerProps): ReactElement {
 			</Viewfinder>
 			{problem ? (
 				<Banner tone="danger" icon="alert-circle" title={problem}>
-					<Button label="Try again" size="sm" onPress={start.run} />
+					<Button label="Retry" size="sm" onPress={start.run} />
 				</Banner>
 			) : (
 				<Text role="status" color="muted" centered>

@@ -12,7 +12,7 @@ export function OtherServer({ invitation }: { invitation: Invitation }): ReactEl
 		<EmptyState
 			icon="server"
 			title="This invitation is for another server"
-			message={`You need a profile on ${host} to answer it. If you go on, that server will see your network address.`}
+			message={`You need a profile on ${host} to answer it. If you go on, that server will see your IP address.`}
 		>
 			<Button
 				label="Continue"

@@ -9,7 +9,7 @@ import { space, themedStyles } from "@/theme";
 const TROUBLES: Partial<
 	Record<ConnectionStatus | "throttled", { icon: IconName; title: string; advice: string }>
 > = {
-	offline: { icon: "cloud-offline", title: "Offline", advice: "Messages will send later." },
+	offline: { icon: "cloud-offline", title: "Offline", advice: "You can still write." },
 	throttled: {
 		icon: "hourglass",
 		title: "Sending paused",

@@ -1,6 +1,8 @@
 import type { Profile } from "@alcove/protocol/profiles";
+import { formatSecureId } from "@alcove/protocol/secure-id";
 import type { ReactElement } from "react";
-import { ProfileSummary } from "@/components/people/profile-summary";
+import { NamePlate } from "@/components/people/name-plate";
+import { PersonAvatar } from "@/components/people/person-avatar";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { useClient } from "@/contexts/client";
@@ -19,7 +21,11 @@ export function FoundProfile({ profile }: { profile: Profile }): ReactElement {
 	useAnnouncement(`Found ${profile.displayName}`);
 	return (
 		<Card>
-			<ProfileSummary profile={{ ...profile, nickname }} size="lg" />
+			<NamePlate
+				avatar={<PersonAvatar profile={{ ...profile, nickname }} size="lg" />}
+				name={nickname ?? profile.displayName}
+				detail={formatSecureId(profile.secureId)}
+			/>
 			<Button label="Add & message" loading={enter.isBusy} onPress={enter.run} />
 		</Card>
 	);

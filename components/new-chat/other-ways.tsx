@@ -9,7 +9,7 @@ export function OtherWays(): ReactElement {
 		<RowGroup>
 			<LinkRow label="New group" icon="people" onPress={() => router.navigate("/new-group")} />
 			<LinkRow label="Scan a code" icon="scan" onPress={() => router.navigate("/scan")} />
-			<LinkRow label="Invite someone" icon="qr-code" onPress={() => router.navigate("/my-code")} />
+			<LinkRow label="My QR code" icon="qr-code" onPress={() => router.navigate("/my-code")} />
 		</RowGroup>
 	);
 }

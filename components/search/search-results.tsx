@@ -1,10 +1,8 @@
-import { formatSecureId } from "@alcove/protocol/secure-id";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { ChatRow } from "@/components/chats/chat-row";
 import { ContactRow } from "@/components/new-chat/contact-list";
-import { EmptyState } from "@/components/ui/empty-state";
 import { ErrorText } from "@/components/ui/error-text";
 import { GroupLabel, ListedRow } from "@/components/ui/row-group";
 import { Spinner } from "@/components/ui/spinner";
@@ -13,18 +11,10 @@ import { useContacts } from "@/hooks/useContacts";
 import { useSearch } from "@/hooks/useSearch";
 import { useToday } from "@/hooks/useToday";
 import { messageKey } from "@/src/stores/messages";
-import type { Person } from "@/src/stores/people";
-import { matches, type Query, queryOf } from "@/src/text/query";
+import { isNamed, queryOf } from "@/src/text/query";
 import { space } from "@/theme";
 import { FoundMessage } from "./found-message";
-
-/** A Secure ID counts only whole, since a letter or two would match most of them. */
-function isNamed(query: Query, title: string, profile?: Person["profile"]): boolean {
-	if (!profile) return matches(query, title);
-	const { displayName, secureId } = profile;
-	const isTheId = [secureId, formatSecureId(secureId)].includes(query.join(""));
-	return isTheId || matches(query, `${title} ${displayName}`);
-}
+import { NothingFound } from "./nothing-found";
 
 function section(label: string, rows: ReactElement[]): ReactElement[] {
 	const heading = (
@@ -87,15 +77,7 @@ export function SearchResults({ typed, listings }: SearchResultsProps): ReactEle
 			keyboardDismissMode="on-drag"
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={styles.content}
-			ListEmptyComponent={
-				state === "complete" ? (
-					<EmptyState
-						icon="search"
-						title="Nothing found"
-						message="Check the spelling, or try fewer words."
-					/>
-				) : null
-			}
+			ListEmptyComponent={state === "complete" ? <NothingFound /> : null}
 			ListFooterComponent={
 				<View style={styles.footer}>
 					{state === "searching" && <Spinner />}

@@ -7,6 +7,7 @@ test.each([
 	["🇳🇴", "🇳🇴"],
 	["👩‍👩‍👧 Home", "👩‍👩‍👧H"],
 	["e\u0301lodie", "E\u0301"],
+	["ليلى الرحمن", "ل"],
 	["", ""],
 ])("the initials of %j are the whole characters %j", (name, initials) => {
 	expect(initialsOf(name)).toBe(initials);

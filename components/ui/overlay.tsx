@@ -1,18 +1,13 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Pressable, ScrollView, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import Animated, {
-	Easing,
-	useAnimatedStyle,
-	useSharedValue,
-	withTiming,
-} from "react-native-reanimated";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "@/theme";
 import { Layer } from "./layer";
 import { SwitcherCover } from "./switcher-cover";
+import { useArrival } from "./useArrival";
 
-const ARRIVAL = { duration: 220, easing: Easing.out(Easing.cubic) };
 const RISE = { bottom: 160, center: 16 };
 
 interface OverlayProps {
@@ -27,12 +22,8 @@ interface OverlayProps {
 export function Overlay({ label, placement, onClose, children }: OverlayProps): ReactElement {
 	const styles = useStyles();
 	const { top, bottom } = useSafeAreaInsets();
-	const arrival = useSharedValue(0);
-	useEffect(() => arrival.set(withTiming(1, ARRIVAL)), [arrival]);
-	const fade = useAnimatedStyle(() => ({ opacity: arrival.get() }));
-	const rise = useAnimatedStyle(() => ({
-		transform: [{ translateY: (1 - arrival.get()) * RISE[placement] }],
-	}));
+	const fade = useArrival(0);
+	const rise = useArrival(RISE[placement]);
 	const margins = { marginTop: top + space.xl, marginBottom: Math.max(bottom, space.sm) };
 
 	return (

@@ -94,7 +94,7 @@ function RowContent({ label, detail, icon, leading, danger }: RowContentProps): 
 		<>
 			{icon ? <Icon name={icon} color={color} /> : leading}
 			<View style={styles.words}>
-				<Text color={color} style={styles.line}>
+				<Text color={color} numberOfLines={leading ? 2 : undefined} style={styles.line}>
 					{label}
 				</Text>
 				{detail ? (

@@ -22,6 +22,7 @@ export function SearchPill({ value, autoFocus, onChangeText }: SearchPillProps):
 				placeholder="Search"
 				placeholderTextColor={colors.muted}
 				keyboardAppearance={scheme}
+				maxFontSizeMultiplier={2}
 				autoCapitalize="none"
 				autoCorrect={false}
 				enterKeyHint="search"

@@ -32,6 +32,7 @@ export function TextField({
 				<TextInput
 					aria-label={label}
 					keyboardAppearance={scheme}
+					maxFontSizeMultiplier={2}
 					placeholderTextColor={colors.muted}
 					onFocus={() => setFocused(true)}
 					onBlur={() => setFocused(false)}

@@ -1,21 +1,23 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { radius, size, space, themedStyles } from "@/theme";
 import { Text } from "./text";
+import { useArrival } from "./useArrival";
 
 /** Sits under the header, where neither the keyboard nor the tab bar can hide it. */
 export function Toast({ message }: { message: string }): ReactElement {
 	const styles = useStyles();
 	const { top } = useSafeAreaInsets();
+	const drop = useArrival(-space.md);
 	useAnnouncement(message);
 	return (
-		<View role="status" style={[styles.pill, { top: top + size.target + space.xl }]}>
+		<Animated.View role="status" style={[styles.pill, drop, { top: top + size.target + space.xl }]}>
 			<Text variant="detailStrong" color="onInk" centered>
 				{message}
 			</Text>
-		</View>
+		</Animated.View>
 	);
 }
 

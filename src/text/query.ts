@@ -1,3 +1,4 @@
+import { formatSecureId } from "@alcove/protocol/secure-id";
 import { fold } from "./fold";
 
 /** The folded words of a search. A text matches if it holds them all, in any order. */
@@ -14,6 +15,18 @@ export function queryOf(typed: string): Query {
 export function matches(query: Query, text: string): boolean {
 	const haystack = fold(text);
 	return query.every((word) => haystack.includes(word));
+}
+
+/** A Secure ID counts only whole, since a letter or two would match most of them. */
+export function isNamed(
+	query: Query,
+	title: string,
+	profile?: { displayName: string; secureId: string } | null,
+): boolean {
+	if (!profile) return matches(query, title);
+	const { displayName, secureId } = profile;
+	const isTheId = [secureId, formatSecureId(secureId)].includes(query.join(""));
+	return isTheId || matches(query, `${title} ${displayName}`);
 }
 
 export interface ExcerptPart {

@@ -72,5 +72,5 @@ test("chats are filtered, pinned, muted, archived and deleted", async ({
 	await tap(ava, "Delete chat");
 	await expect(page.getByText("All your chats are archived")).toBeVisible();
 	await show("Groups");
-	await expect(rows).toHaveText([/Crew.*Nothing here yet/]);
+	await expect(rows).toHaveText([/Crew.*No messages yet/]);
 });

@@ -31,7 +31,7 @@ test("check 3: a Secure ID shows its profile, and Add & message opens an empty c
 	await expect(ava.page.getByRole("button", { name: "Contact info" })).toContainText("Ben");
 
 	await tap(ava, "Back");
-	await expect(ava.page.getByRole("button", { name: "Ben" })).toContainText("Nothing here yet");
+	await expect(ava.page.getByRole("button", { name: "Ben" })).toContainText("No messages yet");
 	await expect(ben.page.getByText("No chats yet")).toBeVisible();
 });
 

@@ -31,7 +31,7 @@ test("scanning adds and verifies, and refuses a swapped key", async ({ newPerson
 	await expectAccessible(ava.page);
 
 	await swapKeys();
-	await tap(ava, "Try again");
+	await tap(ava, "Retry");
 	await holdUp(ava, bensCode);
 	await send(ava, "good to meet you");
 	await tap(ava, "Back");

@@ -25,7 +25,7 @@ test("a stranger is scanned, pinned by a screen reader's action, and searched", 
 	fireEvent.press(screen.getByLabelText("Scan a code"));
 	fireEvent(await screen.findByTestId("qr-scanner"), "scan", "WIFI:S:home;;");
 	await screen.findByText("That isn’t the code of someone on Alcove.");
-	fireEvent.press(screen.getByLabelText("Try again"));
+	fireEvent.press(screen.getByLabelText("Retry"));
 	const code = invitationLink({ ...ownInvitation(ben.client), serverUrl: world.server.url });
 	fireEvent(await screen.findByTestId("qr-scanner"), "scan", code);
 	fireEvent.press(await screen.findByLabelText("Contact info"));
