@@ -10,6 +10,16 @@ const DATE_AND_YEAR = new Intl.DateTimeFormat(undefined, {
 	month: "short",
 	year: "numeric",
 });
+const DATE_AND_CLOCK = new Intl.DateTimeFormat(undefined, {
+	day: "numeric",
+	month: "short",
+	hour: "numeric",
+	minute: "2-digit",
+});
+
+export function dateAndTime(time: number): string {
+	return DATE_AND_CLOCK.format(time);
+}
 
 export function clockTime(time: number): string {
 	return CLOCK.format(time);

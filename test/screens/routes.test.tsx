@@ -73,7 +73,7 @@ test("someone signs up and chats, and every route renders", async () => {
 		"settings/credits": ["/settings/credits", "Credits"],
 		"settings/pin": ["/settings/pin", "Current PIN"],
 		"settings/profile": ["/settings/profile", "Edit profile"],
-		"settings/server": ["/settings/server", "Your server"],
+		"settings/server": ["/settings/server", "What the server can see"],
 		"[...unknown]": ["/no/such/place", "Alcove can’t open this link"],
 	};
 	const routeFiles = getMockContext("app")
