@@ -65,12 +65,7 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 					onClose={() => router.setParams({ search: undefined })}
 				/>
 			) : (
-				<ConversationHeader
-					conversationId={chat.id}
-					peer={peer}
-					group={group}
-					onShowInfo={showInfo}
-				/>
+				<ConversationHeader conversationId={chat.id} peer={peer} group={group} />
 			)}
 			<ConnectionBanner />
 			{group && <JoinBar groupId={group.id} />}

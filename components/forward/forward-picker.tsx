@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Quote } from "@/components/conversation/quote";
+import { NothingFound } from "@/components/search/nothing-found";
 import { Button } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { ListedRow } from "@/components/ui/row-group";
 import { SearchPill } from "@/components/ui/search-pill";
 import { useClient } from "@/contexts/client";
@@ -15,7 +15,7 @@ import type { Reader } from "@/src/stores/engine/definitions";
 import type { MessageRef } from "@/src/stores/messages";
 import { titleOf } from "@/src/stores/participants";
 import { isWritable } from "@/src/stores/writable";
-import { fold } from "@/src/text/fold";
+import { matches, queryOf } from "@/src/text/query";
 import { column, space } from "@/theme";
 import { DestinationRow } from "./destination-row";
 
@@ -35,7 +35,7 @@ export function ForwardPicker({ message }: { message: MessageRef }): ReactElemen
 	const [destinations] = useState(() => destinationsIn(client.store));
 	const [search, setSearch] = useState("");
 	const [picked, setPicked] = useState<string[]>([]);
-	const shown = destinations.filter(({ title }) => fold(title).includes(fold(search.trim())));
+	const shown = destinations.filter(({ title }) => matches(queryOf(search), title));
 	const toggle = (id: string): void =>
 		setPicked((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id]));
 
@@ -68,13 +68,7 @@ export function ForwardPicker({ message }: { message: MessageRef }): ReactElemen
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={styles.rows}
-				ListEmptyComponent={
-					<EmptyState
-						icon="search"
-						title="No chat found"
-						message="Try part of the name, or start the chat first."
-					/>
-				}
+				ListEmptyComponent={<NothingFound />}
 			/>
 			<Quote original={message} surface="card" lines={1} />
 			<Button
