@@ -4,6 +4,7 @@ import type { Transaction } from "../db/transaction";
 import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import type { Decision } from "../mailbox/post-office";
+import { sendReceipt } from "../receipts/sending";
 import { Refusal } from "../refusal";
 import { insertMessage, messageById, senderById } from "./queries";
 
@@ -58,6 +59,7 @@ function store(
 			if (backlogs.opensGap(recipientId, senderId, conversationId)) {
 				commit.append(recipientId, { type: "gap", conversationId, senderId, stamp });
 			}
+			sendReceipt(commit, recipientId, senderId, { status: "missed", conversationId, upTo: stamp });
 			return NO_POSITION;
 		}
 		backlogs.count(

@@ -47,32 +47,21 @@ export async function dropConfirmed(db: Db): Promise<boolean> {
 	return rows[0]?.hours !== 0;
 }
 
-/** Each recipient who never fetched an expired message finds a gap in its place. */
-async function expire(db: Db, ids: string[], expiryDays: number): Promise<void> {
-	await sql`
-		update mailbox_entries entry
-		set message_id = null, envelope = null, news = json_build_object(
-			'type', 'gap', 'conversationId', conversation_id, 'senderId', sender_id, 'stamp', stamp)
-		from messages, unnest(recipient_ids, positions) as placed (user_id, position)
-		where id = any(${ids}) and messages.created_at < now() - make_interval(days => ${expiryDays})
-			and entry.user_id = placed.user_id and entry.position = placed.position`.execute(db);
-}
-
 /**
- * Looks at each message once a day for as long as it has content, which catches those that no
- * confirmation will: expired ones, and those whose recipients are gone. False if none was due.
+ * Each message is looked at once a day for as long as it has content, which catches those that no
+ * confirmation will: expired ones, and those whose recipients are gone.
  */
-export async function reviewMessages(db: Db, expiryDays: number | undefined): Promise<boolean> {
+export async function dueForReview(db: Db): Promise<string[]> {
 	const { rows } = await sql<{ id: string }>`
 		select id from messages where review_at < now()
 		order by review_at limit ${MESSAGES_PER_STEP}`.execute(db);
-	const ids = rows.map((row) => row.id);
-	if (ids.length === 0) return false;
+	return rows.map((row) => row.id);
+}
+
+export async function reviewMessages(db: Db, ids: string[]): Promise<void> {
 	await sql`delete from messages where id = any(${ids}) and ciphertext is null`.execute(db);
-	if (expiryDays) await expire(db, ids, expiryDays);
 	await eraseUnheld(db, ids);
 	await sql`
 		update messages set review_at = now() + interval '1 day'
 		where id = any(${ids}) and ciphertext is not null`.execute(db);
-	return true;
 }

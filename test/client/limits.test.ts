@@ -70,6 +70,7 @@ describe("waiting mail", () => {
 		await expectTicks(cy, group, ["delivered"]);
 		await ava.say(group, "5");
 		await expectLastLines(ben, group, ["1", "2", GAP, "From Cy", "5"]);
+		await expectTicks(ava, group, ["delivered", "delivered", "sent", "sent", "delivered"]);
 	});
 
 	test("a direct chat refuses once too many bytes wait, and says why", async () => {
@@ -92,5 +93,6 @@ describe("waiting mail", () => {
 		await ava.say(chat, "3");
 		await ben.goOnline();
 		await expectTexts(ben, chat, [GAP, "3"]);
+		await expectTicks(ava, chat, ["sent", "sent", "delivered"]);
 	});
 });
