@@ -7,8 +7,8 @@ import { joinCall, placeCall } from "@/src/actions/calls";
 import type { IncomingCall } from "@/src/stores/calls";
 import { useCallPermissions } from "./useCallPermissions";
 
-/** A chat to ring, or a call under way to join. */
-type Target = { conversationId: string; kind: CallKind } | { joins: IncomingCall };
+/** A chat to ring, unless `joins` names its call that is under way. */
+type Target = { conversationId: string; kind: CallKind; joins?: IncomingCall };
 
 /** Gives its children the way to start a call, and shows why if one can't start. */
 export function CallStarter({
@@ -18,14 +18,10 @@ export function CallStarter({
 }): ReactElement {
 	const client = useClient();
 	const { whenAllowed, microphone } = useCallPermissions();
-	const { run } = useAction((target: Target) =>
-		"joins" in target
-			? whenAllowed(target.joins.kind === "video", (camera) =>
-					joinCall(client, target.joins, camera),
-				)
-			: whenAllowed(target.kind === "video", (camera) =>
-					placeCall(client, target.conversationId, target.kind, camera),
-				),
+	const { run } = useAction(({ conversationId, kind, joins }: Target) =>
+		whenAllowed(kind === "video", (camera) =>
+			joins ? joinCall(client, joins, camera) : placeCall(client, conversationId, kind, camera),
+		),
 	);
 	return (
 		<>

@@ -36,7 +36,7 @@ export function JoinBar({ groupId }: { groupId: string }): ReactElement | null {
 							icon={CALL_ICONS[call.kind]}
 							variant="accept"
 							size="sm"
-							onPress={() => start({ joins: call })}
+							onPress={() => start({ ...call, joins: call })}
 						/>
 					)}
 				</CallStarter>

@@ -93,8 +93,6 @@ export function startCalls(syncContext: SyncContext, { webrtc, network }: CallPo
 		session = own;
 		hasFailed = false;
 		showEnding(null);
-		store.set(currentCall, call);
-		reconsiderRinging();
 		own.onStop(() => {
 			session = undefined;
 			store.set(currentCall, null);
@@ -102,24 +100,20 @@ export function startCalls(syncContext: SyncContext, { webrtc, network }: CallPo
 			reconsiderRinging();
 		});
 
-		async function enterChecked(): Promise<Admission> {
-			const admission = await enter();
-			// A server must not be able to put the user through to someone else.
-			if (admission.call.conversationId !== conversationId) throw new AppError("bad_response");
-			return admission;
-		}
-
 		function end(reason: EndedCall["reason"]): void {
 			hasFailed = reason === ENDINGS.failed;
 			showEnding({ conversationId, reason });
 			own.stop();
 		}
 
+		const { makeWay } = gate;
+		const seated = runSession({ ...context, tasks: own }, { call, makeWay, enter, end });
+		reconsiderRinging();
 		try {
-			await gate.makeWay();
-			await runSession({ ...context, tasks: own }, enterChecked, end);
+			await seated;
 		} catch (error) {
 			if (own.isStopped) return;
+			hasFailed = true;
 			own.stop();
 			throw error;
 		}
@@ -127,7 +121,12 @@ export function startCalls(syncContext: SyncContext, { webrtc, network }: CallPo
 
 	return {
 		join,
-		hangUp: () => session?.stop(),
+		hangUp() {
+			// Until the server has heard of the answer, it still shows the call as ringing.
+			const open = store.get(openCalls, store.value(currentCall)?.conversationId ?? "");
+			if (open) declinedIds.add(open.callId);
+			session?.stop();
+		},
 		decline(callId) {
 			declinedIds.add(callId);
 			reconsiderRinging();

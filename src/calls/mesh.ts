@@ -25,13 +25,17 @@ interface Place {
 	link: PeerLink | undefined;
 }
 
-export function createMesh(context: CallContext, microphone: Capture): Mesh {
+export function createMesh(
+	context: CallContext,
+	microphone: Capture,
+	firstIceServers: IceServer[],
+): Mesh {
 	const { store, identity } = context;
 	const places = new Map<string, Place>();
-	const outgoing: Outgoing = { microphone, video: null, peerCount: 1 };
+	const outgoing: Outgoing = { microphone, video: null, peerCount: 0 };
 	// Fixed at what the screen said when the call began, whatever the server says later.
 	const hasRelay = store.value(serverHasRelay);
-	let iceServers: IceServer[] = [];
+	let iceServers = firstIceServers;
 
 	const links = (): PeerLink[] => [...places.values()].flatMap(({ link }) => link ?? []);
 
@@ -91,10 +95,6 @@ export function createMesh(context: CallContext, microphone: Capture): Mesh {
 			tasks.stop();
 			places.delete(userId);
 		}
-		if (others.length > 0 && others.length !== outgoing.peerCount) {
-			outgoing.peerCount = others.length;
-			void adjust();
-		}
 		for (const participant of others) {
 			const { userId, hasCamera } = participant;
 			const peer = trusted.find(({ id }) => id === userId);
@@ -105,6 +105,8 @@ export function createMesh(context: CallContext, microphone: Capture): Mesh {
 			}
 			update(userId, { hasCamera });
 		}
+		outgoing.peerCount = others.length;
+		void adjust();
 	}
 
 	return {
@@ -118,6 +120,7 @@ export function createMesh(context: CallContext, microphone: Capture): Mesh {
 			return adjust();
 		},
 		setMuted(isMuted) {
+			if (microphone.track.enabled !== isMuted) return;
 			microphone.track.enabled = !isMuted;
 			for (const link of links()) link.announceMute();
 		},

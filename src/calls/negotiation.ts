@@ -1,4 +1,5 @@
 import type { Candidate, Description, PeerConnection } from "../ports/webrtc";
+import type { Tasks } from "../support/tasks";
 import type { CallSignal } from "./signalling";
 
 /** Its steps must be taken one at a time. */
@@ -10,6 +11,7 @@ export interface Negotiation {
 
 /** Only one side of a pair ever makes offers, so two can never collide. */
 export function negotiate(
+	tasks: Tasks,
 	connection: PeerConnection,
 	isOfferer: boolean,
 	send: (signal: CallSignal) => void,
@@ -34,6 +36,8 @@ export function negotiate(
 	}
 
 	async function renew(restartsIce: boolean): Promise<void> {
+		// On Android, asking a closed connection for an offer crashes the app.
+		if (tasks.isStopped) return;
 		if (!isOfferer) {
 			// Before the first offer, a new track needs no round of its own.
 			if (restartsIce || round > 0) send({ type: "renew", restartsIce });

@@ -1,5 +1,5 @@
 import type { Capture, Encoding, MediaTrack, Route, Sender } from "../ports/webrtc";
-import type { CallPeer } from "../stores/calls";
+import { type CallPeer, callPeers } from "../stores/calls";
 import { takeTurns } from "../support/turns";
 import type { CallContext } from "./context";
 import { watchHealth } from "./health";
@@ -24,23 +24,27 @@ interface PeerLinkOptions extends Pairing {
 /** The media connection to one other participant. */
 export interface PeerLink {
 	receive(box: string): void;
-	/** Brings what is sent into line with `outgoing`. */
+	/** Brings the connection into line with `outgoing` and the peer's camera. The first opens it. */
 	adjust(): Promise<void>;
 	announceMute(): void;
 	restart(): void;
 }
 
+const LIMITS = ["maxBitrate", "maxFramerate", "scaleResolutionDownBy"] as const;
+
 async function limit(sender: Sender, encoding: Encoding): Promise<void> {
 	const parameters = sender.getParameters();
-	// A phone's sender has no encodings until it has been negotiated.
-	if (parameters.encodings.length === 0) return;
+	const isSet = (each: Encoding): boolean =>
+		LIMITS.every((key) => (each[key] ?? undefined) === encoding[key]);
+	// Also true of a phone's sender that hasn't been negotiated, since it has no encodings.
+	if (parameters.encodings.every(isSet)) return;
 	for (const each of parameters.encodings) Object.assign(each, encoding);
 	await sender.setParameters(parameters);
 }
 
 /** It lasts until the context's tasks are stopped. */
 export function openPeerLink(context: CallContext, options: PeerLinkOptions): PeerLink {
-	const { tasks, webrtc, videos, newId, log } = context;
+	const { store, tasks, webrtc, videos, newId, log } = context;
 	const { outgoing, route, report } = options;
 	const { microphone } = outgoing;
 	// The newcomer offers, so that the first offer follows Accept without another round trip.
@@ -49,10 +53,12 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 	const connection = webrtc.connect(route());
 	tasks.onStop(() => connection.close());
 	const signalling = openSignalling(context, options, () => !microphone.track.enabled);
-	const negotiation = negotiate(connection, isOfferer, signalling.send);
+	const negotiation = negotiate(tasks, connection, isOfferer, signalling.send);
 	const audioSender = connection.addTrack(microphone.track, microphone.stream);
 	let videoSender: Sender | undefined;
 	let sentVideo: MediaTrack | null = null;
+	let carriesVideo = false;
+	let needsRound = true;
 
 	const inTurn = takeTurns();
 	const closed = new Promise<void>((resolve) => tasks.onStop(resolve));
@@ -70,16 +76,19 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 		await limit(videoSender, videoEncoding(outgoing.peerCount, Math.min(width, height)));
 	}
 
-	/** Returns whether the peer has yet to be told of the track. */
-	async function attachVideo(): Promise<boolean> {
-		if (sentVideo === outgoing.video) return false;
+	async function sendVideo(): Promise<void> {
+		if (sentVideo === outgoing.video) return;
 		sentVideo = outgoing.video;
-		if (!videoSender && sentVideo) {
-			videoSender = connection.addTrack(sentVideo, microphone.stream);
-			return true;
-		}
-		await videoSender?.replaceTrack(sentVideo);
-		return false;
+		if (videoSender || !sentVideo) return videoSender?.replaceTrack(sentVideo);
+		videoSender = connection.addTrack(sentVideo, microphone.stream);
+		carriesVideo = needsRound = true;
+	}
+
+	/** An answer can't add video to an offer. One without it is far quicker to set up. */
+	function makeRoomForVideo(): void {
+		if (!isOfferer || carriesVideo || !store.get(callPeers, options.peer.id)?.hasCamera) return;
+		connection.addTransceiver("video", { direction: "recvonly" });
+		carriesVideo = needsRound = true;
 	}
 
 	function restart(): void {
@@ -100,11 +109,6 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 		}
 	});
 	watchHealth(context, connection, (link) => report({ link }), restart);
-	void step(async () => {
-		if (isOfferer) connection.addTransceiver("video", { direction: "recvonly" });
-		await attachVideo();
-		await negotiation.renew(false);
-	});
 
 	return {
 		receive(box) {
@@ -114,7 +118,8 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 			for (const signal of packet.signals) {
 				void step(async () => {
 					// Either may restart ICE, which needs relay credentials that are still good.
-					const mayRestart = signal.type === "offer" || signal.type === "renew";
+					const mayRestart =
+						signal.type === "renew" || (signal.type === "offer" && signal.round > 1);
 					if (mayRestart) connection.setConfiguration(route());
 					await negotiation.receive(signal);
 					if ("sdp" in signal) await applyLimits();
@@ -123,7 +128,10 @@ export function openPeerLink(context: CallContext, options: PeerLinkOptions): Pe
 		},
 		adjust: () =>
 			step(async () => {
-				if (await attachVideo()) await negotiation.renew(false);
+				await sendVideo();
+				makeRoomForVideo();
+				if (needsRound) await negotiation.renew(false);
+				needsRound = false;
 				await applyLimits();
 			}),
 		announceMute: () => signalling.send(),

@@ -8,6 +8,7 @@ import {
 	signalSeen,
 } from "@alcove/protocol/calls";
 import { AppError } from "../errors";
+import type { Capture } from "../ports/webrtc";
 import {
 	type CallPeer,
 	type CurrentCall,
@@ -54,7 +55,7 @@ function weighPeers(context: CallContext, end: End): void {
 }
 
 /** Follows the call from the moment that the server has seated the user. */
-function takePart(context: CallContext, { call }: Admission, mesh: Mesh, end: End): void {
+function takePart(context: CallContext, call: CallView, mesh: Mesh, end: End): void {
 	const { store, board, identity, tasks, log } = context;
 	const { callId, conversationId } = call;
 	let own: Participant | undefined;
@@ -75,17 +76,24 @@ function takePart(context: CallContext, { call }: Admission, mesh: Mesh, end: En
 	function connect(view: CallView, { seat }: Participant): void {
 		try {
 			mesh.follow(view, seat);
-			adjustCamera();
+			obeyControls();
 		} catch (error) {
 			log.error("opening a call's connection failed", error);
 			end(ENDINGS.failed);
 		}
 	}
 
+	function obeyControls(): void {
+		const controls = store.value(currentCall);
+		if (!controls || tasks.isStopped) return;
+		mesh.setMuted(controls.isMuted);
+		adjustCamera();
+	}
+
 	tasks.onStop(board.onChange(follow));
 	for (const table of [people, groups]) tasks.onStop(store.watch(table, follow));
 	tasks.onStop(store.watch(callPeers, () => weighPeers(context, end)));
-	tasks.onStop(store.watchValue(currentCall, adjustCamera));
+	tasks.onStop(store.watchValue(currentCall, obeyControls));
 	tasks.onStop(store.watchValue(sessionStatus, follow));
 	tasks.after(LONGEST_CALLING_MS, () => {
 		if (store.value(currentCall)?.phase === "calling") end(ENDINGS.unanswered);
@@ -94,41 +102,65 @@ function takePart(context: CallContext, { call }: Admission, mesh: Mesh, end: En
 	follow();
 }
 
-/**
- * The user's part in one call, which lasts until the context's tasks are stopped. It obeys
- * `currentCall`. Resolves once the server has answered `enter`.
- */
-export async function runSession(
-	context: CallContext,
-	enter: () => Promise<Admission>,
-	end: End,
-): Promise<void> {
-	const { store, link, board, tasks, webrtc } = context;
+interface SessionOptions {
+	call: CurrentCall;
+	makeWay(): Promise<unknown>;
+	enter(): Promise<Admission>;
+	end: End;
+}
 
+async function openMicrophone(
+	{ webrtc, tasks }: CallContext,
+	{ makeWay }: SessionOptions,
+): Promise<Capture> {
+	await makeWay();
 	const microphone = await webrtc.capture({ audio: true }).catch((cause) => {
 		throw new AppError("microphone_unavailable", { cause });
 	});
 	// This lets the connections close first.
 	tasks.onStop(() => queueMicrotask(microphone.release));
+	return microphone;
+}
 
-	const mesh = createMesh(context, microphone);
-	function obeyMute(call: CurrentCall | null): void {
-		if (call?.isMuted === microphone.track.enabled) mesh.setMuted(call.isMuted);
-	}
-	obeyMute(store.value(currentCall));
-	tasks.onStop(store.watchValue(currentCall, obeyMute));
+/** Null if the user hung up before the server was asked. */
+function askForSeat(
+	{ board, tasks }: CallContext,
+	{ call, enter }: SessionOptions,
+): Promise<Admission | null> {
+	return board.inTurn(async () => {
+		if (tasks.isStopped) return null;
+		const admission = await enter();
+		// A server must not be able to put the user through to someone else.
+		if (admission.call.conversationId !== call.conversationId) throw new AppError("bad_response");
+		board.note(admission.call);
+		return admission;
+	});
+}
 
-	// Someone's offer can arrive before the server's answer does.
-	let early: BoxedSignal[] | null = [];
-	tasks.onStop(
-		link.on(signalSeen, (signal) => (early ? early.push(signal) : mesh.receive(signal))),
-	);
+/**
+ * The user's part in one call, which lasts until the context's tasks are stopped. It sets
+ * `currentCall`, and from then on obeys it. Resolves once the user is seated.
+ */
+export async function runSession(context: CallContext, options: SessionOptions): Promise<void> {
+	const { store, link, tasks } = context;
+	const { call, end } = options;
 
-	const admission = await board.inTurn(async () => (tasks.isStopped ? null : enter()));
-	if (!admission) return;
-	board.note(admission.call);
-	mesh.setIceServers(admission.iceServers);
-	takePart(context, admission, mesh, end);
-	for (const signal of early) mesh.receive(signal);
-	early = null;
+	// Someone's offer can arrive before there is a connection to give it to.
+	const early: BoxedSignal[] = [];
+	let receive = (signal: BoxedSignal): unknown => early.push(signal);
+	tasks.onStop(link.on(signalSeen, (signal) => receive(signal)));
+
+	const opening = openMicrophone(context, options);
+	const ask = (): Promise<Admission | null> => askForSeat(context, options);
+	// Nobody is rung for a caller who can't be heard, but an answer doesn't wait.
+	const asking = call.phase === "calling" ? opening.then(ask) : ask();
+	// Set after both have begun, so that neither waits for the screen to be drawn.
+	store.set(currentCall, call);
+	const [microphone, admission] = await Promise.all([opening, asking]);
+	if (!admission || tasks.isStopped) return;
+
+	const mesh = createMesh(context, microphone, admission.iceServers);
+	takePart(context, admission.call, mesh, end);
+	receive = mesh.receive;
+	for (const signal of early) receive(signal);
 }

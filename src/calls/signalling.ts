@@ -73,7 +73,7 @@ export function openSignalling(
 	const openedSerials = new Set<number>();
 	let newest = { serial: 0, isMuted: false };
 
-	// One packet at a time keeps them in order, and gathers a burst of candidates into one.
+	// Waiting for the server between packets gathers a burst of candidates into one.
 	const flush = tasks.chore("signalling", async () => {
 		const signals = waiting.splice(0);
 		// What is lost here isn't sent again: a new round follows every reconnection.
@@ -87,7 +87,14 @@ export function openSignalling(
 			signals,
 		};
 		const box = boxFor(context, peer, label, pad(toUtf8(JSON.stringify(content))));
-		await link.request(signalSend, { callId, recipientId: peer.id, box: toBase64(sodium, box) });
+		const sent = link.request(signalSend, {
+			callId,
+			recipientId: peer.id,
+			box: toBase64(sodium, box),
+		});
+		// Nothing connects until a description's first candidate arrives, so that isn't held back.
+		if (signals.some(isDescription)) tasks.detach("signalling", sent);
+		else await sent;
 	});
 
 	return {

@@ -36,13 +36,16 @@ class FakeSender implements Sender {
 
 /**
  * Carries no media, but is as strict about order as a real one: it connects only after an offer,
- * an answer and a candidate of the peer's present ICE generation.
+ * an answer and a candidate of the peer's present ICE generation. An answer sends only the kinds of
+ * media that its offer had room for.
  */
 class FakeConnection implements PeerConnection {
 	connectionState = "new";
 	readonly senders = new Map<string, FakeSender>();
 	readonly #events = new EventEmitter();
 	readonly #receivedKinds = new Set<string>();
+	readonly #wantedKinds = new Set<string>();
+	#remoteKinds: string[] = [];
 	#generation: string = randomUUID();
 	#remoteGeneration: string | undefined;
 	#deadGeneration: string | undefined;
@@ -60,18 +63,26 @@ class FakeConnection implements PeerConnection {
 	addTrack(track: MediaTrack): Sender {
 		const sender = new FakeSender(track);
 		this.senders.set(track.kind, sender);
+		this.#wantedKinds.add(track.kind);
 		return sender;
 	}
 
-	addTransceiver(): void {}
+	addTransceiver(kind: string): void {
+		this.#wantedKinds.add(kind);
+	}
 
 	async createOffer({ iceRestart }: { iceRestart: boolean }): Promise<{ sdp: string }> {
 		if (iceRestart) this.#generation = randomUUID();
-		return this.createAnswer();
+		return this.#describe([...this.#wantedKinds]);
 	}
 
 	async createAnswer(): Promise<{ sdp: string }> {
-		return { sdp: [this.#generation, ...this.senders.keys()].join() };
+		return this.#describe(this.#remoteKinds);
+	}
+
+	#describe(kinds: string[]): { sdp: string } {
+		const sent = kinds.filter((kind) => this.senders.has(kind));
+		return { sdp: JSON.stringify([this.#generation, kinds, sent]) };
 	}
 
 	async setLocalDescription({ type }: Description): Promise<void> {
@@ -82,10 +93,11 @@ class FakeConnection implements PeerConnection {
 	async setRemoteDescription({ type, sdp }: Description): Promise<void> {
 		if ((type === "answer") !== this.#isAwaitingAnswer) throw new Error(`Unexpected ${type}`);
 		this.#isAwaitingAnswer = false;
-		const [generation, ...kinds] = sdp.split(",");
+		const [generation, kinds, sent]: [string, string[], string[]] = JSON.parse(sdp);
+		this.#remoteKinds = kinds;
 		if (type === "offer" && generation !== this.#remoteGeneration) this.#generation = randomUUID();
 		this.#remoteGeneration = generation;
-		for (const kind of kinds.filter((each) => !this.#receivedKinds.has(each))) {
+		for (const kind of sent.filter((each) => !this.#receivedKinds.has(each))) {
 			this.#receivedKinds.add(kind);
 			this.#events.emit("track", { track: fakeTrack(kind), streams: [{ id: randomUUID() }] });
 		}

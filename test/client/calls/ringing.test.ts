@@ -80,6 +80,20 @@ test("hanging up before the server has answered still cancels the call", async (
 	await expectHungUp(ava);
 });
 
+test("a call that is hung up before the server hears of its answer doesn't ring again", async () => {
+	const { ava, ben, chat } = await pair();
+	await dial(ava, chat);
+	await expectRinging(ben);
+	ben.phone.cable.stall();
+	const answering = answer(ben);
+	await eventually(() => expect(ben.webrtc.inUse).toEqual(["microphone"]));
+	ben.client.calls.hangUp();
+	expect(ringOf(ben)).toBeNull();
+	ben.phone.cable.mend();
+	await answering;
+	for (const member of [ava, ben]) await expectHungUp(member);
+});
+
 test("someone who reconnects while it rings is rung, and afterwards only has a missed call", async () => {
 	const { ava, ben, chat } = await pair();
 	await ben.goOffline();
@@ -94,7 +108,8 @@ test("someone who reconnects while it rings is rung, and afterwards only has a m
 	await runOutOfTime(ben);
 	await expectHungUp(ava, "No answer");
 	await ben.goOnline();
-	await expectHistory(ben, [{ outcome: "missed" }]);
+	const [call] = await expectHistory(ben, [{ outcome: "missed" }]);
+	expect(await ben.history(chat)).toMatchObject([{ time: call?.startedAt }]);
 	expect(rang).not.toHaveBeenCalled();
 });
 
@@ -166,12 +181,30 @@ test.each(["blocks the caller", "is deleted"])(
 	},
 );
 
-test("a microphone that won't open rings nobody", async () => {
-	const { ava, chat } = await pair();
+test("a caller who is blocked while ringing leaves no missed call", async () => {
+	const { ava, ben, chat } = await pair();
+	await dial(ava, chat);
+	await expectRinging(ben);
+	await setBlocked(ben.client, ava.id, true);
+	ava.client.calls.hangUp();
+	await expectHistory(ava, [{ outcome: "cancelled" }]);
+
+	const cy = await join("Cy");
+	await dial(cy, await cy.add(ben));
+	await decline(ben);
+	await expectHistory(ben, [{ startedBy: cy.id }]);
+});
+
+test("a microphone that won't open rings nobody, and fails a call that it answers", async () => {
+	const { ava, ben, chat } = await pair();
 	ava.webrtc.broken.add("microphone");
 	await expect(dial(ava, chat)).rejects.toThrow("The microphone couldn’t be started");
 	await expectHungUp(ava);
 	expect(await world.server.query("select from calls where started_by = $1", [ava.id])).toEqual([]);
+
+	await dial(ben, await ben.add(ava));
+	await expect(answer(ava)).rejects.toThrow("The microphone couldn’t be started");
+	await expectHungUp(ben, "Couldn’t connect");
 });
 
 test("the server forgets a call an hour after it ends", async () => {
