@@ -1,5 +1,5 @@
 import { formatSecureId, typedSecureId } from "@alcove/protocol/secure-id";
-import { deleteAccount } from "./accounts/changes";
+import { deleteAccount } from "./accounts/deletion";
 import { createLog } from "./log";
 import { Refusal } from "./refusal";
 import { openServices } from "./services";

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Logger } from "pino";
+import { upholdDeletions } from "./accounts/deletion";
 import { createLog } from "./log";
 import { Activity } from "./operations/activity";
 import { serveMetrics } from "./operations/metrics";
@@ -50,6 +51,7 @@ export async function startServer(
 	}
 
 	try {
+		await upholdDeletions(services);
 		const { host, port, metrics } = settings;
 		if (metrics)
 			stops.push(await serveMetrics(services, activity, metrics).catch(blame("METRICS_PORT")));

@@ -1,6 +1,5 @@
 import type { News } from "@alcove/protocol/mailbox";
 import type { Db } from "../db/tables";
-import type { Services } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import type { PostOffice } from "../mailbox/post-office";
 import { Refusal } from "../refusal";
@@ -40,13 +39,4 @@ export function changeAccount<Result>(
 			return change(commit);
 		},
 	);
-}
-
-/** Rows that reference the user go by cascade. Each feature clears whatever else it keeps. */
-export function deleteAccount(services: Services, userId: string): Promise<void> {
-	return changeAccount(services.mail, { type: "account_deleted", userId }, async (commit) => {
-		for (const feature of services.features) await feature.eraseAccount?.(services, commit, userId);
-		await commit.transaction.db.deleteFrom("users").where("id", "=", userId).execute();
-		commit.afterwards(() => services.sockets.disconnect(userId));
-	});
 }

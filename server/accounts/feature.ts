@@ -9,7 +9,7 @@ import {
 } from "@alcove/protocol/accounts";
 import { WIRE_VERSION } from "@alcove/protocol/version";
 import { type Feature, limited, route } from "../feature";
-import { deleteAccount } from "./changes";
+import { deleteAccount } from "./deletion";
 import { checkJoinCode } from "./join-code";
 import { issueChallenge, redeemChallenge } from "./renewal";
 import { issueToken } from "./sessions";

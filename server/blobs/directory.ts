@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { type BlobStore, checkedKey } from "./blob-store";
+import { type BlobStore, checkedKey, isKey } from "./blob-store";
 
 // Each read is a trip to the thread pool, which costs more than Node's usual 64 KiB are worth.
 const READ_BYTES = 384 * 1024;
@@ -31,5 +31,7 @@ export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 			}
 		},
 		delete: (key) => rm(pathOf(key), { force: true }),
+		list: async (prefix) =>
+			(await readdir(directory)).filter((name) => name.startsWith(prefix) && isKey(name)),
 	};
 }

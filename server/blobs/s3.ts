@@ -1,6 +1,6 @@
 import type { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { NoSuchKey, S3, S3ServiceException } from "@aws-sdk/client-s3";
+import { NoSuchKey, paginateListObjectsV2, S3, S3ServiceException } from "@aws-sdk/client-s3";
 import type { S3Settings } from "../settings";
 import { type BlobStore, checkedKey } from "./blob-store";
 
@@ -57,6 +57,13 @@ export async function openBucket({
 		},
 		async delete(key) {
 			await s3.deleteObject(objectOf(key));
+		},
+		async list(Prefix) {
+			const keys: string[] = [];
+			for await (const page of paginateListObjectsV2({ client: s3 }, { Bucket: bucket, Prefix })) {
+				keys.push(...(page.Contents ?? []).flatMap(({ Key }) => Key ?? []));
+			}
+			return keys;
 		},
 	};
 }

@@ -1,4 +1,5 @@
-import { readdir } from "node:fs/promises";
+import { readdir, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { eraseAccount, requestChallenge, savePushToken } from "@alcove/protocol/accounts";
 import { putBlock, putContact } from "@alcove/protocol/contacts";
 import { patchProfile } from "@alcove/protocol/profiles";
@@ -34,11 +35,29 @@ test("leaves nothing of the account but what is waiting for others", async () =>
 		expect(before).toContain(trace);
 		expect(after).not.toContain(trace);
 	}
-	expect(await readdir(world.server.blobDirectory)).toEqual([]);
+	expect(await readdir(world.server.blobDirectory)).toEqual([expect.stringMatching(/^deleted\./)]);
 	const isMailOfBen = new RegExp(`^(messages|mailbox_entries\t${ben.id})\t`);
 	expect(
 		after.split("\n").filter((row) => row.includes(zora.id) && !isMailOfBen.test(row)),
 	).toEqual([]);
+});
+
+test("an account that a restore brings back is deleted again, and old marks are dropped", async () => {
+	const { query, restart, blobDirectory } = world.server;
+	const [zora, ben] = await Promise.all([world.person(), world.person()]);
+	const [backup] = await query("select to_json(users) as row from users where id = $1", [zora.id]);
+	await zora.call(eraseAccount, {});
+	const oldMark = `deleted.${crypto.randomUUID()}.0`;
+	await restart(async () => {
+		await query("insert into users select * from json_populate_record(null::users, $1)", [
+			backup?.row,
+		]);
+		await writeFile(join(blobDirectory, oldMark), "");
+	});
+
+	const left = await query("select id from users where id in ($1, $2)", [zora.id, ben.id]);
+	expect(left).toEqual([{ id: ben.id }]);
+	expect(await readdir(blobDirectory)).not.toContain(oldMark);
 });
 
 test("closes the sockets and ends the session", async () => {
