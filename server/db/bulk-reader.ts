@@ -1,13 +1,14 @@
-import type { ClientBase } from "pg";
+import type { ClientBase, QueryConfig, QueryResultRow } from "pg";
 import { type AnyBulk, type Batch, type Bulk, fuseReads } from "./bulk";
 
-interface Waiting {
+interface Call {
 	args: unknown[];
-	resolve(row: unknown): void;
-	reject(error: unknown): void;
+	askers: { resolve(row: unknown): void; reject(error: unknown): void }[];
 }
 
-type Lane = Map<AnyBulk, Waiting[]>;
+/** Each statement's calls, by their arguments, so that a question is asked only once. */
+type Lane = Map<AnyBulk, Map<string, Call>>;
+type Asked = [statement: AnyBulk, calls: Call[]];
 
 /** Merges look-ups: those made together, or while their lane has a query running, share the next. */
 export class BulkReader {
@@ -20,6 +21,10 @@ export class BulkReader {
 		this.laneOf = laneOf;
 	}
 
+	async rows<Row extends QueryResultRow>(query: QueryConfig): Promise<Row[]> {
+		return (await this.connection.query<Row>(query)).rows;
+	}
+
 	lookUp<Args extends unknown[], Row>(
 		statement: Bulk<Args, Row>,
 		...args: NoInfer<Args>
@@ -27,9 +32,11 @@ export class BulkReader {
 		return new Promise((resolve, reject) => {
 			const name = this.laneOf(statement);
 			const lane = this.lanes.get(name) ?? this.openLane(name);
-			const waiting = lane.get(statement);
-			if (waiting) waiting.push({ args, resolve, reject });
-			else lane.set(statement, [{ args, resolve, reject }]);
+			const calls = lane.get(statement) ?? new Map<string, Call>();
+			const key = args.join();
+			const call = calls.get(key) ?? { args, askers: [] };
+			call.askers.push({ resolve, reject });
+			lane.set(statement, calls.set(key, call));
 		});
 	}
 
@@ -38,7 +45,9 @@ export class BulkReader {
 		this.lanes.set(name, lane);
 		void Promise.resolve().then(async () => {
 			while (lane.size > 0) {
-				const asked = [...lane];
+				const asked = [...lane].map(
+					([statement, calls]): Asked => [statement, [...calls.values()]],
+				);
 				lane.clear();
 				await this.answer(asked);
 			}
@@ -47,20 +56,21 @@ export class BulkReader {
 		return lane;
 	}
 
-	private async answer(asked: [AnyBulk, Waiting[]][]): Promise<void> {
+	private async answer(asked: Asked[]): Promise<void> {
 		try {
 			const batches = asked.map(
 				([statement, calls]): Batch => [statement, calls.map(({ args }) => args)],
 			);
-			const { rows } = await this.connection.query<{ results: ({ call: number }[] | null)[] }>(
-				fuseReads(batches),
-			);
+			const rows = await this.rows<{ results: ({ call: number }[] | null)[] }>(fuseReads(batches));
 			for (const [index, [, calls]] of asked.entries()) {
 				const found = new Map(rows[0]?.results[index]?.map((row) => [row.call - 1, row]));
-				calls.forEach((call, ordinal) => void call.resolve(found.get(ordinal)));
+				calls.forEach(({ askers }, ordinal) => {
+					for (const { resolve } of askers) resolve(found.get(ordinal));
+				});
 			}
 		} catch (error) {
-			for (const call of asked.flatMap(([, calls]) => calls)) call.reject(error);
+			const askers = asked.flatMap(([, calls]) => calls.flatMap((call) => call.askers));
+			for (const { reject } of askers) reject(error);
 		}
 	}
 }

@@ -1,10 +1,11 @@
 import { createHash } from "node:crypto";
 import type { QueryConfig } from "pg";
+import { binaryArray } from "./arrays";
 
 /**
  * A prepared statement that serves many calls at once: parameter $n is the array of every call's
- * nth argument. One that returns rows marks each with `call`, its ordinality in those arrays, and
- * they come back as JSON.
+ * nth argument, and its cast gives its type. One that returns rows marks each with `call`, its
+ * ordinality in those arrays, and they come back as JSON.
  */
 export interface Bulk<Args extends unknown[], Row = never> {
 	name: string;
@@ -20,10 +21,21 @@ export type AnyBulk = Bulk<unknown[], unknown>;
 /** A statement, and the arguments of each of its calls. */
 export type Batch = [statement: AnyBulk, calls: unknown[][]];
 
-const fusions = new Map<string, { name: string; text: string }>();
+interface Fusion {
+	name: string;
+	text: string;
+	/** The element types of each statement's parameters. */
+	types: string[][];
+}
 
-function columnsOf([, calls]: Batch): unknown[][] {
-	return calls[0]?.map((_, column) => calls.map((args) => args[column])) ?? [];
+const fusions = new Map<string, Fusion>();
+
+function typesOf({ text }: AnyBulk): string[] {
+	const types: string[] = [];
+	for (const [, number, type = ""] of text.matchAll(/\$(\d+)::(\w+)\[\]/g)) {
+		types[Number(number) - 1] = type;
+	}
+	return types;
 }
 
 /** For small batches, a statement costs both sides far more than its rows do. */
@@ -31,15 +43,24 @@ function fuse(batches: Batch[], join: (texts: string[]) => string): QueryConfig 
 	const key = batches.map(([statement]) => statement.name).join();
 	let fusion = fusions.get(key);
 	if (!fusion) {
+		const types = batches.map(([statement]) => typesOf(statement));
 		const texts = batches.map(([{ text }], index) => {
-			const offset = batches.slice(0, index).flatMap(columnsOf).length;
+			const offset = types.slice(0, index).flat().length;
 			return text.replace(/\$(\d+)/g, (_, number) => `$${Number(number) + offset}`);
 		});
 		// PostgreSQL cuts names at 63 bytes.
-		fusion = { name: createHash("sha256").update(key).digest("base64"), text: join(texts) };
+		fusion = { name: createHash("sha256").update(key).digest("base64"), text: join(texts), types };
 		fusions.set(key, fusion);
 	}
-	return { name: fusion.name, text: fusion.text, values: batches.flatMap(columnsOf) };
+	const { name, text, types } = fusion;
+	const values: Buffer[] = [];
+	batches.forEach(([, calls], index) => {
+		types[index]?.forEach((type, place) => {
+			const column = calls.map((args) => args[place]);
+			values.push(binaryArray(type, column));
+		});
+	});
+	return { name, text, values };
 }
 
 /** Gives one row, whose `results` holds each statement's rows, or null if it has none. */

@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from "kysely";
-import type { PoolClient, QueryConfig, QueryResultRow } from "pg";
+import type { PoolClient } from "pg";
 import { type AnyBulk, type Bulk, fuseWrites } from "./bulk";
 import { BulkReader } from "./bulk-reader";
 import type { Db } from "./tables";
@@ -23,10 +23,6 @@ export class Transaction extends BulkReader {
 			this.builder = new Kysely({ dialect: new PostgresDialect({ pool }) });
 		}
 		return this.builder;
-	}
-
-	async rows<Row extends QueryResultRow>(query: QueryConfig): Promise<Row[]> {
-		return (await this.client.query<Row>(query)).rows;
 	}
 
 	/** Runs just before COMMIT, once for all of the statement's calls. Reads don't see it until then. */

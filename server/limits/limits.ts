@@ -1,20 +1,14 @@
 import type { Redis } from "ioredis";
-import {
-	type RateLimiterAbstract,
-	RateLimiterMemory,
-	RateLimiterRedis,
-	RateLimiterRes,
-} from "rate-limiter-flexible";
 import { Throttled } from "../refusal";
+import { Rate } from "./rate";
 import { LIMITS, type LimitName, type LimitOverrides, RATES, type RateName } from "./table";
 
 const BUSY_WAIT_MS = 1000;
 
-/** With Redis, all nodes count rates together. While it is away, each counts for itself. */
 export class Limits {
 	private readonly overrides: LimitOverrides;
 	private readonly redis: Redis | undefined;
-	private readonly limiters = new Map<RateName, RateLimiterAbstract>();
+	private readonly rates = new Map<RateName, Rate>();
 	private readonly unanswered = new Map<string, number>();
 
 	constructor(overrides: LimitOverrides, redis: Redis | undefined) {
@@ -27,12 +21,13 @@ export class Limits {
 	}
 
 	/** Refuses with `rate_limited`, and how long to wait, once the spender is past the rate. */
-	async spend(name: RateName, spender: string, amount = 1): Promise<void> {
-		try {
-			await (this.limiters.get(name) ?? this.openLimiter(name)).consume(spender, amount);
-		} catch (result) {
-			throw result instanceof RateLimiterRes ? new Throttled(result.msBeforeNext) : result;
+	spend(name: RateName, spender: string, amount = 1): Promise<void> {
+		let rate = this.rates.get(name);
+		if (!rate) {
+			rate = new Rate(name, { points: this.most(name), duration: RATES[name].seconds }, this.redis);
+			this.rates.set(name, rate);
 		}
+		return rate.spend(spender, amount);
 	}
 
 	/** Counts a user's request as unanswered on this node, until the returned function is called. */
@@ -45,20 +40,5 @@ export class Limits {
 			if (left > 0) this.unanswered.set(userId, left);
 			else this.unanswered.delete(userId);
 		};
-	}
-
-	private openLimiter(name: RateName): RateLimiterAbstract {
-		const rate = { points: this.most(name), duration: RATES[name].seconds };
-		const local = new RateLimiterMemory({ ...rate, keyPrefix: "" });
-		const limiter = this.redis
-			? new RateLimiterRedis({
-					...rate,
-					keyPrefix: `alcove:${name}`,
-					storeClient: this.redis,
-					insuranceLimiter: local,
-				})
-			: local;
-		this.limiters.set(name, limiter);
-		return limiter;
 	}
 }

@@ -1,6 +1,7 @@
-const MAX_BATCHES_AT_ONCE = 3;
-const MAX_BATCH_JOBS = 256;
-const MAX_BATCH_ENTRIES = 2048;
+const MAX_BATCHES_AT_ONCE = 4;
+const MAX_BATCH_ENTRIES = 1024;
+// Past this, other people's jobs go in another batch, so that Node and PostgreSQL work at once.
+const ENOUGH_MAILBOXES = 48;
 
 export interface Queued {
 	/** The mailboxes to lock. Jobs that share one run in the order that they came. */
@@ -9,13 +10,18 @@ export interface Queued {
 	claims?: string[];
 }
 
+interface Batch<Job> {
+	jobs: Job[];
+	locked: Set<string>;
+}
+
 /**
  * Jobs that arrive while their mailboxes are busy share the next batch. No job waits on a timer,
  * and batches that run side by side have no mailbox in common, so they never wait for a lock.
  */
 export class BatchQueue<Job extends Queued> {
 	private readonly run: (batch: Job[]) => Promise<void>;
-	private readonly running = new Set<Job[]>();
+	private readonly running = new Set<Batch<Job>>();
 	private waiting: Job[] = [];
 	private isScheduled = false;
 
@@ -46,37 +52,38 @@ export class BatchQueue<Job extends Queued> {
 	private startBatches(): void {
 		while (this.canStart) {
 			const batch = this.takeBatch();
-			if (batch.length === 0) return;
+			if (batch.jobs.length === 0) return;
 			this.running.add(batch);
-			void this.run(batch).finally(() => {
+			void this.run(batch.jobs).finally(() => {
 				this.running.delete(batch);
 				this.schedule();
 			});
 		}
 	}
 
-	private takeBatch(): Job[] {
+	private takeBatch(): Batch<Job> {
 		const busy = new Set<string>();
-		const occupy = ({ userIds }: Job): void => {
-			for (const userId of userIds) busy.add(userId);
-		};
-		for (const batch of this.running) batch.forEach(occupy);
+		for (const { locked } of this.running) for (const userId of locked) busy.add(userId);
 
-		const batch: Job[] = [];
+		const jobs: Job[] = [];
+		const locked = new Set<string>();
 		const claimed = new Set<string>();
+		const isOutOfReach = (userId: string): boolean =>
+			busy.has(userId) || (locked.size >= ENOUGH_MAILBOXES && !locked.has(userId));
 		let entries = 0;
 		this.waiting = this.waiting.filter((job) => {
-			if (batch.length === MAX_BATCH_JOBS || entries >= MAX_BATCH_ENTRIES) return true;
+			if (entries >= MAX_BATCH_ENTRIES) return true;
 			const { userIds, claims = [] } = job;
-			if (userIds.some((id) => busy.has(id)) || claims.some((id) => claimed.has(id))) {
-				occupy(job);
+			if (userIds.some(isOutOfReach) || claims.some((id) => claimed.has(id))) {
+				for (const userId of userIds) busy.add(userId);
 				return true;
 			}
+			for (const userId of userIds) locked.add(userId);
 			for (const claim of claims) claimed.add(claim);
 			entries += userIds.length;
-			batch.push(job);
+			jobs.push(job);
 			return false;
 		});
-		return batch;
+		return { jobs, locked };
 	}
 }

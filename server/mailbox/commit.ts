@@ -64,12 +64,11 @@ export class Commit {
 		return position;
 	}
 
-	/** Moves the acknowledged cursor, never backwards, and returns the position that it had. */
-	acknowledge(userId: string, { position, tag }: Cursor): number {
+	/** Moves the acknowledged cursor, never backwards. False if it was there already. */
+	acknowledge(userId: string, { position, tag }: Cursor): boolean {
 		const mailbox = this.mailboxes.get(userId);
-		if (!mailbox) return position;
+		if (!mailbox || position <= mailbox.acknowledgedPosition) return false;
 		const before = mailbox.acknowledgedPosition;
-		if (position <= before) return before;
 		mailbox.acknowledgedPosition = position;
 		mailbox.acknowledgedTag = tag;
 		this.backlogs.clear(userId);
@@ -78,7 +77,7 @@ export class Commit {
 			mailbox.confirmationStamp = this.lastStamp;
 			this.transaction.defer(noteConfirmation, userId, before);
 		}
-		return before;
+		return true;
 	}
 
 	/** Empties the mailbox, and drops whatever is appended to it from now on. */

@@ -1,7 +1,8 @@
+import { binaryArray } from "../db/arrays";
 import type { Bulk } from "../db/bulk";
 import type { Transaction } from "../db/transaction";
 
-const CLOCK_STAMP = "(extract(epoch from clock_timestamp()) * 1000000)::bigint";
+const CLOCK_STAMP = "(date_part('epoch', clock_timestamp()) * 1000000)::bigint";
 
 /** Stays a key look-up. A plain join, planned while the table was small, would scan it as it grows. */
 export function messageWithId(column: string): string {
@@ -30,7 +31,7 @@ export function lockMailboxes(transaction: Transaction, userIds: string[]): Prom
 				confirmation_stamp as "confirmationStamp"
 			from mailboxes where user_id = any($1::uuid[])
 			order by user_id for no key update`,
-		values: [userIds],
+		values: [binaryArray("uuid", userIds)],
 	});
 }
 
@@ -62,7 +63,7 @@ export const insertEntry: Bulk<
 	text: `
 		insert into mailbox_entries (user_id, position, tag, message_id, envelope, news)
 		select unnest($1::uuid[]), unnest($2::bigint[]), unnest($3::integer[]), unnest($4::uuid[]),
-			decode(unnest($5::text[]), 'base64'), unnest($6::json[])`,
+			unnest($5::bytea[]), unnest($6::json[])`,
 };
 
 export const saveMailbox: Bulk<

@@ -47,8 +47,7 @@ export const insertMessage: Bulk<
 		insert into messages (id, conversation_id, sender_id, sender_key, stamp, kind, nonce,
 			ciphertext, recipient_ids, positions)
 		select unnest($1::uuid[]), unnest($2::uuid[]), unnest($3::uuid[]), unnest($4::text[]),
-			unnest($5::bigint[]), unnest($6::text[]), unnest($7::text[]),
-			decode(unnest($8::text[]), 'base64'),
+			unnest($5::bigint[]), unnest($6::text[]), unnest($7::text[]), unnest($8::bytea[]),
 			string_to_array(unnest($9::text[]), ',')::uuid[],
 			string_to_array(unnest($10::text[]), ',')::bigint[]`,
 };

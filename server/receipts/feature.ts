@@ -1,42 +1,15 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { receiptDelivered } from "@alcove/protocol/mailbox";
 import { receiptRead } from "@alcove/protocol/messages";
 import { audienceOf } from "../conversations/audience";
 import { type Feature, limited, onEvent } from "../feature";
 import { Refusal } from "../refusal";
-import { newlyPassed, noteRead } from "./queries";
+import { confirm } from "./confirming";
+import { noteRead } from "./queries";
 import { sendReceipt } from "./sending";
 
-const GATHER_FOR_MS = 100;
-
-let gathering: Promise<void> | undefined;
-
-/** A tick can wait a moment, so confirmations gather to share one commit, and stay out of sends' way. */
-function gather(): Promise<void> {
-	gathering ??= sleep(GATHER_FOR_MS).then(() => {
-		gathering = undefined;
-	});
-	return gathering;
-}
-
-const delivered = onEvent(receiptDelivered, async ({ database, mail }, userId, cursor) => {
-	await gather();
-	// Read before the commit, because it says which mailboxes the commit must lock.
-	const found = await database.lookUp(newlyPassed, userId, cursor.position, cursor.tag);
-	if (!found) return {};
-	const { passed } = found;
-
-	return mail.share({
-		userIds: [userId, ...passed.map(([, senderId]) => senderId)],
-		prepare: async () => (commit) => {
-			const alreadyReported = commit.acknowledge(userId, cursor);
-			for (const [conversationId, senderId, upTo, position] of passed) {
-				if (position <= alreadyReported) continue;
-				sendReceipt(commit, userId, senderId, { status: "delivered", conversationId, upTo });
-			}
-			return {};
-		},
-	});
+const delivered = onEvent(receiptDelivered, async (services, userId, cursor) => {
+	await confirm(services, { userId, ...cursor });
+	return {};
 });
 
 const read = onEvent(

@@ -1,44 +1,70 @@
+import type { Cursor } from "@alcove/protocol/mailbox";
 import { accepts } from "../contacts/acceptance";
 import type { Bulk } from "../db/bulk";
+import type { Database } from "../db/database";
 import { messageWithId } from "../mailbox/queries";
 
-/** The last of one sender's messages in one conversation that a cursor passes. */
-type Passed = [conversationId: string, senderId: string, stamp: number, position: number];
+export interface Confirmation extends Cursor {
+	userId: string;
+}
 
-/**
- * There is no row for a cursor that isn't in the mailbox, or that was acknowledged before.
- * Senders whom the user's messages wouldn't reach are left out.
- */
-export const newlyPassed: Bulk<
-	[userId: string, position: number, tag: number],
-	{ passed: Passed[] }
-> = {
-	name: "newly_passed",
-	text: `
-		select call, to_json(array(
-			select json_build_array(conversation_id, sender_id, stamp, position)
-			from (
-				select conversation_id, sender_id, max(stamp) as stamp, max(entry.position) as position
-				from mailbox_entries entry cross join ${messageWithId("entry.message_id")}
-				where entry.user_id = asked.user_id
-					and entry.position > acknowledged_position and entry.position <= asked.position
-				group by conversation_id, sender_id
-			) newest
-			where (
-				select count(*) = 2 from memberships
-				where conversation_id = newest.conversation_id and user_id in (asked.user_id, sender_id)
-			) and (
-				(select type = 'group' from conversations where id = conversation_id)
-				or ${accepts("sender_id", "asked.user_id")}
-			)
-		)) as passed
-		from unnest($1::uuid[], $2::bigint[], $3::bigint[])
-			with ordinality as asked (user_id, position, tag, call)
-		join mailboxes using (user_id)
-		where asked.position > acknowledged_position and asked.tag = (
-			select tag from mailbox_entries where user_id = asked.user_id and position = asked.position
-		)`,
-};
+interface NewlyPassed {
+	/** Each user's furthest, of those that are in the mailbox and weren't acknowledged before. */
+	cursors: Confirmation[];
+	/** Oldest first. A holder whose own messages wouldn't reach the author is left out. */
+	receipts: { authorId: string; conversationId: string; upTo: number; holderIds: string[] }[];
+}
+
+// Grouped by message first, so that a group's is looked up once and not for each member.
+const NEWLY_PASSED = `
+	with cursors as (
+		select distinct on ("userId") asked.*, acknowledged_position as before
+		from json_to_recordset($1) as asked ("userId" uuid, position bigint, tag bigint),
+			lateral (select acknowledged_position from mailboxes where user_id = "userId" limit 1) mailbox
+		where position > acknowledged_position and tag = (
+			select tag from mailbox_entries where user_id = "userId" and position = asked.position
+		)
+		order by "userId", position desc
+	), held as (
+		select message_id, array_agg("userId") as holder_ids
+		from cursors, unnest(array(
+			select message_id from mailbox_entries
+			where user_id = "userId" and position > before and position <= cursors.position
+				and message_id is not null
+		)) as message_id
+		group by message_id
+	), newest as (
+		select conversation_id, sender_id, holder_ids, max(stamp) as stamp,
+			(select type from conversations where id = conversation_id)
+		from held cross join ${messageWithId("message_id")}
+		group by conversation_id, sender_id, holder_ids
+		order by max(stamp)
+	), receipts as (
+		select sender_id as "authorId", conversation_id as "conversationId", stamp as "upTo", array(
+			select user_id from memberships holder
+			where conversation_id = newest.conversation_id and array_position(holder_ids, user_id) > 0
+				and (type = 'group' or ${accepts("sender_id", "holder.user_id")})
+				and (
+					select true from memberships
+					where conversation_id = newest.conversation_id and user_id = sender_id
+				)
+		) as "holderIds"
+		from newest
+	)
+	select to_json(array(select cursors from cursors)) as cursors,
+		to_json(array(select receipts from receipts)) as receipts`;
+
+export async function findNewlyPassed(
+	database: Database,
+	confirmations: Confirmation[],
+): Promise<NewlyPassed> {
+	const [passed = { cursors: [], receipts: [] }] = await database.rows<NewlyPassed>({
+		name: "newly_passed",
+		text: NEWLY_PASSED,
+		values: [JSON.stringify(confirmations)],
+	});
+	return passed;
+}
 
 export const noteRead: Bulk<[conversationId: string, userId: string]> = {
 	name: "note_read",

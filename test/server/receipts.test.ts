@@ -1,6 +1,8 @@
-import { type Cursor, receiptDelivered } from "@alcove/protocol/mailbox";
+import { postRoster } from "@alcove/protocol/groups";
+import { type Cursor, MAILBOX_START, receiptDelivered } from "@alcove/protocol/mailbox";
 import { receiptRead } from "@alcove/protocol/messages";
 import { openChat, sealed, serverForThisFile } from "./support/people";
+import { rosterOf, toGroup } from "./support/scene";
 
 const world = serverForThisFile();
 
@@ -25,12 +27,29 @@ test("a cursor counts once, and a receipt gets no receipt", async () => {
 	const first = await ava.send(sealed(ava, ben));
 	const second = await ava.send(sealed(ava, ben));
 	const cursors: Cursor[] = await ben.mailbox();
-	await Promise.all([...cursors, ...cursors].map((cursor) => ben.emit(receiptDelivered, cursor)));
+	for (const cursor of [...cursors, ...cursors]) {
+		await Promise.all([ben.emit(receiptDelivered, cursor), ben.emit(receiptDelivered, cursor)]);
+	}
 	await ben.confirmAll();
 	await ava.confirmAll();
 
 	expect(await ava.mailbox()).toMatchObject([{ upTo: first.stamp }, { upTo: second.stamp }]);
 	expect(await ben.mailbox()).toHaveLength(2);
+});
+
+test("in a group, each member is reported only as far as they have got", async () => {
+	const [ava, ben, cy] = await Promise.all([world.person(), world.person(), world.person()]);
+	const groupId = crypto.randomUUID();
+	await ava.call(postRoster, { body: rosterOf(ava, [ben, cy], groupId, 0) });
+	const first = await ava.send(toGroup(ava, [ben, cy], groupId, 1));
+	const bensCursor = (await ben.mailbox()).at(-1) ?? MAILBOX_START;
+	const second = await ava.send(toGroup(ava, [ben, cy], groupId, 1));
+	await Promise.all([ben.emit(receiptDelivered, bensCursor), cy.confirmAll()]);
+
+	const reached = (await ava.mailbox()).flatMap((entry) =>
+		entry.type === "receipt" ? entry.userIds.map((id) => [id, entry.upTo]) : [],
+	);
+	expect(Object.fromEntries(reached)).toEqual({ [ben.id]: first.stamp, [cy.id]: second.stamp });
 });
 
 test("a cursor that isn't in the mailbox is ignored", async () => {

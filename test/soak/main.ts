@@ -1,5 +1,5 @@
 import { parseArgs } from "node:util";
-import { audit } from "./audit";
+import { audit, undelivered } from "./audit";
 import { backUp, restore, startCluster } from "./cluster";
 import { FAULTS } from "./faults";
 import { chatter, gather } from "./talk";
@@ -37,7 +37,7 @@ async function main(): Promise<void> {
 		await Promise.all([fault(cluster, members), chatter(talks, share)]);
 		if (index === faults.length >> 1) await backUp(cluster);
 	}
-	const beforeRestore = await audit(talks, { inOneOrder: true });
+	const beforeRestore = await audit(talks);
 	print(`Before the restore: ${JSON.stringify(beforeRestore)}`);
 
 	// Their mail is acknowledged but still on the server when the restore throws it away.
@@ -45,12 +45,13 @@ async function main(): Promise<void> {
 	const left = messages - beforeRestore.sent;
 	await Promise.all(away.map((member) => member.goOffline()));
 	await chatter(talks, Math.ceil(left / 2));
-	print("The database is restored from a dump made half-way.");
+	// A message that is sent again gets a new stamp, but stays put on a device that already has it.
+	const restamped = await undelivered(talks);
+	print(`With ${restamped.size} on their way, the database is restored from a dump made half-way.`);
 	await restore(cluster);
 	for (const member of away) member.phone.cable.mend();
 	await chatter(talks, Math.floor(left / 2));
-	// A message that is sent again gets a new stamp, but stays put on a device that already has it.
-	const tally = await audit(talks, { inOneOrder: false });
+	const tally = await audit(talks, restamped);
 
 	const harms = ["lost", "duplicated", "misordered"] as const;
 	for (const harm of harms) tally[harm] = Math.max(tally[harm], beforeRestore[harm]);
