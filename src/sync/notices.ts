@@ -3,11 +3,13 @@ import { addMessage, stampAtEnd } from "../stores/history";
 import type { MessageOrigin, NoticeBody } from "../stores/messages";
 import type { SyncContext } from "./context";
 
+type NoticeOrigin = Pick<MessageOrigin, "conversationId" | "authorId"> & { time?: number };
+
 /** Adds a line that only this device shows to the end of a chat. */
 export async function addNotice(
 	{ newId, clock }: SyncContext,
 	tx: Transaction,
-	{ conversationId, authorId }: Pick<MessageOrigin, "conversationId" | "authorId">,
+	{ conversationId, authorId, time = clock.serverNow() }: NoticeOrigin,
 	body: NoticeBody,
 ): Promise<void> {
 	const stamp = await stampAtEnd(tx, conversationId);
@@ -16,7 +18,7 @@ export async function addNotice(
 		conversationId,
 		authorId,
 		stamp,
-		time: clock.serverNow(),
+		time,
 		body,
 	});
 }
