@@ -29,7 +29,7 @@ export const messaging = `
 		acknowledged_tag integer not null default 0
 	) with (fillfactor = 50);
 
-	-- The next two tables take nearly every write, so each has one index and no foreign key.
+	-- The next two tables take nearly every write, so they have few indexes and no foreign key.
 	create table messages (
 		id uuid primary key,
 		conversation_id uuid not null,
@@ -47,6 +47,7 @@ export const messaging = `
 	);
 	alter table messages alter ciphertext set storage external;
 
+	-- Envelopes and random ids don't compress, so PostgreSQL is told not to try.
 	create table mailbox_entries (
 		user_id uuid,
 		position bigint,
@@ -56,8 +57,7 @@ export const messaging = `
 		envelope bytea,
 		news json,
 		primary key (user_id, position)
-	);
-	alter table mailbox_entries alter envelope set storage plain;
+	) with (toast_tuple_target = 8160);
 
 	-- Receipts are stored as "up to here" in the sender's mailbox. This spells them out per message.
 	create view message_receipts as

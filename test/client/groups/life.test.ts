@@ -37,7 +37,7 @@ async function storedBlobs(): Promise<Buffer[]> {
 		recursive: true,
 		withFileTypes: true,
 	});
-	const files = entries.filter((entry) => entry.isFile());
+	const files = entries.filter((entry) => entry.isFile() && !entry.name.startsWith("deleted."));
 	return Promise.all(files.map((file) => readFile(join(file.parentPath, file.name))));
 }
 
