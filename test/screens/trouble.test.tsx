@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { sessionStatus } from "@/src/stores/connection";
 import { migrations } from "@/src/stores/migrations";
 import { setUpWorld } from "@/test/harness/world";
 import { type App, PIN, setUpApps } from "@/test/shell/support/apps";
@@ -73,7 +74,8 @@ test("chats without their keys lead to Welcome once the user starts again", asyn
 
 test("an account that its server has lost leads to Welcome only if asked", async () => {
 	await world.server.query("delete from users");
-	renderApp(device);
+	const { profiles } = renderApp(device);
+	await waitFor(() => expect(profiles.find("1")?.client?.store.value(sessionStatus)).toBe("gone"));
 	await enterPin("Unlock");
 	await expectText("This account no longer exists");
 	await press("Erase and start again");
