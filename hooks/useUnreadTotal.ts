@@ -3,10 +3,12 @@ import { chatMarks, isMuted } from "@/src/stores/chat-marks";
 import { chats } from "@/src/stores/chats";
 import { useRows } from "./useRows";
 
-/** The unread messages of a profile, but for those in muted chats. */
+/** The unread messages of a profile, but for those in muted or archived chats. */
 export function useUnreadTotal(): number {
 	const { store, clock } = useClient();
-	const muted = useRows(chatMarks).filter(({ id }) => isMuted(store, id, clock.serverNow()));
-	const mutedIds = new Set(muted.map(({ id }) => id));
-	return useRows(chats).reduce((sum, { id, unread }) => (mutedIds.has(id) ? sum : sum + unread), 0);
+	const quiet = useRows(chatMarks).filter(
+		({ id, putAway }) => putAway === "archived" || isMuted(store, id, clock.serverNow()),
+	);
+	const quietIds = new Set(quiet.map(({ id }) => id));
+	return useRows(chats).reduce((sum, { id, unread }) => (quietIds.has(id) ? sum : sum + unread), 0);
 }

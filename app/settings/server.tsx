@@ -4,7 +4,7 @@ import { Screen } from "@/components/ui/screen";
 
 export default function ServerKnowledgeRoute(): ReactElement {
 	return (
-		<Screen title="Your server">
+		<Screen title="What the server can see">
 			<ServerKnowledge />
 		</Screen>
 	);

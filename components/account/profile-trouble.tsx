@@ -65,7 +65,7 @@ export function ProfileTrouble({ trouble }: { trouble: Trouble }): ReactElement 
 
 	const buttons: Record<Choice, ComponentProps<typeof Button>> = {
 		keep: { label: "Keep this account", loading: keep.isBusy, onPress: keep.run },
-		retry: { label: "Try again", loading: retry.isBusy, onPress: retry.run },
+		retry: { label: "Retry", loading: retry.isBusy, onPress: retry.run },
 		recover: {
 			label: "Carry on without the chats",
 			variant: "secondary",

@@ -9,13 +9,8 @@ import {
 	isReinstall,
 	requestErasure,
 } from "@/src/shell/forgotten-pin";
+import { dateAndTime } from "@/src/text/times";
 
-const DATE_AND_TIME = new Intl.DateTimeFormat(undefined, {
-	day: "numeric",
-	month: "short",
-	hour: "numeric",
-	minute: "2-digit",
-});
 const LOSS = "You lose every Secure ID, contact and chat on this phone for good.";
 
 export function ForgotPinDialog({ onClose }: { onClose: () => void }): ReactElement {
@@ -45,7 +40,7 @@ export function ForgotPinDialog({ onClose }: { onClose: () => void }): ReactElem
 	return (
 		<Dialog
 			title="Delete everything?"
-			message={`You can from ${DATE_AND_TIME.format(eraseAt)}. ${LOSS}`}
+			message={`You can from ${dateAndTime(eraseAt)}. ${LOSS}`}
 			confirm={{ label: "Delete and start again", danger: true, run: () => eraseWithoutPin(shell) }}
 			onClose={onClose}
 		/>

@@ -30,7 +30,7 @@ export function ServerFields({ form }: { form: ServerForm }): ReactElement {
 			<TextField
 				label="Server address"
 				placeholder="chat.example.org"
-				hint="Or paste your team’s link. The server will see your network address once you go on."
+				hint="Or paste your team’s link. The server will see your IP address once you go on."
 				error={problems.address}
 				value={details.address}
 				onChangeText={(address) => edit({ address })}

@@ -36,7 +36,7 @@ function BlockedRow({ person }: { person: Person }): ReactElement {
 	const unblock = useAction(() => setBlocked(client, person.id, false));
 	return (
 		<Row
-			leading={<PersonAvatar profile={person.profile} size="sm" />}
+			leading={<PersonAvatar profile={person.profile} />}
 			label={nameOf(person)}
 			detail={person.profile ? formatSecureId(person.profile.secureId) : undefined}
 			trailing={

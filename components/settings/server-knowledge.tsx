@@ -8,7 +8,7 @@ import { hostOf } from "@/src/text/server-address";
 const HIDDEN = [
 	"What you write, and your photos, files and voice notes",
 	"The sound and picture of your calls",
-	"The names and pictures of your groups",
+	"The names and photos of your groups",
 	"Your PIN, nicknames and profile labels",
 ];
 
@@ -17,7 +17,7 @@ const SEEN = [
 	"Who your contacts are, whom you block, and who is in each chat",
 	"When you send, read, type or call, and with whom",
 	"The kind and rough size of each message",
-	"Your network address, which it doesn’t store",
+	"Your IP address, which it doesn’t store",
 ];
 
 export function ServerKnowledge(): ReactElement {

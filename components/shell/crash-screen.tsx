@@ -26,7 +26,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement 
 
 	return (
 		<ThemeProvider appearance={appearance}>
-			<Screen footer={<Button label="Try again" onPress={startOver} />}>
+			<Screen footer={<Button label="Retry" onPress={startOver} />}>
 				<EmptyState
 					icon="alert-circle"
 					title="Something went wrong"

@@ -1,5 +1,6 @@
 import { Stack, usePathname, useRouter } from "expo-router";
 import { type ReactElement, type RefObject, useEffect } from "react";
+import { useReducedMotion } from "react-native-reanimated";
 import { useProfile } from "@/contexts/profile";
 import { useShell } from "@/contexts/shell";
 import { type KeptScreens, useKeptScreens } from "@/hooks/useKeptScreens";
@@ -15,13 +16,18 @@ export function Navigator({ keptRef }: NavigatorProps): ReactElement | null {
 	const { id: profileId } = useProfile();
 	const { notifications } = useShell();
 	const { colors } = useTheme();
+	const animation = useReducedMotion() ? "fade" : "default";
 	useEffect(() => notifications.askOnce(), [notifications]);
 
 	if (!useKeptScreens(keptRef)) return null;
 	return (
 		<>
 			<Stack
-				screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }}
+				screenOptions={{
+					animation,
+					headerShown: false,
+					contentStyle: { backgroundColor: colors.ground },
+				}}
 			/>
 			<Wayfinder profileId={profileId} />
 		</>

@@ -50,7 +50,7 @@ test("two profiles on two servers both receive, and nothing crosses between them
 		await page.getByLabel("Server address").fill(new URL(office.url).host);
 		await page.getByLabel("Join code").fill("grey-heron");
 		await tap(ava, "Create profile");
-		await expect(page.getByRole("alert")).toContainText("That join code isn't right");
+		await expect(page.getByRole("alert")).toContainText("That join code isn’t right");
 		await expectAccessible(page);
 		await page.getByLabel("Join code").fill(JOIN_CODE);
 		await tap(ava, "Create profile");

@@ -69,7 +69,7 @@ test("on an iPhone, Settings renames, unblocks, changes the PIN and, after a rei
 	await expect(page.getByRole("dialog")).toContainText("can’t be recovered");
 	await ava.goOffline();
 	await tap(ava, "Sign out and delete");
-	await expect(page.getByRole("alert")).toContainText("Can't reach the server");
+	await expect(page.getByRole("alert")).toContainText("Can’t reach the server");
 	await expectAccessible(page);
 	await ava.goOnline();
 	await tap(ava, "Sign out and delete");

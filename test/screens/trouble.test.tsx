@@ -35,11 +35,11 @@ test("storage that doesn't answer is waited for, and a failed migration is tried
 		reads.mockRestore();
 		await comeBack();
 		await expectText("Your chats couldn’t be updated");
-		await press("Try again", "OK");
+		await press("Retry", "OK");
 	} finally {
 		migrations.pop();
 	}
-	await press("Try again");
+	await press("Retry");
 	await expectText(/No chats yet/);
 });
 
@@ -100,6 +100,6 @@ test("a screen that throws gives way to an apology, and trying again leads to Ch
 	await expectText("Something went wrong").finally(() => complaints.mockRestore());
 	expect(device.state.logged.splice(0)).toEqual([expect.stringContaining("drawing failed")]);
 
-	await press("Try again");
+	await press("Retry");
 	await expectText(/No chats yet/);
 });

@@ -170,7 +170,7 @@ test("each way that joining a server can fail has its own message, and adds no p
 	}
 	await club.server.restart(() => expect(join(club.server.url)).rejects.toThrow("Can’t reach"));
 	await expect(join(club.server.url)).rejects.toThrow("needs a join code");
-	await expect(join(club.server.url, "grey-heron")).rejects.toThrow("isn't right");
+	await expect(join(club.server.url, "grey-heron")).rejects.toThrow("isn’t right");
 	expect(app.shell.profiles.get()).toHaveLength(1);
 
 	await join(` ${club.server.url.replace("http://", "")}/ `, "Blue Heron 42");
