@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { useBackButton } from "@/hooks/useBackButton";
 import { refuseInput } from "@/src/errors";
 import { PinEntry } from "./pin-entry";
 
@@ -10,6 +11,7 @@ interface NewPinProps {
 /** Takes a PIN twice, and starts over if the two differ. */
 export function NewPin({ title, onChosen }: NewPinProps): ReactElement {
 	const [first, setFirst] = useState<string>();
+	useBackButton(first ? () => setFirst(undefined) : undefined);
 
 	async function take(pin: string): Promise<void> {
 		if (!first) return setFirst(pin);
