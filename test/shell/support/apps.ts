@@ -11,7 +11,7 @@ import { eventually } from "@/test/harness/eventually";
 import type { Member } from "@/test/harness/member";
 
 export const PIN = "123456";
-const TIMING = { ...DEFAULT_TIMING, firstRetry: 10, longestRetry: 100 };
+const TIMING = { ...DEFAULT_TIMING, firstRetry: 10, longestRetry: 100, oneTimePrekeys: 6 };
 
 /** The whole app, without screens, on a phone that the test controls. */
 export class App {
