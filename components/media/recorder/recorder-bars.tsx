@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
@@ -18,7 +19,7 @@ const WARNING_MS = 15_000;
 export function RecordingBar({ meter, isHeld }: { meter: Meter; isHeld: boolean }): ReactElement {
 	const styles = useStyles();
 	const { elapsedMs, levels } = meter;
-	const swell = 1 + (levels.at(-1) ?? 0) / 100;
+	const swell = useReducedMotion() ? 1 : 1 + (levels.at(-1) ?? 0) / 100;
 	return (
 		<View style={[styles.pill, styles.recording]}>
 			<View style={[styles.light, { transform: [{ scale: swell }] }]} />
