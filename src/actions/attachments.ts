@@ -128,7 +128,7 @@ export function handOverFile(
 	message: FileMessage,
 	give: HandOver,
 ): Promise<void> {
-	return handOver(plainFiles, give, labelOf(message), unseal(context, message));
+	return handOver(context.tasks, plainFiles, give, labelOf(message), unseal(context, message));
 }
 
 /** A data URI, so that showing a photo puts no plain copy on disk. */

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
-import { expect, test } from "./support/fixtures";
+import { expect } from "./support/fixtures";
 import { button } from "./support/media";
+import { test } from "./support/members";
 import { openChat, startChat } from "./support/steps";
 
 /** Presses the microphone until the timer shows so many seconds, and gives where the finger is. */
@@ -47,10 +48,13 @@ test("check 7: a ten-second voice note plays with its duration", async ({ newPer
 	expect(await positionMs()).toBe(0);
 });
 
-test("a tap and a slide send nothing; a locked or hands-free take waits", async ({ newPerson }) => {
+test("a tap and a slide send nothing; a locked or hands-free take waits", async ({
+	newPerson,
+	newMember,
+}) => {
 	const [ava, ben] = await Promise.all([
 		newPerson("Ava", { microphone: "denied" }),
-		newPerson("Ben"),
+		newMember("Ben"),
 	]);
 	const { page } = ava;
 	const microphone = button(page, "Record voice note");

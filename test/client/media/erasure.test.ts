@@ -1,4 +1,5 @@
 import { randomBytes } from "node:crypto";
+import { handOverFile } from "@/src/actions/attachments";
 import { deleteChat } from "@/src/actions/chat-list";
 import { setBlocked } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
@@ -28,14 +29,17 @@ test("delete for me, delete chat and wiping a profile each take the file off tha
 	await deleteForMe(ben.client, message);
 	await expectNoFiles(ben);
 	expect(ava.sealedFiles.size).toBe(1);
-	await ben.opened(await ava.sendDocument(chat, randomBytes(3000)));
+	const second = await ben.fileIs(await ava.sendDocument(chat, randomBytes(3000)), "here");
 	await deleteChat(ava.client, chat);
 	await expectNoFiles(ava);
 	expect(ben.sealedFiles.size).toBe(1);
 
+	const { plainFiles, otherApps } = ben.device;
+	await handOverFile(ben.client, plainFiles, second, otherApps.open);
+	expect(plainFiles.contents.size).toBe(1);
 	await ben.client.close();
 	await wipeProfile(ben.phone.ports);
-	expect(ben.sealedFiles.size).toBe(0);
+	expect(ben.sealedFiles.size + plainFiles.contents.size).toBe(0);
 });
 
 test("delete for everyone takes it off both phones and the server", async () => {
