@@ -8,6 +8,10 @@ import type { Device } from "@/src/ports/device";
 import { createShell, type Shell } from "@/src/shell";
 import { fakeViews } from "@/test/fakes/views";
 
+const routes = getMockContext("app");
+// Loaded now, so that compiling them on an empty cache counts against no test's time.
+routes.keys().forEach(routes);
+
 const running: Shell[] = [];
 
 afterEach(() => Promise.all(running.splice(0).map((shell) => shell.close())));
@@ -20,7 +24,7 @@ export function renderApp(device: Device, route = "/"): Shell {
 		<DeviceContext value={device}>
 			<NativeViewsContext value={fakeViews}>
 				<ShellContext value={shell}>
-					<ExpoRoot context={getMockContext("app")} location={route} />
+					<ExpoRoot context={routes} location={route} />
 				</ShellContext>
 			</NativeViewsContext>
 		</DeviceContext>,
