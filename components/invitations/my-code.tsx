@@ -14,7 +14,7 @@ import { useCopy } from "@/hooks/useCopy";
 import { useValue } from "@/hooks/useValue";
 import { ownInvitation } from "@/src/actions/invitations";
 import { fromBase64 } from "@/src/crypto/bytes";
-import { shareFile } from "@/src/media/hand-over";
+import { handOver } from "@/src/media/hand-over";
 import { account } from "@/src/stores/account";
 import { invitationLink } from "@/src/text/invitation";
 import { radius, space } from "@/theme";
@@ -36,7 +36,8 @@ export function MyCode(): ReactElement {
 	);
 	const sharePicture = useAction(async () => {
 		const png = await new Promise<string>((resolve) => drawing.current?.toDataURL(resolve));
-		await shareFile(device, PICTURE, [fromBase64(device.sodium, png)]);
+		const { plainFiles, otherApps, sodium } = device;
+		await handOver(client.tasks, plainFiles, otherApps.share, PICTURE, [fromBase64(sodium, png)]);
 	});
 
 	return (
