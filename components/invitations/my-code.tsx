@@ -1,7 +1,6 @@
 import { formatSecureId, secureIdShareText } from "@alcove/protocol/secure-id";
 import { type ReactElement, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import QrCode from "react-native-qrcode-svg";
 import type Svg from "react-native-svg";
 import { Card } from "@/components/ui/card";
 import { Row } from "@/components/ui/row";
@@ -18,9 +17,8 @@ import { handOver } from "@/src/media/hand-over";
 import { account } from "@/src/stores/account";
 import { invitationLink } from "@/src/text/invitation";
 import { radius, space } from "@/theme";
-import { palettes } from "@/theme/colors";
+import { QrCode } from "./qr-code";
 
-const SIDE = 240;
 const PICTURE = { name: "Alcove invitation.png", mime: "image/png" };
 
 export function MyCode(): ReactElement {
@@ -44,17 +42,7 @@ export function MyCode(): ReactElement {
 		<>
 			<Card style={styles.card}>
 				<View role="img" aria-label="Your QR code" style={styles.code}>
-					{/* Dark on light in both schemes, since not every scanner reads the inverse. */}
-					<QrCode
-						value={link}
-						size={SIDE}
-						quietZone={space.xl}
-						color={palettes.light.ink}
-						backgroundColor={palettes.light.ground}
-						getRef={(svg: Svg | null) => {
-							drawing.current = svg;
-						}}
-					/>
+					<QrCode ref={drawing} text={link} />
 				</View>
 				<View style={styles.owner}>
 					<Text variant="heading" centered numberOfLines={2}>
