@@ -7,6 +7,8 @@ const light = {
 	raised: "#FFFFFF",
 	/** A see-through grey that shows on the ground, on a card and on the glow alike. */
 	fill: "#14171512",
+	/** Keys on the glow, which the grey would dirty. */
+	frost: "#FFFFFF80",
 	line: "#DCDFDD",
 	outline: "#848A87",
 	scrim: "#00000066",
@@ -32,6 +34,7 @@ const dark: Colors = {
 	card: "#1B1D1C",
 	raised: "#131514",
 	fill: "#FFFFFF1C",
+	frost: "#FFFFFF1C",
 	line: "#2E3230",
 	outline: "#747A77",
 	scrim: "#000000B3",
@@ -53,6 +56,6 @@ export const palettes: Record<Scheme, Colors> = { light, dark };
 
 /** The glow from its heart outwards. Text in the `text` colour stays readable on every step. */
 export const glows = {
-	light: { amber: "#FFC56E", gold: "#F8E2A8", teal: "#8FDCCD", green: "#C4E8D6" },
-	dark: { amber: "#A35F0C", gold: "#77682A", teal: "#0C6660", green: "#06301F" },
+	light: { amber: "#FFC56E", gold: "#F8E2A8", teal: "#8FDCCD", green: "#C9EDDB", haze: "#F1FAF5" },
+	dark: { amber: "#AD570A", gold: "#8F6418", teal: "#05736C", green: "#04352B", haze: "#010E0B" },
 } satisfies Record<Scheme, Record<string, string>>;

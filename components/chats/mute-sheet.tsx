@@ -27,7 +27,7 @@ export function MuteSheet({ conversationId, onClose }: MuteSheetProps): ReactEle
 		return muteFor(client, conversationId, duration);
 	});
 	return (
-		<Sheet title="Mute" subtitle="Messages arrive silently. Calls still ring." onClose={onClose}>
+		<Sheet title="Mute" subtitle="No notifications. Calls still ring." onClose={onClose}>
 			<RowGroup>
 				{Object.entries(DURATIONS).map(([label, duration]) => (
 					<Row key={label} label={label} onPress={() => mute.run(duration)} />

@@ -17,7 +17,7 @@ import { radius, space, typography } from "@/theme";
 function setOut(groups: string[]): string {
 	const pairs = inChunks(groups, 2).map((pair) => pair.join("\u00A0\u00A0"));
 	return inChunks(pairs, 2)
-		.map((line) => line.join("\u00A0 "))
+		.map((line) => line.join("  "))
 		.join("\n");
 }
 

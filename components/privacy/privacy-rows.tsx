@@ -14,13 +14,13 @@ export function PrivacyRows(): ReactElement {
 			<PrivacySwitch
 				name="readReceipts"
 				label="Read receipts"
-				detail="If off, you don’t see other people’s either."
+				detail="If off, you don’t see theirs either."
 				icon="checkmark-done"
 			/>
 			<PrivacySwitch
 				name="typingIndicators"
 				label="Typing indicators"
-				detail="If off, you don’t see other people’s either."
+				detail="If off, you don’t see theirs either."
 				icon="chatbubble-ellipses"
 			/>
 			<PrivacySwitch

@@ -43,13 +43,13 @@ export function Dialog({
 	return (
 		<Overlay label={title} placement="center" onClose={closeUnlessBusy}>
 			<View style={styles.words}>
-				<Text role="heading" variant="heading" centered>
+				<Text role="heading" variant="heading">
 					{title}
 				</Text>
-				<Text variant="detail" color="muted" centered>
+				<Text variant="detail" color="muted">
 					{message}
 				</Text>
-				{problem ? <ErrorText message={problem} centered /> : null}
+				{problem ? <ErrorText message={problem} /> : null}
 			</View>
 			{children}
 			{/* Reversed, so that the focus lands on the harmless button. */}
@@ -69,6 +69,11 @@ export function Dialog({
 }
 
 const styles = StyleSheet.create({
-	words: { gap: space.sm, padding: space.sm },
+	words: {
+		gap: space.sm,
+		paddingHorizontal: space.lg,
+		paddingTop: space.md,
+		paddingBottom: space.sm,
+	},
 	buttons: { flexDirection: "column-reverse", gap: space.sm },
 });

@@ -15,14 +15,15 @@ export function Glow({ strength }: { strength: GlowStrength }): ReactElement {
 	const id = useId();
 	const { scheme, colors } = useTheme();
 	const [{ width, height }, setArea] = useState({ width: 0, height: 0 });
-	const { amber, gold, teal, green } = glows[scheme];
+	const { amber, gold, teal, green, haze } = glows[scheme];
 	const reach = Math.min(width * 1.05, height);
 	const middle = width / 2;
 	const stops = [
-		<Stop key="amber" offset={0.06} stopColor={amber} />,
-		<Stop key="gold" offset={0.25} stopColor={gold} />,
-		<Stop key="teal" offset={0.46} stopColor={teal} />,
-		<Stop key="green" offset={0.7} stopColor={green} />,
+		<Stop key="amber" offset={0.1} stopColor={amber} />,
+		<Stop key="gold" offset={0.24} stopColor={gold} />,
+		<Stop key="teal" offset={0.42} stopColor={teal} />,
+		<Stop key="green" offset={0.66} stopColor={green} />,
+		<Stop key="haze" offset={0.85} stopColor={haze} />,
 		<Stop key="ground" offset={1} stopColor={colors.ground} />,
 	];
 	const side = { gradientUnits: "userSpaceOnUse", x1: middle, y1: 0, y2: 0 } as const;

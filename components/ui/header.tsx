@@ -54,7 +54,7 @@ export function LargeHeader({
 			<Text role="heading" variant="title" numberOfLines={1} style={styles.middle}>
 				{title}
 			</Text>
-			<View style={styles.actions}>{actions}</View>
+			{actions}
 		</View>
 	);
 }
@@ -72,6 +72,7 @@ const useStyles = themedStyles((colors) => ({
 	large: {
 		flexDirection: "row",
 		alignItems: "center",
+		gap: space.sm,
 		minHeight: size.target + space.xl,
 		paddingTop: space.sm,
 		paddingStart: space.xl,

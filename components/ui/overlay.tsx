@@ -51,7 +51,7 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
 const useStyles = themedStyles((colors) => ({
 	stage: { flex: 1, alignItems: "center" },
 	bottom: { justifyContent: "flex-end", paddingHorizontal: space.sm },
-	center: { justifyContent: "center", paddingHorizontal: space.xl },
+	center: { justifyContent: "center", paddingHorizontal: space.lg },
 	scrim: { backgroundColor: colors.scrim },
 	panel: {
 		zIndex: 1,

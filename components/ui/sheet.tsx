@@ -36,6 +36,6 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
 }
 
 const styles = StyleSheet.create({
-	top: { flexDirection: "row", alignItems: "center", gap: space.md, paddingStart: space.sm },
+	top: { flexDirection: "row", alignItems: "center", gap: space.md, paddingStart: space.lg },
 	title: { flex: 1 },
 });
