@@ -1,20 +1,10 @@
-import type { Locator } from "@playwright/test";
 import { createGroup } from "@/src/actions/groups";
 import { people } from "@/src/stores/people";
 import { expectAccessible } from "./support/accessibility";
 import { choose } from "./support/conversation";
 import { expect } from "./support/fixtures";
 import { test } from "./support/members";
-import { enterPin, openChat, tap } from "./support/steps";
-
-async function swipe(row: Locator) {
-	const { mouse } = row.page();
-	await row.hover({ position: { x: 300, y: 30 } });
-	const { y = 0 } = (await row.boundingBox()) ?? {};
-	await mouse.down();
-	await mouse.move(80, y + 30, { steps: 8 });
-	await mouse.up();
-}
+import { enterPin, openChat, swipeLeft, tap } from "./support/steps";
 
 test("chats are filtered, pinned, muted, archived and deleted", async ({
 	newPerson,
@@ -44,7 +34,7 @@ test("chats are filtered, pinned, muted, archived and deleted", async ({
 
 	await choose(ava, row("Ben"), "Pin");
 	await expect(rows).toHaveText([/first/, /Crew/, /Cy/]);
-	await swipe(row("Cy"));
+	await swipeLeft(row("Cy"));
 	await tap(ava, "Mute", "Always");
 	await expect(row("Cy").getByLabel("Muted")).toBeVisible();
 	await expectAccessible(page);
