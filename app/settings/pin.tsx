@@ -19,7 +19,7 @@ export default function ChangePinRoute(): ReactElement {
 	}
 
 	return (
-		<Screen title="Change PIN">
+		<Screen title="Change PIN" glow="full">
 			{isVerified ? (
 				<NewPin title="New PIN" onChosen={save} />
 			) : (

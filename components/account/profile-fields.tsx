@@ -20,7 +20,12 @@ export function ProfileFields({ form }: { form: ProfileForm }): ReactElement {
 						onPress={form.pickAvatar.run}
 					/>
 					{form.avatarUri ? (
-						<Button label="Remove photo" variant="plain" size="sm" onPress={form.removeAvatar} />
+						<Button
+							label="Remove photo"
+							variant="secondary"
+							size="sm"
+							onPress={form.removeAvatar}
+						/>
 					) : null}
 				</View>
 			</View>

@@ -67,5 +67,5 @@ const useStyles = themedStyles((colors) => ({
 	},
 	row: { flexGrow: 1, flexDirection: "row", gap: space.sm },
 	cell: { flex: 1, alignItems: "center", justifyContent: "center", minHeight: size.control },
-	key: { borderRadius: radius.pill, backgroundColor: colors.fill },
+	key: { borderRadius: radius.pill, backgroundColor: colors.frost },
 }));

@@ -66,7 +66,7 @@ export function Welcome(): ReactElement {
 					A private place to talk
 				</Text>
 				<Text centered style={styles.note}>
-					No phone number, no e-mail. People reach you by a random Secure ID, and everything you say
+					No phone number, no email. People reach you by a random Secure ID, and everything you say
 					is encrypted on this phone before it leaves.
 				</Text>
 			</View>

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
-import { LinkRow } from "@/components/ui/row";
+import { Icon } from "@/components/ui/icon";
+import { Row } from "@/components/ui/row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useOpenLink } from "@/hooks/useOpenLink";
 
@@ -21,10 +22,11 @@ export function Credits(): ReactElement {
 	return (
 		<RowGroup label="Built with" note="Each row opens the project’s source and licence on GitHub.">
 			{PROJECTS.map(([name, job, licence, repository]) => (
-				<LinkRow
+				<Row
 					key={name}
 					label={name}
 					detail={`${job} · ${licence}`}
+					trailing={<Icon name="open" size="sm" color="muted" />}
 					onPress={() => openLink(`https://github.com/${repository}`)}
 				/>
 			))}

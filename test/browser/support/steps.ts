@@ -1,4 +1,4 @@
-import { expect } from "@playwright/test";
+import { expect, type Locator } from "@playwright/test";
 import type { Phone } from "./phone";
 
 export const PIN = "123456";
@@ -54,4 +54,14 @@ export async function send({ page }: Phone, text: string): Promise<void> {
 /** Presses the buttons with exactly these names, one after another. */
 export async function tap({ page }: Phone, ...names: string[]): Promise<void> {
 	for (const name of names) await page.getByRole("button", { name, exact: true }).click();
+}
+
+/** Uncovers the actions of a row in the chat list. */
+export async function swipeLeft(row: Locator): Promise<void> {
+	const { mouse } = row.page();
+	await row.hover({ position: { x: 300, y: 30 } });
+	const { y = 0 } = (await row.boundingBox()) ?? {};
+	await mouse.down();
+	await mouse.move(80, y + 30, { steps: 8 });
+	await mouse.up();
 }
