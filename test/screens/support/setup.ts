@@ -11,6 +11,9 @@ jest.mock("react-native-keyboard-controller", () =>
 	require("react-native-keyboard-controller/jest"),
 );
 
+// Reanimated's mock lacks this. It is added in place, because expo-router installs that mock again.
+Object.assign(require("react-native-reanimated/mock"), { useReducedMotion: () => false });
+
 // The first test to draw a screen also waits for Babel to transform React Native.
 jest.setTimeout(300_000);
 configure({ asyncUtilTimeout: 30_000 });
