@@ -52,7 +52,9 @@ export function recipientsAt(
 	status?: DeliveryStatus,
 ): string[] {
 	return Object.entries(byMember)
-		.filter(([, ticks]) => ticks.since < message.stamp)
+		.filter(
+			([userId, { since }]) => since < message.stamp && message.onlyFor?.includes(userId) !== false,
+		)
 		.filter(([, ticks]) => !status || deliveryStatus(message, ticks) === status)
 		.map(([userId]) => userId);
 }

@@ -50,6 +50,8 @@ export interface Message extends MessageOrigin {
 	body: MessageBody;
 	/** Each person's latest reaction, by their id. The stamp keeps a late, older one from winning. */
 	reactions?: Record<string, { emoji: string | null; stamp: number }>;
+	/** Its first recipients, if a restored server has stamped it anew, after others may have joined. */
+	onlyFor?: string[];
 	/** The stamp of its latest edit. */
 	editStamp?: number;
 	/** The messages that carried the user's edits of it. */

@@ -60,6 +60,7 @@ export async function requeueUndelivered(tx: Transaction): Promise<void> {
 		for (const { parcel, stamp } of await copiesIn(tx, chat.id)) {
 			if (stamp <= chat.ticks.delivered || (await tx.read(parcels, parcel.label.id))) continue;
 			tx.write(parcels, parcel.label.id, parcel);
+			await updateMessage(tx, parcel.label, { onlyFor: parcel.onlyFor });
 			await requeue(tx, parcel.label);
 		}
 		for (const entry of waiting) await requeue(tx, entry);

@@ -1,6 +1,7 @@
 import { setTimer } from "@/src/actions/disappearing";
 import { recoverAccount } from "@/src/actions/enrolment";
 import { addMembers, leaveGroup, removeMember, renameGroup } from "@/src/actions/groups";
+import { editMessage } from "@/src/actions/messages";
 import { timerOf } from "@/src/stores/timers";
 import { copiesIn } from "@/src/sync/resends/copies";
 import { eventually } from "@/test/harness/eventually";
@@ -31,9 +32,8 @@ async function backUp(): Promise<() => Promise<void>> {
 	const { query, restart } = world.server;
 	const tables = ["conversations", "memberships", "mailboxes", "messages", "mailbox_entries"];
 	const forEach = (statement: (table: string) => string) => tables.map(statement).join(";");
-	await restart(
-		async () => void (await query(forEach((t) => `create table old_${t} as table ${t}`))),
-	);
+	const copy = forEach((t) => `create table old_${t} as table ${t}`);
+	await query(`begin isolation level repeatable read; ${copy}; commit`);
 	return () =>
 		restart(async () => {
 			await query(`truncate generations, ${tables} cascade`);
@@ -122,7 +122,7 @@ test("a restored server is brought up to date, and a newcomer still reads nothin
 	const restore = await backUp();
 	const later = await found(ava, [dee], "Later");
 	await ben.goOffline();
-	await ava.say(group, "before Dee");
+	const early = await ava.say(group, "before Dee");
 	await removeMember(ava.client, group, cy.id);
 	await addMembers(ava.client, group, [dee.id]);
 	await eventually(() => groupOf(dee, group));
@@ -136,4 +136,9 @@ test("a restored server is brought up to date, and a newcomer still reads nothin
 	expect(await world.server.query("select from memberships where user_id = $1", [cy.id])).toEqual(
 		[],
 	);
+
+	await editMessage(ava.client, early, "still before Dee");
+	await expectPosts(ben, group, ["still before Dee", "after"]);
+	const [editId = ""] = (await ava.message(early)).ownEditIds ?? [];
+	expect(await recipientsOf(world, editId)).toEqual([ben.id]);
 });
