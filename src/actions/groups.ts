@@ -3,7 +3,7 @@ import { MAX_AVATAR_BYTES } from "@alcove/protocol/profiles";
 import { absentFrom, groupName, isAdmin, MAX_GROUP_MEMBERS } from "@alcove/protocol/roster";
 import { fromBase64, toBase64 } from "../crypto/bytes";
 import { sealFile } from "../crypto/file";
-import { AppError, checkInput } from "../errors";
+import { AppError, checkInput, refuseInput } from "../errors";
 import type { Reader } from "../stores/engine/definitions";
 import { type GroupMember, groups, type Roster, withTrustedKey } from "../stores/groups";
 import { hasLeft } from "../stores/participants";
@@ -17,7 +17,7 @@ function asNewcomer(reader: Reader, userId: string): GroupMember {
 	if (!person?.profile) throw cannotAdd(reader, [userId]);
 	if (person.changedKey) {
 		const message = `The safety number with ${nameOf(person)} changed. Accept it before adding them.`;
-		throw new AppError("invalid_input", { message });
+		refuseInput(message);
 	}
 	return { id: userId, role: "member", publicKey: person.publicKey };
 }
@@ -59,7 +59,7 @@ interface NewGroup {
 export async function createGroup(context: ActionContext, wanted: NewGroup): Promise<void> {
 	const name = checkInput(groupName, wanted.name);
 	if (wanted.memberIds.length === 0) {
-		throw new AppError("invalid_input", { message: "Pick at least one contact." });
+		refuseInput("Pick at least one contact.");
 	}
 	const { id, publicKey } = context.identity;
 	await changeRoster(context, wanted.id, (tx) => {

@@ -2,7 +2,7 @@ import { aboutServer } from "@alcove/protocol/about";
 import type { EndpointResponse } from "@alcove/protocol/contract";
 import { WIRE_VERSION } from "@alcove/protocol/version";
 import { createRest } from "../api/rest";
-import { AppError, hasCode } from "../errors";
+import { AppError, hasCode, refuseInput } from "../errors";
 import { DEFAULT_TIMING } from "../support/timing";
 import { hostOf } from "../text/server-address";
 
@@ -18,7 +18,7 @@ export async function checkServer(serverUrl: string, joinCode: string): Promise<
 		const message = hasCode(error, "offline", "timeout")
 			? `Can’t reach ${host}. Check the address and your connection.`
 			: `${host} answered, but it isn’t an Alcove server.`;
-		throw new AppError("invalid_input", { message });
+		refuseInput(message);
 	});
 	if (version !== WIRE_VERSION) {
 		const message =

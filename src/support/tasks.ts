@@ -2,13 +2,14 @@ import { AppError, hasCode } from "../errors";
 import type { Logger } from "../logger";
 import type { Unsubscribe } from "../ports/system";
 import { retryDelay, type Timing } from "./timing";
+import { type InTurn, takeTurns } from "./turns";
 
 /** Owns a client's background work, so that closing the client ends all of it. */
 export class Tasks {
 	readonly #log: Logger;
 	readonly #timing: Timing;
 	readonly #cleanups = new Set<() => void>();
-	readonly #turns = new Map<string, Promise<unknown>>();
+	readonly #turns = new Map<string, InTurn>();
 	#isStopped = false;
 
 	constructor(log: Logger, timing: Timing) {
@@ -87,9 +88,9 @@ export class Tasks {
 
 	/** Runs `work` once all that was given under the same name before it has ended. */
 	inTurn<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
-		const turn = (this.#turns.get(name) ?? Promise.resolve()).then(work, work);
-		this.#turns.set(name, turn);
-		return turn;
+		const inTurn = this.#turns.get(name) ?? takeTurns();
+		this.#turns.set(name, inTurn);
+		return inTurn(work);
 	}
 
 	stop(): void {

@@ -12,5 +12,6 @@ export function memoryBlobs(): BlobStore {
 			return part && Readable.from(part);
 		},
 		delete: async (key) => void blobs.delete(key),
+		list: async (prefix) => [...blobs.keys()].filter((key) => key.startsWith(prefix)),
 	};
 }

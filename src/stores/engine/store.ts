@@ -1,6 +1,7 @@
 import { AppError } from "../../errors";
 import type { Sodium } from "../../ports/sodium";
 import type { KeyValueStorage } from "../../ports/storage";
+import { takeTurns } from "../../support/turns";
 import { loadRows, saveRows } from "./buckets";
 import { Tables } from "./tables";
 import { Transaction } from "./transaction";
@@ -19,7 +20,7 @@ interface StoreOptions {
 /** One profile's data. A screen never shows a saved change that isn't on disk. */
 export class Store extends Tables {
 	readonly #vault: Vault;
-	#queue: Promise<unknown> = Promise.resolve();
+	readonly #inTurn = takeTurns();
 	#isClosed = false;
 
 	private constructor(vault: Vault) {
@@ -51,20 +52,18 @@ export class Store extends Tables {
 	/** Transactions run one at a time, so `work` must not wait for the network or for another one. */
 	transact<Result>(work: (tx: Transaction) => Result | Promise<Result>): Promise<Result> {
 		if (this.#isClosed) return Promise.reject(new AppError("closed"));
-		const result = this.#queue.then(async () => {
+		return this.#inTurn(async () => {
 			const tx = new Transaction(this, this.#vault);
 			const outcome = await work(tx);
 			await this.#commit(tx);
 			return outcome;
 		});
-		this.#queue = result.catch(() => undefined);
-		return result;
 	}
 
 	/** Finishes the transactions already asked for and refuses new ones. */
 	async close(): Promise<void> {
 		this.#isClosed = true;
-		await this.#queue;
+		await this.#inTurn(async () => {});
 	}
 
 	async #commit(tx: Transaction): Promise<void> {
