@@ -19,6 +19,8 @@ export function TileGrid({ call, peers }: { call: CurrentCall; peers: CallPeer[]
 	const count = isPair ? 1 : peers.length + 1;
 	const { columns, avatarSize } = LAYOUTS.find(({ upTo }) => count <= upTo) ?? DENSEST;
 	const rows = Math.ceil(count / columns);
+	// Left to itself, the whole row would go to the last tile, which is the user's own.
+	const hasOddOne = count % columns === 1;
 	// Rounded down, or a row's last tile could wrap. The tiles of a row grow to fill it.
 	const cell = [
 		styles.cell,
@@ -26,8 +28,8 @@ export function TileGrid({ call, peers }: { call: CurrentCall; peers: CallPeer[]
 	];
 	return (
 		<View style={styles.grid}>
-			{peers.map((peer) => (
-				<View key={peer.userId} style={cell}>
+			{peers.map((peer, index) => (
+				<View key={peer.userId} style={[cell, index === 0 && hasOddOne && styles.wide]}>
 					<PeerTile peer={peer} avatarSize={avatarSize} />
 				</View>
 			))}
@@ -42,5 +44,6 @@ export function TileGrid({ call, peers }: { call: CurrentCall; peers: CallPeer[]
 const styles = StyleSheet.create({
 	grid: { flex: 1, flexDirection: "row", flexWrap: "wrap", marginHorizontal: space.sm },
 	cell: { flexGrow: 1, padding: space.xxs },
+	wide: { width: "100%" },
 	inset: { position: "absolute", top: space.md, end: space.md, width: "28%", aspectRatio: 3 / 4 },
 });
