@@ -132,6 +132,9 @@ test("a call is answered over the lock, goes on behind the chats and over a new 
 		await expect(ava.page.getByRole("figure", { name: "Ben, muted" })).toBeVisible();
 		await expect(rootOf(ben)).not.toHaveAttribute("data-speaker");
 		await Promise.all([ava, ben].map((person) => expectArriving(person, "framesDecoded")));
+		for (const person of [ava, ben]) {
+			await expect.poll(person.traffic).toMatchObject([{ ceiling: 1_732_000 }]);
+		}
 		await tap(ben, "Unmute", "Turn camera off");
 		await expect.poll(ben.inUse).toEqual(["audio"]);
 		await expectAccessible(ben.page);

@@ -16,6 +16,8 @@ export interface Traffic {
 	bytesSent: number;
 	packetsSent: number;
 	sentLines: number;
+	/** The most that its senders may send, in bits a second. */
+	ceiling: number;
 	/** Of the pair in use: this side's, then the other's. */
 	candidateTypes: string[];
 	/** It changes when ICE restarts. */
@@ -99,6 +101,10 @@ function readTraffic({ connections }: Seen): Promise<Traffic[]> {
 				bytesSent: transport?.bytesSent ?? 0,
 				packetsSent: transport?.packetsSent ?? 0,
 				sentLines: find("outbound-rtp", "video")?.frameHeight ?? 0,
+				ceiling: connection
+					.getSenders()
+					.flatMap((sender) => sender.getParameters().encodings)
+					.reduce((sum, { maxBitrate = Number.POSITIVE_INFINITY }) => sum + maxBitrate, 0),
 				candidateTypes: [pair?.localCandidateId, pair?.remoteCandidateId].map(
 					(id) => stats.get(id)?.candidateType,
 				),
