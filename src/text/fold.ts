@@ -1,9 +1,10 @@
 const BEYOND_ASCII = /[^ -~]+/g;
 
 // A mark is an accent, except from Devanagari to Myanmar and in Khmer, where most are vowels.
-// U+0640 only stretches an Arabic word. Babel rewrites this for Hermes, so it must stay one literal.
-const DROPPED =
-	/(?![\u0900-\u109F\u1780-\u17FF])\p{M}|(?=\p{M})\p{Diacritic}|[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}\u0640]/gu;
+const ACCENT = /(?![\u0900-\u109F\u1780-\u17FF])\p{M}|(?=\p{M})\p{Diacritic}/u;
+// U+0640 only stretches an Arabic word.
+const ORNAMENT = /[\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}\u0640]/u;
+const DROPPED = new RegExp(`${ACCENT.source}|${ORNAMENT.source}`, "gu");
 
 /** What Unicode doesn't take apart, as people type it on a plain keyboard. */
 const PLAIN: Record<string, string> = {
