@@ -8,7 +8,7 @@ import type {
 } from "@alcove/protocol/contract";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import type { Logger } from "pino";
-import type { z } from "zod";
+import { z } from "zod";
 import type { BlobStore } from "./blobs/blob-store";
 import type { Database } from "./db/database";
 import type { Transaction } from "./db/transaction";
@@ -124,11 +124,11 @@ export function onEvent<E extends ClientEvent>(
 		payload: z.output<E["payload"]>,
 	) => Promise<z.output<E["reply"]>>,
 ): EventRoute {
+	const schema = z.compile<E["payload"]>(event.payload);
 	return {
 		event,
 		rate: "requests",
-		answer: (services, userId, payload) =>
-			handle(services, userId, checked<E["payload"]>(event.payload, payload)),
+		answer: (services, userId, payload) => handle(services, userId, checked(schema, payload)),
 	};
 }
 

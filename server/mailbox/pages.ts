@@ -1,5 +1,6 @@
 import type { EndpointResponse } from "@alcove/protocol/contract";
-import type { Cursor, mailSince, News, PlacedEntry } from "@alcove/protocol/mailbox";
+import type { Cursor, MailboxEntry, mailSince, News } from "@alcove/protocol/mailbox";
+import type { IncomingMessage } from "@alcove/protocol/messages";
 import { sql } from "kysely";
 import type { Bulk } from "../db/bulk";
 import type { Database } from "../db/database";
@@ -10,10 +11,11 @@ import { messageWithId } from "./queries";
 const MAX_PAGE_ENTRIES = 500;
 const MAX_PAGE_BYTES = 256 * 1024;
 
-interface EntryRow extends Cursor {
+/** With `news`, the message's columns are null. */
+interface EntryRow extends Cursor, Omit<IncomingMessage, "type" | "ciphertext" | "envelope"> {
 	news: News | null;
-	ciphertext: Buffer | null;
-	envelope: Buffer | null;
+	ciphertext: Buffer;
+	envelope: Buffer;
 }
 
 const mailboxAt: Bulk<
@@ -59,7 +61,7 @@ async function locate(
 }
 
 /** A page ends with the entry that takes it past the byte limit, so it always makes progress. */
-async function entriesAfter(db: Db, userId: string, position: number): Promise<PlacedEntry[]> {
+async function entriesAfter(db: Db, userId: string, position: number): Promise<MailboxEntry[]> {
 	const { rows } = await sql<EntryRow>`
 		select position, tag, news, message_id as "messageId", conversation_id as "conversationId",
 			sender_id as "senderId", sender_key as "senderKey", stamp, kind, nonce, ciphertext, envelope
@@ -75,12 +77,21 @@ async function entriesAfter(db: Db, userId: string, position: number): Promise<P
 	return rows.map(toEntry);
 }
 
-function toEntry({ news, ...row }: EntryRow): PlacedEntry {
-	if (news) return { position: row.position, tag: row.tag, ...news };
+function toEntry(row: EntryRow): MailboxEntry {
+	const { position, tag, news } = row;
+	if (news) return { position, tag, ...news };
 	return {
-		...row,
+		position,
+		tag,
 		type: "message",
-		ciphertext: row.ciphertext?.toString("base64"),
-		envelope: row.envelope?.toString("base64"),
+		messageId: row.messageId,
+		conversationId: row.conversationId,
+		senderId: row.senderId,
+		senderKey: row.senderKey,
+		stamp: row.stamp,
+		kind: row.kind,
+		nonce: row.nonce,
+		ciphertext: row.ciphertext.toString("base64"),
+		envelope: row.envelope.toString("base64"),
 	};
 }

@@ -8,6 +8,7 @@ import { Refusal } from "../refusal";
 import type { Sockets } from "../transport/sockets";
 import { BatchQueue, type Queued } from "./batch-queue";
 import { Commit } from "./commit";
+import { entriesAsJson } from "./json";
 
 /** The second half of shared work. It returns a refusal, if any, before it writes anything. */
 export type Decision<Result> = (commit: Commit) => Result | Refusal;
@@ -87,6 +88,7 @@ export class PostOffice {
 			for (const [index, job] of jobs.entries()) {
 				const { result, followUps = [] } = results[index] ?? {};
 				if (result instanceof Refusal) job.reject(result);
+				else if (followUps.length === 0) job.resolve(result);
 				// A slow follow-up, such as deleting a file, holds up only the job that asked for it.
 				else void this.followUp(followUps).then(() => job.resolve(result));
 			}
@@ -106,7 +108,8 @@ export class PostOffice {
 	private announce({ appended }: Commit): void {
 		for (const [userId, entries] of appended) {
 			const onlyReceipts = entries.every((entry) => entry.type === "receipt");
-			this.sockets.emit([userId], onlyReceipts ? messageReceipt : messageNew, entries);
+			const event = onlyReceipts ? messageReceipt : messageNew;
+			this.sockets.emitJson([userId], event, entriesAsJson(entries));
 		}
 	}
 

@@ -11,14 +11,15 @@ function explainTakenId(error: unknown): never {
 	throw isTaken ? new Refusal("conflict") : error;
 }
 
-const send = onEvent(messageSend, async (services, senderId, message) => {
-	const sending = services.mail.share({
-		userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
-		claims: message.retracts ? [message.id, message.retracts] : [message.id],
-		prepare: (transaction) => prepareSend(services, transaction, senderId, message),
-	});
-	return { stamp: await sending.catch(explainTakenId) };
-});
+const send = onEvent(messageSend, (services, senderId, message) =>
+	services.mail
+		.share({
+			userIds: [senderId, ...message.envelopes.map((envelope) => envelope.recipientId)],
+			claims: message.retracts ? [message.id, message.retracts] : [message.id],
+			prepare: (transaction) => prepareSend(services, transaction, senderId, message),
+		})
+		.then((stamp) => ({ stamp }), explainTakenId),
+);
 
 export const messages: Feature = {
 	events: [limited("sends", send)],

@@ -1,7 +1,7 @@
 import { isGroupId } from "@alcove/protocol/groups";
 import type { SealedMessage } from "@alcove/protocol/messages";
 import type { Transaction } from "../db/transaction";
-import type { Services } from "../feature";
+import type { Services, Verdict } from "../feature";
 import type { Commit } from "../mailbox/commit";
 import type { Decision } from "../mailbox/post-office";
 import { sendReceipt } from "../receipts/sending";
@@ -17,12 +17,14 @@ export async function prepareSend(
 	senderId: string,
 	message: SealedMessage,
 ): Promise<Decision<number>> {
+	const checks: Promise<Verdict>[] = [];
+	for (const { checkSend } of services.features) {
+		if (checkSend) checks.push(checkSend(transaction, senderId, message));
+	}
 	const [sender, known, ...verdicts] = await Promise.all([
 		transaction.lookUp(senderById, senderId),
 		transaction.lookUp(messageById, message.id),
-		...services.features.flatMap(
-			(feature) => feature.checkSend?.(transaction, senderId, message) ?? [],
-		),
+		...checks,
 	]);
 
 	return (commit) => {

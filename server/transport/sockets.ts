@@ -3,6 +3,7 @@ import { createAdapter } from "@socket.io/redis-adapter";
 import { type DefaultEventsMap, Server, type Socket } from "socket.io";
 import type { z } from "zod";
 import type { SharedRedis } from "../redis";
+import { parser } from "./parser";
 
 // The largest send, a full ciphertext with 49 full envelopes, takes about 220 KiB.
 const MAX_FRAME_BYTES = 512 * 1024;
@@ -28,6 +29,7 @@ export class Sockets {
 		this.io = new Server({
 			transports: ["websocket"],
 			serveClient: false,
+			parser,
 			maxHttpBufferSize: MAX_FRAME_BYTES,
 			connectTimeout: HANDSHAKE_TIMEOUT_MS,
 			adapter:
@@ -43,6 +45,10 @@ export class Sockets {
 	}
 
 	emit<E extends ServerEvent>(userIds: string[], event: E, payload: z.output<E["payload"]>): void {
+		this.emitJson(userIds, event, JSON.stringify(payload));
+	}
+
+	emitJson(userIds: string[], event: ServerEvent, payload: string): void {
 		// Socket.IO takes an empty list of rooms to mean everyone.
 		if (userIds.length > 0) this.io.to(userIds).emit<string>(event.name, payload);
 	}
