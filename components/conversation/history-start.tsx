@@ -6,7 +6,7 @@ import type { Timeline } from "@/src/stores/timeline";
 import { space } from "@/theme";
 import { Notice } from "./notice";
 
-const ASSURANCE = "This chat is end-to-end encrypted. Nobody outside it can see what you write.";
+const ASSURANCE = "This chat is end-to-end encrypted. Nobody outside it can read it.";
 
 /** What stands above the oldest message in memory. */
 export function HistoryStart({ timeline }: { timeline: Timeline }): ReactElement {
