@@ -101,7 +101,7 @@ export async function editMessage(
 			throw new AppError("too_late", { message: "This message can no longer be edited." });
 		if (message.body.text === text) return;
 		// If it fails and is retried, it will arrive after its edit.
-		if (message.unsent) pack(tx, message, { ...message.body, text });
+		if (message.unsent) pack(tx, message, { ...message.body, text }, { onlyFor: message.onlyFor });
 		const edit = { type: "edit", messageId: ref.id, text } as const;
 		await enqueue(context, tx, ref.conversationId, edit, { onlyFor: witnessesOf(tx, message) });
 	});
