@@ -17,12 +17,11 @@ export function listOfNames(names: string[], most = MOST_NAMES): string {
 
 /** Names are looked up as the line is shown, so that a deleted account's is gone from it too. */
 export function groupChangeWording(
-	reader: Reader | undefined,
+	reader: Reader,
 	actorId: string | null,
 	change: GroupChange,
 ): string {
 	function called(userId: string, self: string): string {
-		if (!reader) return "Someone";
 		return userId === reader.value(account).id ? self : distinctNameOf(reader, userId);
 	}
 	const who = actorId ? called(actorId, "You") : "An admin";

@@ -12,12 +12,12 @@ const UNSHARED = {
 	reaction_refused: "A reaction shows",
 };
 
-function noticeWording(notice: NoticeBody, reader?: Reader): string {
+function noticeWording(notice: NoticeBody, reader: Reader): string {
 	switch (notice.event) {
 		case "key_changed":
 			return "Safety number changed";
 		case "bad_prekeys":
-			return `Not sent to ${reader ? distinctNameOf(reader, notice.userId) : "one member"}, whose encryption keys couldn’t be verified.`;
+			return `Not sent to ${distinctNameOf(reader, notice.userId)}, whose encryption keys couldn’t be verified.`;
 		case "group_changed":
 			return groupChangeWording(reader, notice.actorId, notice.change);
 		case "gap":
@@ -38,7 +38,7 @@ function noticeWording(notice: NoticeBody, reader?: Reader): string {
 }
 
 /** A message in words, for its bubble, the chat list and a notification. `reader` supplies names. */
-export function wordingOf({ body }: Message, reader?: Reader): string {
+export function wordingOf({ body }: Message, reader: Reader): string {
 	switch (body.type) {
 		case "text":
 			return body.text;

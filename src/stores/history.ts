@@ -17,8 +17,6 @@ const PREVIEW_CHARACTERS = 120;
 /** Each message that is added, changed or removed. */
 export const changedMessages = channel<MessageRef>("changedMessages");
 
-export { findMessage };
-
 export async function whichAreKnown(tx: Transaction, refs: MessageRef[]): Promise<boolean[]> {
 	return (await tx.readMany(places, refs.map(messageKey))).map((place) => place !== undefined);
 }
