@@ -28,7 +28,11 @@ export async function createBrowserDevice(): Promise<Device> {
 		platform,
 		serverUrl: tabSetting("server") ?? `http://${location.hostname}:${SERVER_PORT}`,
 		allowsHttp: true,
-		sodium,
+		// The WebAssembly build asks the browser for each random byte apart. A phone's asks once.
+		sodium: {
+			...sodium,
+			randombytes_buf: (length) => crypto.getRandomValues(new Uint8Array(length)),
+		},
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),
 		network,

@@ -4,10 +4,10 @@ import type { Clock } from "../ports/system";
 const SLICE_MS = 8;
 
 /** Returns a function to await between steps of slow work, which lets touches and drawing through. */
-export function startPacing(clock: Clock): () => Promise<void> {
+export function startPacing(clock: Clock, sliceMs = SLICE_MS): () => Promise<void> {
 	let sliceStart = clock.monotonic();
 	return async () => {
-		if (clock.monotonic() - sliceStart <= SLICE_MS) return;
+		if (clock.monotonic() - sliceStart <= sliceMs) return;
 		await new Promise((resume) => setTimeout(resume, 0));
 		sliceStart = clock.monotonic();
 	};

@@ -16,11 +16,11 @@ import { recoverFromRestores } from "../restores";
 import { startConfirming } from "./confirmations";
 import { storeEntries } from "./store-entries";
 
-// Small enough that taking in a long backlog never holds the screen.
-const ENTRIES_PER_WRITE = 50;
+// Each write seals a page for every chat that it touches and redraws the list, so few are better.
+const ENTRIES_PER_WRITE = 500;
 
 export interface Inbox {
-	/** Fires after each write of new entries. */
+	/** Fires when all that has come is stored, and so only once for a whole backlog. */
 	onStored: Subscribe;
 }
 
@@ -48,7 +48,6 @@ export function startInbox(
 		const gap = fresh.findIndex((entry, index) => entry.position !== next + index);
 		for (const chunk of inChunks(gap < 0 ? fresh : fresh.slice(0, gap), ENTRIES_PER_WRITE)) {
 			await storeEntries(context, chunk);
-			stored.emit();
 		}
 		confirm(fresh);
 		return gap < 0;
@@ -79,6 +78,7 @@ export function startInbox(
 			} finally {
 				isBehind ||= !isLevel;
 			}
+			if (isLevel) stored.emit();
 		}
 	});
 

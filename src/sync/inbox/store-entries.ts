@@ -8,6 +8,7 @@ import type { Transaction } from "../../stores/engine/transaction";
 import { whichAreKnown } from "../../stores/history";
 import { people } from "../../stores/people";
 import { privacy } from "../../stores/privacy";
+import { startPacing } from "../../support/yielding";
 import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
 import { applyGroupNews } from "../groups/news";
@@ -17,6 +18,9 @@ import { noteConfirmation } from "../resends/copies";
 import { originOf } from "./claim";
 import { markUnreadable, showGap } from "./placeholders";
 import { receiveMessage } from "./receive-message";
+
+// Each break costs a timer's wait, so a backlog takes as few as it can without a pause showing.
+const SLICE_MS = 24;
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
 	if ("senderId" in news) return reader.get(people, news.senderId) ? [] : [news.senderId];
@@ -66,7 +70,7 @@ async function applyNews(
 
 /** Stores consecutive entries and the cursor behind them in one write. */
 export async function storeEntries(context: SyncContext, entries: PlacedEntry[]): Promise<void> {
-	const { store, log } = context;
+	const { store, clock, log } = context;
 	const checked = entries.map((entry) => ({ entry, news: newsSchema.safeParse(entry).data }));
 	const allNews = checked.flatMap(({ news }) => news ?? []);
 	const profiles = await fetchProfiles(
@@ -78,7 +82,9 @@ export async function storeEntries(context: SyncContext, entries: PlacedEntry[])
 		await rememberProfiles(context, tx, profiles);
 		// One read for all, in place of one for each message below.
 		await whichAreKnown(tx, allNews.filter((news) => news.type === "message").map(originOf));
+		const pace = startPacing(clock, SLICE_MS);
 		for (const { entry, news } of checked) {
+			await pace();
 			try {
 				await tx.allOrNothing(() => applyNews(context, tx, news));
 			} catch (error) {
