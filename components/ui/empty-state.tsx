@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 					{message}
 				</Text>
 			) : null}
-			{children}
+			{children ? <View style={styles.next}>{children}</View> : null}
 		</View>
 	);
 }
@@ -40,7 +40,8 @@ const useStyles = themedStyles((colors) => ({
 		alignItems: "center",
 		justifyContent: "center",
 		gap: space.md,
-		padding: space.lg,
+		paddingHorizontal: space.lg,
+		paddingVertical: space.xxl,
 	},
 	niche: {
 		alignItems: "center",
@@ -54,5 +55,6 @@ const useStyles = themedStyles((colors) => ({
 		borderTopRightRadius: NICHE_WIDTH / 2,
 		backgroundColor: colors.fill,
 	},
+	next: { marginTop: space.sm },
 	words: { width: "100%", maxWidth: 290 },
 }));

@@ -19,9 +19,9 @@ export function Glow({ strength }: { strength: GlowStrength }): ReactElement {
 	const reach = Math.min(width * 1.05, height);
 	const middle = width / 2;
 	const stops = [
-		<Stop key="amber" offset={0.1} stopColor={amber} />,
+		<Stop key="amber" offset={0.03} stopColor={amber} />,
 		<Stop key="gold" offset={0.24} stopColor={gold} />,
-		<Stop key="teal" offset={0.42} stopColor={teal} />,
+		<Stop key="teal" offset={0.45} stopColor={teal} />,
 		<Stop key="green" offset={0.66} stopColor={green} />,
 		<Stop key="haze" offset={0.85} stopColor={haze} />,
 		<Stop key="ground" offset={1} stopColor={colors.ground} />,

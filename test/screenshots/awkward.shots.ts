@@ -1,5 +1,6 @@
 import { setBlocked } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
+import { deleteAccount } from "@/src/actions/enrolment";
 import { deleteForEveryone } from "@/src/actions/messages";
 import { send, tap } from "@/test/browser/support/steps";
 import { replaceKey } from "@/test/harness/people";
@@ -82,4 +83,9 @@ test("strangers, blocks, a changed key and no network", async ({ maya, newMember
 	await openTab(maya, "Settings");
 	await tap(maya, "Blocked list");
 	await shoot(maya, "settings-blocked", "Unblock");
+	await tap(maya, "Unblock Sam Whitlock", "Back");
+	await deleteAccount(sam.phone.ports);
+	await openTab(maya, "Chats");
+	await open(maya, "Deleted account");
+	await shoot(maya, "trouble-deleted-account", "no longer exists");
 });

@@ -37,7 +37,10 @@ test("calls", async ({ newPerson }) => {
 	await shoot(maya, "call-voice", /^0:\d\d$/);
 	await tap(maya, "Minimize call");
 	await shoot(maya, "call-put-aside", /^\d:\d\d$/);
-	await tap(maya, "Return to call", "Hang up", "Back");
+	await tap(maya, "Return to call", "Hang up", "Voice call");
+	await tap(jonas, "Decline");
+	await shoot(maya, "call-declined", "Call declined");
+	await tap(maya, "Back");
 	await tap(jonas, "Video call");
 	await shoot(maya, "call-incoming", "Incoming video call");
 	await tap(jonas, "Hang up");

@@ -40,7 +40,7 @@ test("the chat list, search and finding people", async ({ maya, newFriend, newMe
 	await hold(maya, "See you at the station");
 	await shoot(maya, "chats-menu", "Archive");
 	await tap(maya, "Pin");
-	await open(maya, "Jonas Lind");
+	await open(maya, "Lena Vogel");
 	await tap(maya, "Contact info");
 	await maya.page.getByRole("switch", { name: "Verified" }).click();
 	await shoot(maya, "contact-info", "Safety number");

@@ -66,8 +66,14 @@ test("a conversation", async ({ maya, newFriend }) => {
 	await tap(maya, "Reply");
 	await fill(maya, "Message", "I’ll get the tickets tonight, so don’t buy any. Window or aisle?");
 	await shoot(maya, "conversation-reply", "platform 2");
+	await fill(maya, "Message", "And another thing. ".repeat(215));
+	await shoot(maya, "conversation-too-long", "4,000");
 	await fill(maya, "Message", "");
 	await tap(maya, "Cancel reply");
+	await hold(maya, "That light!");
+	await tap(maya, "Edit");
+	await shoot(maya, "conversation-edit", "Editing");
+	await tap(maya, "Cancel edit");
 	await button(page, "Record voice note").press("Enter");
 	await shoot(maya, "conversation-recording", /^0:0[2-9]$/);
 	await tap(maya, "Discard recording", "Contact info", "Search");

@@ -9,34 +9,24 @@ const MAX_BYTES = 400_000;
 const FONT = "@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf";
 const { light, dark } = glows;
 const CARDS = [
-	{ name: "welcome", scheme: "dark", wall: light.amber, words: "No phone number.<br>No email." },
-	{ name: "chats", scheme: "light", wall: dark.green, words: "Your people,<br>by Secure ID." },
-	{ name: "conversation", scheme: "dark", wall: light.teal, words: "Encrypted<br>end to end." },
-	{
-		name: "call-group",
-		scheme: "light",
-		wall: dark.teal,
-		words: "Voice and video,<br>in groups too.",
-	},
-	{
-		name: "contact-info",
-		scheme: "dark",
-		wall: light.gold,
-		words: "Know who is at<br>the other end.",
-	},
+	["welcome", "light", dark.green, "No phone number.<br>No email."],
+	["chats", "dark", light.amber, "Your people,<br>by Secure ID."],
+	["conversation", "light", dark.teal, "Encrypted<br>end to end."],
+	["call-group", "dark", light.teal, "Voice and video,<br>in groups too."],
+	["contact-info", "light", dark.green, "Know who is at<br>the other end."],
 ] as const;
 
 const STYLE = `
-	main { display: inline-flex; gap: 20px; font: 32px/38px Inter; letter-spacing: -0.8px; }
+	main { display: inline-flex; gap: 20px; font: 30px/36px Inter; letter-spacing: -0.8px; }
 	section { padding: 32px 28px 28px; border-radius: 40px; }
 	p { margin: 0 8px 26px; }
-	img { display: block; width: 292px; padding: 14px 2px; border: 6px solid ${palettes.light.ink}; border-radius: 36px; }`;
+	img { display: block; width: 268px; padding-top: 12px; border: 6px solid ${palettes.light.ink}; border-radius: 30px; }`;
 
 async function inline(type: string, file: string): Promise<string> {
 	return `data:${type};base64,${await readFile(file, "base64")}`;
 }
 
-async function cardOf({ name, scheme, wall, words }: (typeof CARDS)[number]): Promise<string> {
+async function cardOf([name, scheme, wall, words]: (typeof CARDS)[number]): Promise<string> {
 	const { ground } = palettes[scheme];
 	const picture = await inline("image/png", pictureFile(name, scheme));
 	return `<section style="background: ${wall}; color: ${ground}">

@@ -71,7 +71,7 @@ function share({ client }: Member, chatId: string, content: Uint8Array, details:
 }
 
 export async function sendPhoto({ page }: Phone, from: Friend, drawing: Drawing, text: string) {
-	const [width, height] = [900, 560];
+	const [width, height] = [900, 660];
 	const content = Buffer.from(await jpegOf(page, drawing, width, height), "base64");
 	const thumbnail = await jpegOf(page, drawing, 32, 20);
 	const photo = { type: "image", mime: "image/jpeg", width, height, thumbnail, text } as const;
