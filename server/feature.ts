@@ -88,7 +88,12 @@ export interface ByteReply {
 	content: Readable;
 }
 
-type Reply<E extends Endpoint> = E extends { bytes: "response" } ? ByteReply : EndpointResponse<E>;
+/** A reply that its route has already written out. */
+export type JsonText = `{${string}}`;
+
+type Reply<E extends Endpoint> = E extends { bytes: "response" }
+	? ByteReply
+	: EndpointResponse<E> | JsonText;
 
 export function route<E extends Endpoint>(
 	endpoint: E,

@@ -57,7 +57,7 @@ export class Database extends BulkReader {
 		const transaction = new Transaction(client);
 		let isBroken = false;
 		try {
-			const [, result] = await Promise.all([client.query("begin"), work(transaction)]);
+			const [, result] = await Promise.all([transaction.begin(), work(transaction)]);
 			await transaction.commit();
 			return result;
 		} catch (error) {

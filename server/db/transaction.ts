@@ -32,7 +32,20 @@ export class Transaction extends BulkReader {
 		else this.deferred.set(statement, [args]);
 	}
 
+	/** What is asked before the event loop goes on leaves in one write, and wakes PostgreSQL once. */
+	private sendTogether(): void {
+		const { stream } = this.client.connection;
+		stream.cork();
+		process.nextTick(() => stream.uncork());
+	}
+
+	begin(): Promise<unknown> {
+		this.sendTogether();
+		return this.client.query("begin");
+	}
+
 	async commit(): Promise<void> {
+		this.sendTogether();
 		const writes = fuseWrites([...this.deferred]).map((write) => this.client.query(write));
 		const results = await Promise.all([...writes, this.client.query("commit")]);
 		// After any failed query, PostgreSQL answers COMMIT with ROLLBACK and no error.

@@ -2,12 +2,15 @@ import { stampToTime } from "@alcove/protocol/fields";
 import { heartbeat, mailSince } from "@alcove/protocol/mailbox";
 import { type Feature, onEvent, route } from "../feature";
 import { Refusal } from "../refusal";
+import { pageAsJson } from "./json";
 import { readPage } from "./pages";
 import { mailboxEnd } from "./queries";
 
 export const mailbox: Feature = {
 	routes: [
-		route(mailSince, ({ database }, { userId, query }) => readPage(database, userId, query.since)),
+		route(mailSince, async ({ database }, { userId, query }) =>
+			pageAsJson(await readPage(database, userId, query.since)),
+		),
 	],
 	events: [
 		onEvent(heartbeat, async ({ database, generation }, userId) => {

@@ -1,4 +1,6 @@
 import type { MailboxEntry } from "@alcove/protocol/mailbox";
+import type { JsonText } from "../feature";
+import type { Page } from "./pages";
 
 /** A message's fields are checked ids and base64, which JSON.stringify would search for escapes. */
 function entryAsJson(entry: MailboxEntry): string {
@@ -14,4 +16,8 @@ function entryAsJson(entry: MailboxEntry): string {
 
 export function entriesAsJson(entries: MailboxEntry[]): string {
 	return `[${entries.map(entryAsJson).join()}]`;
+}
+
+export function pageAsJson({ entries, ...rest }: Page): JsonText {
+	return `{"entries":${entriesAsJson(entries)},${JSON.stringify(rest).slice(1, -1)}}`;
 }

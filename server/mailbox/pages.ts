@@ -11,6 +11,10 @@ import { messageWithId } from "./queries";
 const MAX_PAGE_ENTRIES = 500;
 const MAX_PAGE_BYTES = 256 * 1024;
 
+export interface Page extends EndpointResponse<typeof mailSince> {
+	entries: MailboxEntry[];
+}
+
 /** With `news`, the message's columns are null. */
 interface EntryRow extends Cursor, Omit<IncomingMessage, "type" | "ciphertext" | "envelope"> {
 	news: News | null;
@@ -32,11 +36,7 @@ const mailboxAt: Bulk<
 		join mailboxes using (user_id)`,
 };
 
-export async function readPage(
-	database: Database,
-	userId: string,
-	since: Cursor,
-): Promise<EndpointResponse<typeof mailSince>> {
+export async function readPage(database: Database, userId: string, since: Cursor): Promise<Page> {
 	const { lastPosition, rewoundTo } = await locate(database, userId, since);
 	const { position } = rewoundTo ?? since;
 	const entries = position < lastPosition ? await entriesAfter(database.db, userId, position) : [];

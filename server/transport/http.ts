@@ -101,7 +101,7 @@ function mount(app: FastifyInstance, services: Services, { endpoint, rate, answe
 		},
 		async handler(request, reply) {
 			const answered = await answer(services, request);
-			if (endpoint.bytes !== "response") return answered;
+			if (endpoint.bytes !== "response") return reply.type("application/json").send(answered);
 			const { status, headers, content } = answered as ByteReply;
 			return reply.code(status).type("application/octet-stream").headers(headers).send(content);
 		},
