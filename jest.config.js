@@ -9,7 +9,7 @@ const sandboxInjectedGlobals = ["Math"];
 const screens = (platform) => ({
 	displayName: platform,
 	preset: `jest-expo/${platform}`,
-	testMatch: ["<rootDir>/**/*.test.tsx"],
+	testMatch: ["<rootDir>/test/screens/all.ts"],
 	sandboxInjectedGlobals,
 	setupFilesAfterEnv: ["<rootDir>/test/screens/support/setup.ts"],
 	transformIgnorePatterns: [`/node_modules/(?!${PHONE_SOURCES}|${ESM_ONLY})`],
@@ -32,6 +32,7 @@ const inNode = {
 
 module.exports = {
 	testTimeout: 60_000,
+	maxWorkers: "100%",
 	projects: [
 		{
 			...inNode,
