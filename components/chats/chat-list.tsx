@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 import type { ChatListing } from "@/hooks/useChatList";
 import { useToday } from "@/hooks/useToday";
@@ -16,6 +16,8 @@ interface ChatListProps {
 
 export function ChatList({ listings, whenEmpty }: ChatListProps): ReactElement {
 	const today = useToday();
+	// Reordering can wait for an open chat to be drawn, and gives way to touches while mail pours in.
+	const shown = useDeferredValue(listings);
 	const [swipedId, setSwipedId] = useState<string>();
 	// Drawn here, since a row can leave the list while its sheet is open.
 	const [prompt, setPrompt] = useState<ChatPrompt>();
@@ -23,7 +25,7 @@ export function ChatList({ listings, whenEmpty }: ChatListProps): ReactElement {
 	return (
 		<>
 			<FlatList
-				data={listings}
+				data={shown}
 				keyExtractor={({ chat }) => chat.id}
 				renderItem={({ item }) => (
 					<SwipeableChatRow
@@ -34,7 +36,8 @@ export function ChatList({ listings, whenEmpty }: ChatListProps): ReactElement {
 						onPrompt={setPrompt}
 					/>
 				)}
-				windowSize={5}
+				initialNumToRender={8}
+				windowSize={3}
 				keyboardDismissMode="on-drag"
 				keyboardShouldPersistTaps="handled"
 				onScrollBeginDrag={() => setSwipedId(undefined)}
