@@ -95,9 +95,9 @@ test("the avatar is served to current members, and a refused one isn't kept", as
 	const { ava, ben, cy, groupId } = await setUp();
 	const [avatar, input] = [noise(1040), { params: { groupId } }];
 	const withAvatar = (body: RosterMessage) => ({ ...body, roster: { ...body.roster, avatar } });
+	const blobsBefore = await readdir(world.server.blobDirectory);
 	await expectRefusal(post(ben, withAvatar(rosterOf(ben, [ava], groupId, 1))), "not_an_admin");
-	const kept = await readdir(world.server.blobDirectory, { recursive: true, withFileTypes: true });
-	expect(kept.filter((entry) => entry.isFile())).toEqual([]);
+	expect(await readdir(world.server.blobDirectory)).toEqual(blobsBefore);
 
 	await post(ava, withAvatar(rosterOf(ava, [ben], groupId, 1)));
 	expect(await ben.call(groupAvatar, input)).toEqual({ sealed: avatar });
