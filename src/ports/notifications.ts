@@ -1,7 +1,7 @@
 import type { Unsubscribe } from "./system";
 
 /** A wake-up. It names the token that it is for and nothing else. */
-export interface PushNotification {
+interface PushNotification {
 	token: string;
 }
 

@@ -20,7 +20,7 @@ const olderPageStarts = shelf<number[]>("page-starts");
 
 const pageId = (conversationId: string, from: number): string => `${conversationId}/${from}`;
 
-export async function latestPage(tx: Transaction, conversationId: string): Promise<Page> {
+async function latestPage(tx: Transaction, conversationId: string): Promise<Page> {
 	return (await tx.read(latestPages, conversationId)) ?? { from: 0, messages: [] };
 }
 

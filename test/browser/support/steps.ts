@@ -1,7 +1,7 @@
 import { expect, type Locator } from "@playwright/test";
 import type { Phone } from "./phone";
 
-export const PIN = "123456";
+const PIN = "123456";
 export const SECURE_ID = /^[A-HJ-NP-Z2-9]{5}-[A-HJ-NP-Z2-9]{5}$/;
 
 export interface Person extends Phone {
