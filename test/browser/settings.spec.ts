@@ -48,13 +48,7 @@ test("on an iPhone, Settings renames, unblocks, changes the PIN and, after a rei
 	for (const pin of ["654321", "654321"]) await enterPin(ava, pin);
 	await expect(page.getByText("PIN changed")).toBeVisible();
 
-	await page.goto("/preview.css");
-	await page.evaluate(async () => {
-		for (const { name = "" } of await indexedDB.databases())
-			await new Promise((resolve) =>
-				indexedDB.deleteDatabase(name).addEventListener("success", resolve),
-			);
-	});
+	await ava.uninstall();
 	await ava.restart("/settings");
 	await expect(page.getByText("Alcove was on this phone before")).toBeVisible();
 	await enterPin(ava, "123456");

@@ -39,7 +39,6 @@ test("signing up, and the empty app", async ({ newPhone }) => {
 });
 
 test("the lock, and what can go wrong at the start", async ({ maya }) => {
-	const { page } = maya;
 	await maya.restart("/somewhere-else");
 	await shoot(maya, "unlock", "Enter your PIN");
 	await tap(maya, "Forgot PIN?");
@@ -48,10 +47,7 @@ test("the lock, and what can go wrong at the start", async ({ maya }) => {
 	await enterPin(maya);
 	await shoot(maya, "link-unknown", "can’t open this link");
 
-	await page.goto("/preview.css");
-	await page.evaluate(async () => {
-		for (const { name = "" } of await indexedDB.databases()) indexedDB.deleteDatabase(name);
-	});
+	await maya.uninstall();
 	await maya.restart();
 	await enterPin(maya);
 	await shoot(maya, "reinstalled", "Your account is here");

@@ -15,6 +15,10 @@ export interface Phone {
 	goOnline(): Promise<void>;
 	background(): Promise<void>;
 	foreground(): Promise<void>;
+	/** Ends the app, and leaves the page where it can reach the app's storage. */
+	quit(): Promise<void>;
+	/** As on iOS: the app's data goes, and its secrets stay. */
+	uninstall(): Promise<void>;
 	/** A cold start, at the given route. */
 	restart(route?: string): Promise<void>;
 	/** Everything that the device has stored, secrets included. */
@@ -40,6 +44,12 @@ export async function createPhone(context: BrowserContext, cable: Cable): Promis
 		}, state);
 	}
 
+	async function quit(): Promise<void> {
+		const blank = { contentType: "text/html", body: '<link rel="icon" href="data:,">' };
+		await page.route("/blank", (route) => route.fulfill(blank), { times: 1 });
+		await page.goto("/blank");
+	}
+
 	return {
 		page,
 		cable,
@@ -57,6 +67,17 @@ export async function createPhone(context: BrowserContext, cable: Cable): Promis
 		},
 		background: () => announceVisibility("hidden"),
 		foreground: () => announceVisibility("visible"),
+		quit,
+		async uninstall() {
+			await quit();
+			await page.evaluate(async () => {
+				for (const { name = "" } of await indexedDB.databases()) {
+					await new Promise((done) =>
+						indexedDB.deleteDatabase(name).addEventListener("success", done),
+					);
+				}
+			});
+		},
 		async restart(route = "/") {
 			await page.goto(route);
 		},
