@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FeedbackProvider } from "@/components/ui/feedback-provider";
 import { Layer, type LayerProps } from "@/components/ui/layer";
 import { ScreenFrame } from "@/components/ui/screen";
-import { SwitcherCover } from "@/components/ui/switcher-cover";
 import { ThemeProvider } from "@/theme";
 
 /** A full black screen over the chat, for looking at a picture or taking one. */
@@ -25,7 +24,6 @@ export function Darkroom({ children, ...layer }: LayerProps): ReactElement {
 					</FeedbackProvider>
 				</ThemeProvider>
 			</GestureHandlerRootView>
-			<SwitcherCover />
 		</Layer>
 	);
 }

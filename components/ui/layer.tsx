@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { FullWindowOverlay } from "react-native-screens";
+import { SwitcherCover } from "./switcher-cover";
 
 export interface LayerProps {
 	/** The accessible name. */
@@ -21,6 +22,14 @@ export function Layer({ label, onClose, opensSystemSheets, children }: LayerProp
 		if (Keyboard.isVisible()) Keyboard.dismiss();
 	}, []);
 
+	// A layer is drawn above the root's cover, so it needs its own.
+	const covered = (
+		<>
+			{children}
+			<SwitcherCover />
+		</>
+	);
+
 	// No Modal here: iOS won't show a second one, nor take one away from under a system sheet.
 	if (Platform.OS === "ios") {
 		const contents = (
@@ -31,7 +40,7 @@ export function Layer({ label, onClose, opensSystemSheets, children }: LayerProp
 				onAccessibilityEscape={onClose}
 				style={StyleSheet.absoluteFill}
 			>
-				{children}
+				{covered}
 			</View>
 		);
 		return opensSystemSheets ? contents : <FullWindowOverlay>{contents}</FullWindowOverlay>;
@@ -44,7 +53,7 @@ export function Layer({ label, onClose, opensSystemSheets, children }: LayerProp
 			aria-label={label}
 			onRequestClose={onClose}
 		>
-			{children}
+			{covered}
 		</Modal>
 	);
 }

@@ -5,7 +5,6 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { radius, size, space, themedStyles } from "@/theme";
 import { Layer } from "./layer";
-import { SwitcherCover } from "./switcher-cover";
 import { useArrival } from "./useArrival";
 
 const RISE = { bottom: 160, center: 16 };
@@ -42,8 +41,6 @@ export function Overlay({ label, placement, onClose, children }: OverlayProps): 
 					<Pressable tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
 				</Animated.View>
 			</KeyboardAvoidingView>
-			{/* A layer is drawn above the root's cover. */}
-			<SwitcherCover />
 		</Layer>
 	);
 }

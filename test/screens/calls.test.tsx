@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { Layer } from "@/components/ui/layer";
 import { dial, expectHungUp, setUpCalls } from "@/test/client/calls/support";
 import { setUpApps } from "@/test/shell/support/apps";
 import { renderApp } from "./support/render-app";
@@ -22,6 +23,10 @@ test("a call is answered over the lock once the microphone is allowed", async ()
 	fireEvent.press(screen.getByLabelText("Accept"));
 	await waitFor(() => expect(screen.getAllByTestId("call-video")).toHaveLength(2));
 	expect(screen.queryByLabelText("PIN")).toBeNull();
+
+	act(() => app.device.lifecycle.enter("background"));
+	expect(within(screen.UNSAFE_getByType(Layer)).getByLabelText("Alcove is hidden")).toBeVisible();
+	act(() => app.device.lifecycle.enter("active"));
 
 	fireEvent.press(screen.getByLabelText("Hang up"));
 	await screen.findByLabelText("PIN");
