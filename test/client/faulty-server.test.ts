@@ -172,3 +172,13 @@ describe("receiving", () => {
 		expect(ava.client.store.ids(chats)).toEqual([chat]);
 	});
 });
+
+test("what was stored of a backlog is announced, even if the rest can't be had", async () => {
+	let unreadWhenAnnounced = 0;
+	ava.client.inbox.onStored(() => {
+		unreadWhenAnnounced = ava.chat(chat).unread;
+	});
+	mail("within reach");
+	fake.emit("message:new", [mail("beyond a gap", { position: 3 })]);
+	await eventually(() => expect(unreadWhenAnnounced).toBe(1));
+});

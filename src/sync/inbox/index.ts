@@ -20,7 +20,7 @@ import { storeEntries } from "./store-entries";
 const ENTRIES_PER_WRITE = 500;
 
 export interface Inbox {
-	/** Fires when all that has come is stored, and so only once for a whole backlog. */
+	/** Fires when all that can be had for now is stored, and so only once for a whole backlog. */
 	onStored: Subscribe;
 }
 
@@ -68,7 +68,7 @@ export function startInbox(
 		return !hasMore;
 	}
 
-	const drain = tasks.chore("taking in mail", async () => {
+	async function takeInAll(): Promise<void> {
 		while (link.isUp() && (isBehind || arrived.length > 0)) {
 			const step = isBehind ? fetchPage() : takeIn(arrived.splice(0));
 			isBehind = false;
@@ -80,6 +80,14 @@ export function startInbox(
 			}
 			if (isLevel) stored.emit();
 		}
+	}
+
+	const drain = tasks.chore("taking in mail", () => {
+		const start = position();
+		return takeInAll().finally(() => {
+			const wasCutShort = isBehind && position() !== start;
+			if (wasCutShort) stored.emit();
+		});
 	});
 
 	function catchUp(): void {
