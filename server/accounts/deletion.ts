@@ -27,12 +27,11 @@ export async function deleteAccount(services: Services, userId: string): Promise
 /** Deletes again the accounts that a restore has brought back, and drops the old marks. */
 export async function upholdDeletions(services: Services): Promise<void> {
 	const { blobs, database } = services;
-	const userIds: string[] = [];
-	for (const mark of await blobs.list(MARK_PREFIX)) {
-		const [, userId = "", time] = mark.split(".");
-		if (Date.now() - Number(time) > MARK_LIFETIME_MS) await blobs.delete(mark);
-		else userIds.push(userId);
-	}
+	const marks = (await blobs.list(MARK_PREFIX)).map((key) => {
+		const [, userId, time] = key.split(".");
+		return { key, userId, isOld: Date.now() - Number(time) > MARK_LIFETIME_MS };
+	});
+	const userIds = marks.map(({ userId }) => userId);
 	const { rows } = await sql<{ id: string }>`
 		select id from users where id = any(${userIds})`.execute(database.db);
 	for (const { id } of rows) {
@@ -41,4 +40,5 @@ export async function upholdDeletions(services: Services): Promise<void> {
 			if (!(error instanceof Refusal)) throw error;
 		});
 	}
+	for (const { key, isOld } of marks) if (isOld) await blobs.delete(key);
 }
