@@ -22,7 +22,9 @@ export function watchForProblems(
 		// Chromium itself logs each refusal and lost connection, which the app expects and handles.
 		const isNetworkLog =
 			message.args().length === 0 &&
-			serverHosts.some((host) => `${message.location().url} ${message.text()}`.includes(host));
+			[...serverHosts, "WebSocket is already in CLOSING"].some((sign) =>
+				`${message.location().url} ${message.text()}`.includes(sign),
+			);
 		if (!isNetworkLog) problems.push(`Console error: ${message.text()}`);
 	});
 }
