@@ -8,7 +8,7 @@ import { useMutedUntil } from "@/hooks/useMutedUntil";
 import { timeOrDay } from "@/src/text/times";
 import { type ColorName, space, useTheme } from "@/theme";
 import { ChatCard } from "./chat-card";
-import { ChatPreview } from "./chat-preview";
+import { ChatGist } from "./chat-gist";
 
 const SPOKEN_MENU = [{ name: "longpress", label: "Chat options" }];
 
@@ -45,7 +45,7 @@ export function ChatRow(props: ChatRowProps): ReactElement {
 				</Text>
 			) : null}
 			<View style={styles.line}>
-				<ChatPreview chat={chat} />
+				<ChatGist chat={chat} />
 				{pinnedAt !== undefined && (
 					<View role="img" aria-label="Pinned" style={styles.pin}>
 						<Icon name="pin" size="sm" />

@@ -5,7 +5,7 @@ import { useClient } from "@/contexts/client";
 import { useChatTitle } from "@/hooks/useChatTitle";
 import { useHasLeft } from "@/hooks/useHasLeft";
 import { useRow } from "@/hooks/useRow";
-import { deleteChat } from "@/src/actions/chat-list";
+import { eraseChat } from "@/src/actions/chat-list";
 import { clearDesk } from "@/src/actions/tray";
 import { groups } from "@/src/stores/groups";
 
@@ -34,7 +34,7 @@ export function DeleteChatDialog({ conversationId, onClose }: DeleteChatDialogPr
 				danger: true,
 				run() {
 					clearDesk(desk);
-					return deleteChat(client, conversationId);
+					return eraseChat(client, conversationId);
 				},
 			}}
 			onClose={onClose}

@@ -1,3 +1,4 @@
+import { isGroupId } from "@alcove/protocol/groups";
 import { millisecondsInHour, millisecondsInWeek } from "date-fns/constants";
 import type { ReactElement } from "react";
 import { Row } from "@/components/ui/row";
@@ -26,8 +27,9 @@ export function MuteSheet({ conversationId, onClose }: MuteSheetProps): ReactEle
 		onClose();
 		return muteFor(client, conversationId, duration);
 	});
+	const calls = isGroupId(conversationId) ? "Calls don’t ring." : "Calls still ring.";
 	return (
-		<Sheet title="Mute" subtitle="No notifications. Calls still ring." onClose={onClose}>
+		<Sheet title="Mute" subtitle={`No notifications. ${calls}`} onClose={onClose}>
 			<RowGroup>
 				{Object.entries(DURATIONS).map(([label, duration]) => (
 					<Row key={label} label={label} onPress={() => mute.run(duration)} />

@@ -71,7 +71,7 @@ async function eraseSome(tx: Transaction, conversationId: string, end: number): 
  * Erases a chat from this device, with its draft and what hasn't been sent. The user stays in a
  * group, and a message that arrives meanwhile is kept.
  */
-export async function deleteChat({ store }: ActionContext, conversationId: string): Promise<void> {
+export async function eraseChat({ store }: ActionContext, conversationId: string): Promise<void> {
 	let end = 0;
 	let isDone = await store.transact(async (tx) => {
 		end = await stampAtEnd(tx, conversationId);

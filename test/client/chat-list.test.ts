@@ -1,5 +1,5 @@
 import { fillHistory } from "@/bench/support/history";
-import { deleteChat, muteFor, setArchived, setPinned } from "@/src/actions/chat-list";
+import { eraseChat, muteFor, setArchived, setPinned } from "@/src/actions/chat-list";
 import { startChat } from "@/src/actions/chats";
 import { saveDraft } from "@/src/actions/drafts";
 import { leaveGroup } from "@/src/actions/groups";
@@ -53,7 +53,7 @@ test("deleting a chat erases its history, draft and queue, and the next message 
 	await saveDraft(ava.client, chat, "secret draft");
 	expect(ava.phone.disk.unsealedText()).toContain("secret past");
 
-	await deleteChat(ava.client, chat);
+	await eraseChat(ava.client, chat);
 	expect(ava.phone.disk.unsealedText()).not.toMatch(/secret (past|queued|draft)/);
 	expect(marksOf(ava, chat)?.putAway).toBe("deleted");
 
@@ -71,7 +71,7 @@ test("a queued Delete for everyone still goes out after its chat is deleted", as
 	await expectTicks(ava, chat, ["delivered"]);
 	await ava.goOffline();
 	await deleteForEveryone(ava.client, await ava.message(sent));
-	await deleteChat(ava.client, chat);
+	await eraseChat(ava.client, chat);
 	await ava.goOnline();
 
 	await eventually(async () => expect(await ben.texts(chat)).not.toContain("regret"));
@@ -85,12 +85,12 @@ test("deleting a group's chat keeps one in it, and forgets a group that one has 
 	const group = await found(ava, [ben], "Night owls");
 	await ava.say(group, "before");
 	await expectPosts(ben, group, ["before"]);
-	await deleteChat(ben.client, group);
+	await eraseChat(ben.client, group);
 	await ava.say(group, "after");
 	await expectTexts(ben, group, ["after"]);
 
 	await leaveGroup(ben.client, group);
 	await eventually(() => expect(hasLeft(ben.client.store, group)).toBe(true));
-	await deleteChat(ben.client, group);
+	await eraseChat(ben.client, group);
 	expect(ben.phone.disk.unsealedText()).not.toContain("Night owls");
 });

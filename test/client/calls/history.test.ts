@@ -1,5 +1,5 @@
 import { clearCallHistory, showOlderCalls } from "@/src/actions/calls";
-import { deleteChat } from "@/src/actions/chat-list";
+import { eraseChat } from "@/src/actions/chat-list";
 import { type LoggedCall, logCall, shownCalls } from "@/src/stores/call-log";
 import { setUpWorld } from "@/test/harness/world";
 
@@ -30,7 +30,7 @@ test("a long history loads a page at a time, newest first, and goes with its cha
 	expect(shown()).toEqual(Array.from({ length: 171 }, (_, index) => 170 - index));
 
 	await ava.client.store.transact((tx) => logCall(tx, { ...call(171), conversationId: "other" }));
-	await deleteChat(ava.client, chat);
+	await eraseChat(ava.client, chat);
 	expect(shown()).toEqual([171]);
 
 	await clearCallHistory(ava.client);

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { handOverFile } from "@/src/actions/attachments";
-import { deleteChat } from "@/src/actions/chat-list";
+import { eraseChat } from "@/src/actions/chat-list";
 import { setBlocked } from "@/src/actions/contacts";
 import { setTimer } from "@/src/actions/disappearing";
 import { deleteAccount, wipeProfile } from "@/src/actions/enrolment";
@@ -30,7 +30,7 @@ test("delete for me, delete chat and wiping a profile each take the file off tha
 	await expectNoFiles(ben);
 	expect(ava.sealedFiles.size).toBe(1);
 	const second = await ben.fileIs(await ava.sendDocument(chat, randomBytes(3000)), "here");
-	await deleteChat(ava.client, chat);
+	await eraseChat(ava.client, chat);
 	await expectNoFiles(ava);
 	expect(ben.sealedFiles.size).toBe(1);
 

@@ -4,7 +4,7 @@ import path from "node:path";
 import { directConversationId } from "@alcove/protocol/conversations";
 import { memoryFiles } from "@/dev/headless/memory-files";
 import { plainCopyOf } from "@/src/actions/attachments";
-import { deleteChat } from "@/src/actions/chat-list";
+import { eraseChat } from "@/src/actions/chat-list";
 import { addDocuments, type Desk, sendTray } from "@/src/actions/tray";
 import { type FileMessage, hasFile, type Presence } from "@/src/stores/attachments";
 import type { MessageRef } from "@/src/stores/messages";
@@ -103,7 +103,7 @@ export function setUpMediaWorld() {
 		async contacts(meet = regular) {
 			const [ava, ben] = await Promise.all([meet("Ava"), meet("Ben")]);
 			const chat = directConversationId(ava.id, ben.id);
-			await Promise.all([ava, ben].map(({ client }) => deleteChat(client, chat)));
+			await Promise.all([ava, ben].map(({ client }) => eraseChat(client, chat)));
 			await Promise.all([ava.add(ben), ben.add(ava)]);
 			await Promise.all([ava, ben].map((member) => member.is("online")));
 			return { ava, ben, chat };

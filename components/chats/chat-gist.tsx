@@ -13,7 +13,7 @@ import { distinctNameOf } from "@/src/stores/namesakes";
 import { nameOf, people } from "@/src/stores/people";
 import { type ColorName, space } from "@/theme";
 
-export function ChatPreview({ chat }: { chat: Chat }): ReactElement {
+export function ChatGist({ chat }: { chat: Chat }): ReactElement {
 	const status = useTick(chat.last);
 	const typist = useRow(people, useRow(typists, chat.id)?.[0]);
 	const draft = useRow(drafts, chat.id);
