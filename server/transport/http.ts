@@ -64,6 +64,8 @@ export function createHttpApp(services: Services, activity: Activity): FastifyIn
 			const status = reply.statusCode;
 			log.info({ method, route, status, ms: Math.round(end(`${status}`)) });
 		});
+		// A connection that was busy when the server stopped listening can still bring requests.
+		if (activity.isWindingDown) throw new Refusal("unavailable");
 	});
 	if (allowedOrigins.length > 0) {
 		app.register(cors, {

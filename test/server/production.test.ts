@@ -122,7 +122,10 @@ test("told to stop, it takes no new work but answers the send that it has taken"
 	await eventually(async () => expect((await operator.query(heldUp)).rowCount).toBe(1));
 
 	const exit = node.kill("SIGTERM");
-	await eventually(() => expect(fetch(`${node.url}/ready`)).rejects.toThrow());
+	await eventually(async () => {
+		const answer = await fetch(`${node.url}/ready`).catch(() => ({ status: "refused" }));
+		expect([503, "refused"]).toContain(answer.status);
+	});
 	await operator.end();
 	expect(await sending).toHaveProperty("stamp");
 	expect(await exit).toBe(0);
