@@ -28,8 +28,9 @@ async function startDemoContact(
 	folder: string,
 	[profileId, displayName]: [string, string],
 ): Promise<Client> {
+	// Not .json, or Metro would take each write for a change to the app.
 	const device = await headlessPorts(serverUrl, (name) =>
-		fileStorage(path.join(folder, `${name}.json`)),
+		fileStorage(path.join(folder, `${name}.store`)),
 	);
 	const ports = { ...device, profileId };
 	const client = await signIn(ports, displayName).catch(async (error: unknown) => {

@@ -53,7 +53,7 @@ async function main(): Promise<void> {
 	);
 
 	console.log(`
-Alcove is running. The first page takes up to a minute to build. Ctrl-C stops everything.
+Alcove is running. The first page takes a minute or two to build. Ctrl-C stops everything.
 
   Open the app     http://${appHost}:${appPort}
   A second device  http://${appHost}:${appPort}/?device=second
