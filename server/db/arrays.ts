@@ -10,16 +10,19 @@ const HEADER_BYTES = 20;
 const LENGTH_BYTES = 4;
 const NULL_LENGTH = -1;
 
-const UUID_PAIRS = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
+const UUID_BYTES = 16;
+const DASH = "-".charCodeAt(0);
 
-/** Four times as fast as Buffer's own hex, which needs the dashes taken out first. */
+// Without a branch, which random digits would mispredict: only letters have the 64 bit set.
+const hexDigit = (code: number): number => (code & 15) + 9 * (code >> 6);
+
+/** Several times as fast as Buffer's own hex, which needs the dashes taken out first. */
 function writeUuid(to: Buffer, at: number, id: string): number {
-	const digit = (code: number): number => (code % 16) + (code > 64 ? 9 : 0);
-	let end = at;
-	for (const pair of UUID_PAIRS) {
-		to[end++] = digit(id.charCodeAt(pair)) * 16 + digit(id.charCodeAt(pair + 1));
+	for (let byte = 0, digit = 0; byte < UUID_BYTES; byte++, digit += 2) {
+		if (id.charCodeAt(digit) === DASH) digit++;
+		to[at + byte] = hexDigit(id.charCodeAt(digit)) * 16 + hexDigit(id.charCodeAt(digit + 1));
 	}
-	return end;
+	return at + UUID_BYTES;
 }
 
 const text: ElementType = {
@@ -37,7 +40,7 @@ const TYPES: Record<string, ElementType> = {
 		room: () => 8,
 		write: (to, at, value) => to.writeBigInt64BE(BigInt(Number(value)), at),
 	},
-	uuid: { oid: 2950, room: () => 16, write: (to, at, id) => writeUuid(to, at, `${id}`) },
+	uuid: { oid: 2950, room: () => UUID_BYTES, write: (to, at, id) => writeUuid(to, at, `${id}`) },
 	bytea: {
 		oid: 17,
 		room: (base64) => `${base64}`.length,

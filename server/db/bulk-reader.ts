@@ -3,7 +3,18 @@ import { type AnyBulk, type Batch, type Bulk, fuseReads } from "./bulk";
 
 interface Call {
 	args: unknown[];
-	askers: { resolve(row: unknown): void; reject(error: unknown): void }[];
+	answer: Promise<unknown>;
+	resolve(row: unknown): void;
+	reject(error: unknown): void;
+}
+
+function newCall(args: unknown[]): Call {
+	let resolve!: Call["resolve"];
+	let reject!: Call["reject"];
+	const answer = new Promise((...settlers) => {
+		[resolve, reject] = settlers;
+	});
+	return { args, answer, resolve, reject };
 }
 
 /** Each statement's calls, by their arguments, so that a question is asked only once. */
@@ -29,15 +40,13 @@ export class BulkReader {
 		statement: Bulk<Args, Row>,
 		...args: NoInfer<Args>
 	): Promise<Row | undefined> {
-		return new Promise((resolve, reject) => {
-			const name = this.laneOf(statement);
-			const lane = this.lanes.get(name) ?? this.openLane(name);
-			const calls = lane.get(statement) ?? new Map<string, Call>();
-			const key = args.join();
-			const call = calls.get(key) ?? { args, askers: [] };
-			call.askers.push({ resolve, reject });
-			lane.set(statement, calls.set(key, call));
-		});
+		const name = this.laneOf(statement);
+		const lane = this.lanes.get(name) ?? this.openLane(name);
+		const calls = lane.get(statement) ?? new Map<string, Call>();
+		const key = args.join();
+		const call = calls.get(key) ?? newCall(args);
+		lane.set(statement, calls.set(key, call));
+		return call.answer as Promise<Row | undefined>;
 	}
 
 	private openLane(name: string): Lane {
@@ -64,13 +73,10 @@ export class BulkReader {
 			const rows = await this.rows<{ results: ({ call: number }[] | null)[] }>(fuseReads(batches));
 			for (const [index, [, calls]] of asked.entries()) {
 				const found = new Map(rows[0]?.results[index]?.map((row) => [row.call - 1, row]));
-				calls.forEach(({ askers }, ordinal) => {
-					for (const { resolve } of askers) resolve(found.get(ordinal));
-				});
+				for (const [ordinal, { resolve }] of calls.entries()) resolve(found.get(ordinal));
 			}
 		} catch (error) {
-			const askers = asked.flatMap(([, calls]) => calls.flatMap((call) => call.askers));
-			for (const { reject } of askers) reject(error);
+			for (const { reject } of asked.flatMap(([, calls]) => calls)) reject(error);
 		}
 	}
 }
