@@ -8,7 +8,13 @@ const ENTRY = "/index.ts";
 const NEVER_SHIPPED = /^\/(dev|test|bench|scripts|server)\//;
 
 const metadataSchema = z.object({
-	fileMetadata: z.record(z.enum(PLATFORMS), z.object({ bundle: z.string().endsWith(".hbc") })),
+	fileMetadata: z.record(
+		z.enum(PLATFORMS),
+		z.object({
+			bundle: z.string().endsWith(".hbc"),
+			assets: z.array(z.object({ path: z.string() })),
+		}),
+	),
 });
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 
@@ -20,17 +26,21 @@ function readJson(file: string): unknown {
 	return JSON.parse(readFileSync(exported(file), "utf8"));
 }
 
+function megabytesOf(files: string[]): string {
+	return (files.reduce((sum, file) => sum + statSync(exported(file)).size, 0) / 1e6).toFixed(1);
+}
+
 console.log("Exporting the iOS and Android bundles to dist/. This takes a few minutes.");
 runExpo(["export", "--source-maps", ...PLATFORMS.flatMap((name) => ["--platform", name])]);
 
 const { fileMetadata } = metadataSchema.parse(readJson("metadata.json"));
 for (const platform of PLATFORMS) {
-	const { bundle } = fileMetadata[platform];
+	const { bundle, assets } = fileMetadata[platform];
 	const { sources } = sourceMapSchema.parse(readJson(`${bundle}.map`));
 	// Otherwise a change in how Metro writes paths would let everything through.
 	if (!sources.includes(ENTRY)) throw new Error(`The ${platform} source map doesn't list ${ENTRY}`);
 	const strays = sources.filter((source) => NEVER_SHIPPED.test(source));
 	if (strays.length > 0) throw new Error(`The ${platform} bundle holds ${strays.join(", ")}`);
-	const megabytes = (statSync(exported(bundle)).size / 1e6).toFixed(1);
-	console.log(`${platform}: ${megabytes} MB of Hermes bytecode, with nothing from dev/ or test/`);
+	const [code, rest] = [[bundle], assets.map((asset) => asset.path)].map(megabytesOf);
+	console.log(`${platform}: ${code} MB of Hermes bytecode and ${rest} MB of fonts and pictures`);
 }

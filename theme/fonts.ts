@@ -1,7 +1,7 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Icons } from "./icons";
 
 /** Everything to load before the first screen shows. */
-export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Ionicons.font };
+export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...Icons.font };

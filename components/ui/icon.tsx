@@ -1,11 +1,8 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { type ColorName, iconSize, useTheme } from "@/theme";
+import { type IconName, Icons } from "@/theme/icons";
 
-type Outlined<Glyph> = Glyph extends `${infer Name}-outline` ? Name : never;
-
-/** An Ionicons name without its "-outline" ending. */
-export type IconName = Outlined<keyof typeof Ionicons.glyphMap>;
+export type { IconName };
 
 interface IconProps {
 	name: IconName;
@@ -16,7 +13,5 @@ interface IconProps {
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = "md", color = "text" }: IconProps): ReactElement {
 	const { colors } = useTheme();
-	return (
-		<Ionicons aria-hidden name={`${name}-outline`} size={iconSize[size]} color={colors[color]} />
-	);
+	return <Icons aria-hidden name={name} size={iconSize[size]} color={colors[color]} />;
 }
