@@ -1,5 +1,4 @@
 import { createAsyncStorage } from "@react-native-async-storage/async-storage";
-import sodium from "libsodium-wrappers-sumo";
 import { clipboard, launcher } from "@/device/interaction";
 import { clock, lifecycle, log, network, randomBytes } from "@/device/system";
 import type { Device } from "@/src/ports/device";
@@ -13,13 +12,13 @@ import { createNotifier } from "./stand-ins/notifier";
 import { openFakePushGateway } from "./stand-ins/push-gateway";
 import { createSecrets } from "./stand-ins/secrets";
 import { sharing } from "./stand-ins/sharing";
+import { loadSodium } from "./stand-ins/sodium";
 import { tabSetting } from "./tab-setting";
 
 const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? 4000;
 
 /** The phone's own adapters where they work in a browser, and stand-ins for the rest. */
 export async function createBrowserDevice(): Promise<Device> {
-	await sodium.ready;
 	const name = tabSetting("device") ?? "first";
 	const platform = tabSetting("os") === "ios" ? "ios" : "android";
 	const permission = createNotificationPermission(name, tabSetting("notifications") === "denied");
@@ -28,11 +27,7 @@ export async function createBrowserDevice(): Promise<Device> {
 		platform,
 		serverUrl: tabSetting("server") ?? `http://${location.hostname}:${SERVER_PORT}`,
 		allowsHttp: true,
-		// The WebAssembly build asks the browser for each random byte apart. A phone's asks once.
-		sodium: {
-			...sodium,
-			randombytes_buf: (length) => crypto.getRandomValues(new Uint8Array(length)),
-		},
+		sodium: await loadSodium(),
 		randomBytes,
 		openStorage: (database) => createAsyncStorage(`${name}/${database}`),
 		network,

@@ -7,6 +7,7 @@ import { stampAtEnd } from "../stores/history";
 import type { Message } from "../stores/messages";
 import { walkBack } from "../stores/pages";
 import { hasLeft } from "../stores/participants";
+import { ownRuns } from "../stores/places";
 import { forgetGroup } from "../sync/groups/adopt";
 import type { ActionContext } from "./context";
 import { discardMessage } from "./messages";
@@ -45,6 +46,7 @@ export function setArchived(
 function dropFromList(tx: Transaction, conversationId: string): void {
 	if (hasLeft(tx, conversationId)) {
 		tx.put(chats, conversationId, undefined);
+		tx.put(ownRuns, conversationId, undefined);
 		forgetGroup(tx, conversationId);
 		tx.put(chatMarks, conversationId, undefined);
 	} else {

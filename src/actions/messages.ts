@@ -10,6 +10,7 @@ import { discardParcel } from "../stores/outbox";
 import { findMessage } from "../stores/places";
 import { enqueue, pack, requeue } from "../sync/outbox/enqueue";
 import { witnessesOf } from "../sync/sealing/audience";
+import { sealAhead } from "../sync/sealing/seal";
 import type { ActionContext } from "./context";
 
 /** Resolves once the message is on disk, which is when the composer may clear. */
@@ -21,9 +22,11 @@ export async function sendText(
 ): Promise<MessageRef> {
 	const text = checkInput(messageText, typed);
 	context.typing.report(conversationId, false);
-	return context.store.transact((tx) =>
-		enqueue(context, tx, conversationId, { type: "text", text, ...traits }),
-	);
+	return context.store.transact(async (tx) => {
+		const ref = await enqueue(context, tx, conversationId, { type: "text", text, ...traits });
+		await sealAhead(context, tx, ref);
+		return ref;
+	});
 }
 
 export function retrySending({ store }: ActionContext, ref: MessageRef): Promise<void> {

@@ -1,8 +1,8 @@
 import { id } from "@alcove/protocol/fields";
 import { isWithinAmendWindow } from "@alcove/protocol/messages";
 import { z } from "zod";
-import { markKnown, removeMessage, updateMessage } from "../stores/history";
-import { findMessage } from "../stores/places";
+import { removeMessage, updateMessage } from "../stores/history";
+import { findMessage, setPlace } from "../stores/places";
 import type { ContentType } from "./content-type";
 
 const schema = z.object({ type: z.literal("retract"), messageId: id });
@@ -15,7 +15,7 @@ export const retract: ContentType<z.infer<typeof schema>> = {
 	async apply(tx, { conversationId, authorId, time }, { messageId }) {
 		const target = await findMessage(tx, { conversationId, id: messageId });
 		// A server that is restored from a backup may still bring it.
-		if (!target) return markKnown(tx, { conversationId, id: messageId });
+		if (!target) return setPlace(tx, { conversationId, id: messageId }, null);
 		if (target.authorId !== authorId || target.body.type === "notice") return;
 		if (target.unsent) return removeMessage(tx, target);
 		// The server holds the hour too, but only against a sender who names the target to it.

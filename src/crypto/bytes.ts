@@ -1,7 +1,7 @@
 import type { Sodium } from "../ports/sodium";
 
 // libsodium's base64_variants.ORIGINAL: the standard alphabet, padded.
-const STANDARD_BASE64 = 1;
+export const STANDARD_BASE64 = 1;
 
 export const toBase64 = (sodium: Sodium, bytes: Uint8Array): string =>
 	sodium.to_base64(bytes, STANDARD_BASE64);
@@ -9,9 +9,12 @@ export const toBase64 = (sodium: Sodium, bytes: Uint8Array): string =>
 export const fromBase64 = (sodium: Sodium, text: string): Uint8Array =>
 	sodium.from_base64(text, STANDARD_BASE64);
 
-export const toUtf8 = (text: string): Uint8Array => new TextEncoder().encode(text);
+const encoder = new TextEncoder();
+const decoder = new TextDecoder();
 
-export const fromUtf8 = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
+export const toUtf8 = (text: string): Uint8Array => encoder.encode(text);
+
+export const fromUtf8 = (bytes: Uint8Array): string => decoder.decode(bytes);
 
 export function joinBytes(...parts: Uint8Array[]): Uint8Array {
 	const joined = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));

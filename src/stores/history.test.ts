@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import sodium from "libsodium-wrappers-sumo";
 import { createDisk } from "@/test/harness/disk";
@@ -6,7 +7,7 @@ import type { Transaction } from "./engine/transaction";
 import { addMessage, removeMessage, updateMessage } from "./history";
 import type { Message } from "./messages";
 import { walkBack } from "./pages";
-import { findMessage } from "./places";
+import { continueRun, findMessage, placeOf } from "./places";
 import { openTimeline } from "./timeline";
 
 const CHAT = "chat";
@@ -14,7 +15,13 @@ const CHAT = "chat";
 beforeAll(() => sodium.ready);
 
 const open = (storage = createDisk()) =>
-	Store.open({ storage, sodium, key: new Uint8Array(32), migrations: [] });
+	Store.open({
+		storage,
+		sodium,
+		clock: { now: Date.now, monotonic: Date.now },
+		key: new Uint8Array(32),
+		migrations: [],
+	});
 
 function message(id: number, stamp: number, length = 20): Message {
 	const body = { type: "text", text: "x".repeat(length) } as const;
@@ -78,4 +85,42 @@ test("opening a chat and adding to it touch no more of the disk as history grows
 		return disk.traffic;
 	}
 	expect(await trafficWith(100 * 32)).toEqual(await trafficWith(100));
+});
+
+describe("a message is found by its id", () => {
+	async function storeWith(nextId: (tx: Transaction) => string) {
+		const disk = createDisk();
+		const added = await (await open(disk)).transact(async (tx) => {
+			const messages = Array.from({ length: 640 }, (_, n) => ({
+				...message(n, n),
+				id: nextId(tx),
+			}));
+			for (const each of messages) await addMessage(tx, each);
+			return messages;
+		});
+		const store = await open(disk);
+		const entries = disk.entries.size;
+		await store.transact(async (tx) => {
+			for (const each of added) {
+				expect(await findMessage(tx, each)).toEqual(each);
+				await removeMessage(tx, each);
+				expect(await placeOf(tx, each)).toBeNull();
+			}
+			expect(await placeOf(tx, { conversationId: CHAT, id: nextId(tx) })).toBeUndefined();
+		});
+		return {
+			entries,
+			longest: Math.max(...[...disk.entries.values()].map(({ length }) => length)),
+		};
+	}
+
+	test("with few entries on disk, when the ids come in runs", async () => {
+		const { entries } = await storeWith((tx) => continueRun(tx, CHAT, randomUUID()));
+		expect(entries).toBeLessThan(64);
+	});
+
+	test("with no entry growing, when a sender never ends a run", async () => {
+		const { longest } = await storeWith(() => `00000000${randomUUID().slice(8)}`);
+		expect(longest).toBeLessThan(4096);
+	});
 });

@@ -5,9 +5,9 @@ import { chats } from "./chats";
 import { channel } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import { trackExpiry } from "./expiries";
-import { type Message, type MessageRef, messageKey } from "./messages";
+import type { Message, MessageRef } from "./messages";
 import { pageAt, savePage, walkBack } from "./pages";
-import { findMessage, places } from "./places";
+import { findMessage, setPlace } from "./places";
 import { forgetResends } from "./resends";
 import { refreshTimeline } from "./timeline";
 import { trackFile } from "./transfers";
@@ -16,14 +16,6 @@ const PREVIEW_CHARACTERS = 120;
 
 /** Each message that is added, changed or removed. */
 export const changedMessages = channel<MessageRef>("changedMessages");
-
-export async function whichAreKnown(tx: Transaction, refs: MessageRef[]): Promise<boolean[]> {
-	return (await tx.readMany(places, refs.map(messageKey))).map((place) => place !== undefined);
-}
-
-export function markKnown(tx: Transaction, ref: MessageRef): void {
-	tx.write(places, messageKey(ref), null);
-}
 
 export async function newestMessage(
 	tx: Transaction,
@@ -99,7 +91,7 @@ async function editPage(
 }
 
 export async function addMessage(tx: Transaction, message: Message): Promise<void> {
-	tx.write(places, messageKey(message), message.stamp);
+	await setPlace(tx, message, message.stamp);
 	countUnread(tx, message, 1);
 	trackExpiry(tx, message);
 	await editPage(tx, message, (messages) => {
@@ -109,7 +101,7 @@ export async function addMessage(tx: Transaction, message: Message): Promise<voi
 }
 
 async function takeOut(tx: Transaction, stored: Message): Promise<void> {
-	markKnown(tx, stored);
+	await setPlace(tx, stored, null);
 	trackFile(tx, stored);
 	countUnread(tx, stored, -1);
 	await editPage(tx, stored, (messages) => messages.filter(({ id }) => id !== stored.id));

@@ -40,10 +40,11 @@ export function identityFrom(
 }
 
 export function openStore(ports: ProfilePorts, { storeKey }: AccountSecrets): Promise<Store> {
-	const { sodium } = ports;
+	const { sodium, clock } = ports;
 	return Store.open({
 		storage: storageOf(ports),
 		sodium,
+		clock,
 		key: fromBase64(sodium, storeKey),
 		migrations,
 	});

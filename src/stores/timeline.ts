@@ -3,7 +3,7 @@ import { liveTable } from "./engine/definitions";
 import type { Transaction } from "./engine/transaction";
 import { type Message, messageKey, quoteOf } from "./messages";
 import { messagesAround, type Reach } from "./pages";
-import { findMessage, places } from "./places";
+import { findMessage, preloadPlaces } from "./places";
 
 const STEP = 30;
 const HALF_STEP = STEP / 2;
@@ -66,8 +66,7 @@ async function show(tx: Transaction, conversationId: string, reach: Reach): Prom
 		if (id) quotes.push({ conversationId, id });
 	}
 	const quotedKeys = quotes.map(messageKey);
-	// One read for all, in place of one for each quote below.
-	await tx.readMany(places, quotedKeys);
+	await preloadPlaces(tx, quotes);
 	for (const quote of quotes)
 		tx.put(shownMessages, messageKey(quote), await findMessage(tx, quote));
 	for (const message of messages) tx.put(shownMessages, messageKey(message), message);

@@ -1,14 +1,23 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from "scheduler";
 import type { Clock } from "../ports/system";
 
 // Half a frame at 60 Hz.
 const SLICE_MS = 8;
 
-/** Returns a function to await between steps of slow work, which lets touches and drawing through. */
-export function startPacing(clock: Clock, sliceMs = SLICE_MS): () => Promise<void> {
+/**
+ * Lets touches and drawing through. A timer would add a wait of its own, and Android stops timers
+ * while the app is in the background.
+ */
+export function giveWay(): Promise<void> {
+	return new Promise((resume) => unstable_scheduleCallback(unstable_LowPriority, () => resume()));
+}
+
+/** Returns a function to await between steps of slow work, which gives way when it is time to. */
+export function startPacing(clock: Clock): () => Promise<void> {
 	let sliceStart = clock.monotonic();
 	return async () => {
-		if (clock.monotonic() - sliceStart <= sliceMs) return;
-		await new Promise((resume) => setTimeout(resume, 0));
+		if (clock.monotonic() - sliceStart <= SLICE_MS) return;
+		await giveWay();
 		sliceStart = clock.monotonic();
 	};
 }
@@ -16,7 +25,7 @@ export function startPacing(clock: Clock, sliceMs = SLICE_MS): () => Promise<voi
 /** Maps slow work over a list, and lets touches and drawing through in between. */
 export async function mapYielding<Item, Result>(
 	clock: Clock,
-	items: readonly Item[],
+	items: Iterable<Item>,
 	work: (item: Item) => Result,
 ): Promise<Result[]> {
 	const results: Result[] = [];

@@ -7,10 +7,12 @@ const names = savedTable<string>("names");
 const notes = shelf<string>("notes");
 const mood = liveValue("mood", "calm");
 
+const clock = { now: Date.now, monotonic: Date.now };
+
 let disk: Disk;
 
 const open = (migrations: Migration[] = [], key = new Uint8Array(32)) =>
-	Store.open({ storage: disk, sodium, key, migrations });
+	Store.open({ storage: disk, sodium, clock, key, migrations });
 
 const contentsOf = async (store: Store) => [
 	store.get(names, "a"),
@@ -45,15 +47,21 @@ test("a write that fails changes nothing, in memory either", async () => {
 });
 
 test("part of a transaction can fail while the rest stands", async () => {
+	const followUp = jest.fn();
 	await (await open()).transact(async (tx) => {
 		tx.put(names, "a", "Ada");
 		const part = tx.allOrNothing(async () => {
+			await tx.allOrNothing(async () => tx.put(names, "a", "Eve"));
+			tx.put(names, "a", undefined);
 			tx.write(notes, "a", "half done");
+			tx.finishWith("step", followUp);
+			tx.afterCommit(followUp);
 			throw new Error("no");
 		});
 		await expect(part).rejects.toThrow("no");
 	});
 	expect(await contentsOf(await open())).toEqual(["Ada", "note"]);
+	expect(followUp).not.toHaveBeenCalled();
 });
 
 test("another key, or values swapped on disk, stop the store from opening", async () => {

@@ -1,18 +1,13 @@
 import { AppError } from "../../errors";
-import type { Sodium } from "../../ports/sodium";
-import type { KeyValueStorage } from "../../ports/storage";
 import { takeTurns } from "../../support/turns";
 import { loadRows, saveRows } from "./buckets";
 import { Tables } from "./tables";
 import { Transaction } from "./transaction";
-import { readFormat, Vault } from "./vault";
+import { readFormat, Vault, type VaultParts } from "./vault";
 
 export type Migration = (tx: Transaction) => Promise<void>;
 
-interface StoreOptions {
-	storage: KeyValueStorage;
-	sodium: Sodium;
-	key: Uint8Array;
+interface StoreOptions extends VaultParts {
 	/** The first takes format 1 to format 2, and so on. */
 	migrations: Migration[];
 }
@@ -28,13 +23,13 @@ export class Store extends Tables {
 		this.#vault = vault;
 	}
 
-	static async open({ storage, sodium, key, migrations }: StoreOptions): Promise<Store> {
+	static async open({ migrations, ...parts }: StoreOptions): Promise<Store> {
 		const currentFormat = migrations.length + 1;
-		const writtenFormat = await readFormat(storage);
+		const writtenFormat = await readFormat(parts.storage);
 		const storedFormat = writtenFormat ?? currentFormat;
 		if (!(storedFormat <= currentFormat)) throw new AppError("store_too_new");
 
-		const store = new Store(new Vault(storage, sodium, key, currentFormat));
+		const store = new Store(new Vault(parts, currentFormat));
 		store.apply(await store.transact(loadRows));
 		// Under another key every name hashes elsewhere, and the store would look empty.
 		if (writtenFormat !== null && !(await store.#vault.isKeyRight()))

@@ -24,9 +24,25 @@ export interface RowChange {
 export class Tables implements Reader {
 	readonly tinyBase: Record<Lifetime, TinyBase> = { saved: createStore(), live: createStore() };
 	readonly announcements = createSignal<{ name: string; detail: unknown }>();
+	// TinyBase keeps a cell as JSON, and would parse it for every read.
+	readonly #decoded = new Map<string, unknown>();
 
+	constructor() {
+		for (const [kept, tinyBase] of Object.entries(this.tinyBase)) {
+			const forget = (_store: TinyBase, name: string, id: string): boolean =>
+				this.#decoded.delete(`${kept}/${name}/${id}`);
+			// As a mutator, it runs before every other listener.
+			tinyBase.addRowListener(null, null, forget, true);
+		}
+	}
+
+	/** It is the same object until the row changes, so treat it as frozen. */
 	get<Row>(table: Table<Row>, id: string): Row | undefined {
-		return rowInCell(table, this.tinyBase[table.kept].getCell(table.name, id, ROW_CELL));
+		const key = `${table.kept}/${table.name}/${id}`;
+		if (this.#decoded.has(key)) return this.#decoded.get(key) as Row;
+		const row = rowInCell(table, this.tinyBase[table.kept].getCell(table.name, id, ROW_CELL));
+		if (row !== undefined) this.#decoded.set(key, row);
+		return row;
 	}
 
 	ids(table: Table<unknown>): string[] {

@@ -17,7 +17,14 @@ export class Transaction implements Reader {
 	readonly #tables: Tables;
 	readonly #vault: Vault;
 	readonly #loaded = new Map<string, unknown>();
-	staged: Staged = { rows: new Map(), items: new Map(), lastSteps: new Map(), effects: [] };
+	/** Takes back, last first, what was staged inside `allOrNothing`. */
+	#undoSteps: (() => void)[] | undefined;
+	readonly staged: Staged = {
+		rows: new Map(),
+		items: new Map(),
+		lastSteps: new Map(),
+		effects: [],
+	};
 
 	constructor(tables: Tables, vault: Vault) {
 		this.#tables = tables;
@@ -42,7 +49,7 @@ export class Transaction implements Reader {
 
 	/** Undefined removes the row. */
 	put<Row>(table: Table<Row>, id: string, row: NoInfer<Row> | undefined): void {
-		this.staged.rows.set(nameOf(table, id), { table, id, row });
+		this.#stage(this.staged.rows, nameOf(table, id), { table, id, row });
 	}
 
 	/** Does nothing if there is no such row. */
@@ -71,16 +78,17 @@ export class Transaction implements Reader {
 
 	/** Undefined erases the item. */
 	write<Item>(shelf: Shelf<Item>, id: string, item: NoInfer<Item> | undefined): void {
-		this.staged.items.set(nameOf(shelf, id), item);
+		this.#stage(this.staged.items, nameOf(shelf, id), item);
 	}
 
 	/** Runs `step` after the transaction's own work, once however often its key is given. */
 	finishWith(key: string, step: () => Promise<void>): void {
-		this.staged.lastSteps.set(key, step);
+		this.#stage(this.staged.lastSteps, key, step);
 	}
 
 	afterCommit(effect: () => void): void {
 		this.staged.effects.push(effect);
+		this.#undoSteps?.push(() => this.staged.effects.pop());
 	}
 
 	announce<Detail>({ name }: Channel<Detail>, detail: NoInfer<Detail>): void {
@@ -89,19 +97,26 @@ export class Transaction implements Reader {
 
 	/** If `work` throws, what it changed is undone and the rest of the transaction stands. */
 	async allOrNothing(work: () => Promise<void>): Promise<void> {
-		const before = this.staged;
-		this.staged = {
-			rows: new Map(before.rows),
-			items: new Map(before.items),
-			lastSteps: new Map(before.lastSteps),
-			effects: [...before.effects],
-		};
+		const outer = this.#undoSteps;
+		const steps = outer ?? [];
+		const start = steps.length;
+		this.#undoSteps = steps;
 		try {
 			await work();
 		} catch (error) {
-			this.staged = before;
+			for (const undo of steps.splice(start).reverse()) undo();
 			throw error;
+		} finally {
+			this.#undoSteps = outer;
 		}
+	}
+
+	#stage<Change>(changes: Map<string, Change>, name: string, change: Change): void {
+		const before = changes.get(name) as Change;
+		this.#undoSteps?.push(
+			changes.has(name) ? () => changes.set(name, before) : () => changes.delete(name),
+		);
+		changes.set(name, change);
 	}
 
 	#sourceOf(name: string): Map<string, unknown> {

@@ -3,11 +3,13 @@ import { fromBase64, fromUtf8, toBase64, toUtf8 } from "../../crypto/bytes";
 import { AppError } from "../../errors";
 import type { Sodium } from "../../ports/sodium";
 import type { KeyValueStorage } from "../../ports/storage";
+import type { Clock } from "../../ports/system";
+import { mapYielding } from "../../support/yielding";
+import { type KnownItem, RecentItems } from "./recent-items";
 
 /** The one entry in the clear, so that any version can tell whether it may touch the rest. */
 const FORMAT_KEY = "format";
 const PROOF = "proof";
-const CACHED_ITEMS = 128;
 // Only `setMany` is atomic, so a deletion is written as an empty value and swept afterwards.
 const DELETED = "";
 
@@ -21,19 +23,28 @@ export async function readFormat(storage: KeyValueStorage): Promise<number | nul
 	return format ? Number(format) : null;
 }
 
+export interface VaultParts {
+	storage: KeyValueStorage;
+	sodium: Sodium;
+	clock: Clock;
+	key: Uint8Array;
+}
+
 /** JSON under names, with every value sealed and every name hidden behind a keyed hash. */
 export class Vault {
 	readonly #storage: KeyValueStorage;
 	readonly #sodium: Sodium;
+	readonly #clock: Clock;
 	readonly #valueKey: Uint8Array;
 	readonly #nameKey: Uint8Array;
-	readonly #recent = new Map<string, unknown>();
+	readonly #recent = new RecentItems();
 	#unwrittenFormat: Record<string, string>;
 
 	/** `format` is stored along with the first write, so a migration and its version land together. */
-	constructor(storage: KeyValueStorage, sodium: Sodium, key: Uint8Array, format: number) {
+	constructor({ storage, sodium, clock, key }: VaultParts, format: number) {
 		this.#storage = storage;
 		this.#sodium = sodium;
+		this.#clock = clock;
 		this.#valueKey = sodium.crypto_kdf_derive_from_key(KEY_BYTES, 1, "storekey", key);
 		this.#nameKey = sodium.crypto_kdf_derive_from_key(KEY_BYTES, 2, "storekey", key);
 		this.#unwrittenFormat = {
@@ -47,28 +58,46 @@ export class Vault {
 	}
 
 	async read(names: string[]): Promise<Map<string, unknown>> {
-		const found = new Map(names.map((name) => [name, this.#recent.get(name)]));
-		const missing = names.filter((name) => !this.#recent.has(name));
-		const slots = new Map(missing.map((name) => [this.#slotOf(name), name]));
-		if (slots.size > 0) {
-			const stored = await this.#storage.getMany([...slots.keys()]).catch(failStorage);
-			for (const [slot, name] of slots) found.set(name, this.#open(name, stored[slot]));
+		const found = await this.#load(names.filter((name) => !this.#recent.get(name)));
+		for (const name of names) {
+			const recent = this.#recent.get(name);
+			if (recent) found.set(name, recent);
 		}
-		this.#remember(found);
-		return found;
+		this.#recent.remember(found);
+		return new Map(names.map((name) => [name, found.get(name)?.value]));
 	}
 
 	/** Atomic. An undefined value deletes its name. */
 	async write(changes: Map<string, unknown>): Promise<void> {
 		const entries = { ...this.#unwrittenFormat };
-		for (const [name, value] of changes) entries[this.#slotOf(name)] = this.#seal(name, value);
+		const written = await mapYielding(
+			this.#clock,
+			changes,
+			([name, value]): [string, KnownItem] => {
+				const sealed = this.#seal(name, value);
+				entries[this.#slotOf(name)] = sealed;
+				return [name, { value, length: sealed.length }];
+			},
+		);
 		await this.#storage.setMany(entries).catch(failStorage);
 		this.#unwrittenFormat = {};
-		this.#remember(changes);
+		this.#recent.remember(written);
 
 		const emptied = Object.keys(entries).filter((slot) => entries[slot] === DELETED);
 		// The write stands whether or not the sweep works: an empty value reads as a missing one.
 		if (emptied.length > 0) await this.#storage.removeMany(emptied).catch(() => undefined);
+	}
+
+	async #load(names: string[]): Promise<Map<string, KnownItem>> {
+		if (names.length === 0) return new Map();
+		const slots = new Map(names.map((name) => [this.#slotOf(name), name]));
+		const stored = await this.#storage.getMany([...slots.keys()]).catch(failStorage);
+		return new Map(
+			await mapYielding(this.#clock, slots, ([slot, name]): [string, KnownItem] => [
+				name,
+				{ value: this.#open(name, stored[slot]), length: stored[slot]?.length ?? 0 },
+			]),
+		);
 	}
 
 	#slotOf(name: string): string {
@@ -90,16 +119,5 @@ export class Vault {
 			throw new AppError("store_damaged", { cause });
 		}
 		throw new AppError("store_damaged");
-	}
-
-	#remember(items: Map<string, unknown>): void {
-		for (const [name, value] of items) {
-			this.#recent.delete(name);
-			this.#recent.set(name, value);
-		}
-		for (const name of this.#recent.keys()) {
-			if (this.#recent.size <= CACHED_ITEMS) break;
-			this.#recent.delete(name);
-		}
 	}
 }

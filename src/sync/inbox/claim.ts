@@ -4,9 +4,9 @@ import { isGroupId } from "@alcove/protocol/groups";
 import type { IncomingMessage } from "@alcove/protocol/messages";
 import { chats, ensureDirectChat } from "../../stores/chats";
 import type { Transaction } from "../../stores/engine/transaction";
-import { markKnown, whichAreKnown } from "../../stores/history";
 import type { MessageOrigin } from "../../stores/messages";
 import { people } from "../../stores/people";
+import { placeOf, setPlace } from "../../stores/places";
 import type { SyncContext } from "../context";
 
 type Heading = Pick<IncomingMessage, "messageId" | "conversationId" | "senderId" | "stamp">;
@@ -35,10 +35,9 @@ export async function claim(
 	tx: Transaction,
 	origin: MessageOrigin,
 ): Promise<boolean> {
-	const [isKnown] = await whichAreKnown(tx, [origin]);
-	if (isKnown) return false;
+	if ((await placeOf(tx, origin)) !== undefined) return false;
 	// A group decides once the message is open, since it may be the roster that lets its author in.
 	if (!isGroupId(origin.conversationId) && !admitToDirectChat(context, tx, origin)) return false;
-	markKnown(tx, origin);
+	await setPlace(tx, origin, null);
 	return true;
 }

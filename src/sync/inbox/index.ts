@@ -1,10 +1,4 @@
-import {
-	formatCursor,
-	mailSince,
-	messageNew,
-	messageReceipt,
-	type PlacedEntry,
-} from "@alcove/protocol/mailbox";
+import { messageNew, messageReceipt, type PlacedEntry } from "@alcove/protocol/mailbox";
 import { AppError } from "../../errors";
 import { mailboxCursor } from "../../stores/connection";
 import type { Transaction } from "../../stores/engine/transaction";
@@ -14,6 +8,7 @@ import type { Connection } from "../connection";
 import type { SyncContext } from "../context";
 import { recoverFromRestores } from "../restores";
 import { startConfirming } from "./confirmations";
+import { pagesAfter } from "./pages";
 import { storeEntries } from "./store-entries";
 
 // Each write seals a page for every chat that it touches and redraws the list, so few are better.
@@ -53,24 +48,25 @@ export function startInbox(
 		return gap < 0;
 	}
 
-	/** Returns false if there is more to fetch. */
-	async function fetchPage(): Promise<boolean> {
-		const since = formatCursor(store.value(mailboxCursor));
-		const { entries, hasMore, rewoundTo } = await rest(mailSince, { query: { since } });
-		if (rewoundTo) {
-			await store.transact((tx) => {
-				tx.set(mailboxCursor, rewoundTo);
-				return recover(tx);
-			});
+	/** Returns false if the link went down with more to fetch. */
+	async function fetchMissed(): Promise<boolean> {
+		for await (const page of pagesAfter(rest, store.value(mailboxCursor))) {
+			const { entries, hasMore, rewoundTo } = page;
+			if (rewoundTo) {
+				await store.transact((tx) => {
+					tx.set(mailboxCursor, rewoundTo);
+					return recover(tx);
+				});
+			}
+			if (!(await takeIn(entries))) throw new AppError("bad_response");
+			if (hasMore && !link.isUp()) return false;
 		}
-		const isWhole = await takeIn(entries);
-		if (!isWhole || (hasMore && entries.length === 0)) throw new AppError("bad_response");
-		return !hasMore;
+		return true;
 	}
 
 	async function takeInAll(): Promise<void> {
 		while (link.isUp() && (isBehind || arrived.length > 0)) {
-			const step = isBehind ? fetchPage() : takeIn(arrived.splice(0));
+			const step = isBehind ? fetchMissed() : takeIn(arrived.splice(0));
 			isBehind = false;
 			let isLevel = false;
 			try {

@@ -5,10 +5,10 @@ import { AppError, hasCode } from "../../errors";
 import { mailboxCursor } from "../../stores/connection";
 import type { Reader } from "../../stores/engine/definitions";
 import type { Transaction } from "../../stores/engine/transaction";
-import { whichAreKnown } from "../../stores/history";
 import { people } from "../../stores/people";
+import { preloadPlaces } from "../../stores/places";
 import { privacy } from "../../stores/privacy";
-import { startPacing } from "../../support/yielding";
+import { mapYielding, startPacing } from "../../support/yielding";
 import type { SyncContext } from "../context";
 import { fetchProfiles, rememberProfiles, replaceProfile } from "../directory";
 import { applyGroupNews } from "../groups/news";
@@ -18,9 +18,6 @@ import { noteConfirmation } from "../resends/copies";
 import { originOf } from "./claim";
 import { markUnreadable, showGap } from "./placeholders";
 import { receiveMessage } from "./receive-message";
-
-// Each break costs a timer's wait, so a backlog takes as few as it can without a pause showing.
-const SLICE_MS = 24;
 
 function profilesNeededBy(reader: Reader, news: News): string[] {
 	if ("senderId" in news) return reader.get(people, news.senderId) ? [] : [news.senderId];
@@ -71,7 +68,10 @@ async function applyNews(
 /** Stores consecutive entries and the cursor behind them in one write. */
 export async function storeEntries(context: SyncContext, entries: PlacedEntry[]): Promise<void> {
 	const { store, clock, log } = context;
-	const checked = entries.map((entry) => ({ entry, news: newsSchema.safeParse(entry).data }));
+	const checked = await mapYielding(clock, entries, (entry) => ({
+		entry,
+		news: newsSchema.safeParse(entry).data,
+	}));
 	const allNews = checked.flatMap(({ news }) => news ?? []);
 	const profiles = await fetchProfiles(
 		context,
@@ -80,9 +80,8 @@ export async function storeEntries(context: SyncContext, entries: PlacedEntry[])
 
 	await store.transact(async (tx) => {
 		await rememberProfiles(context, tx, profiles);
-		// One read for all, in place of one for each message below.
-		await whichAreKnown(tx, allNews.filter((news) => news.type === "message").map(originOf));
-		const pace = startPacing(clock, SLICE_MS);
+		await preloadPlaces(tx, allNews.filter((news) => news.type === "message").map(originOf));
+		const pace = startPacing(clock);
 		for (const { entry, news } of checked) {
 			await pace();
 			try {

@@ -5,6 +5,7 @@ import { updateMessage } from "../../stores/history";
 import type { MessageOrigin, MessageRef } from "../../stores/messages";
 import { joinQueue, type Parcel, parcels, queueOf } from "../../stores/outbox";
 import { hasLeft } from "../../stores/participants";
+import { continueRun } from "../../stores/places";
 import { withTimer } from "../../stores/timers";
 import { uploadFirst } from "../../stores/transfers";
 import type { SyncContext } from "../context";
@@ -28,7 +29,10 @@ export async function enqueue(
 	tx: Transaction,
 	conversationId: string,
 	content: Content,
-	{ id = newId(), ...directions }: Directions & { id?: string } = {},
+	{
+		id = continueRun(tx, conversationId, newId()),
+		...directions
+	}: Directions & { id?: string } = {},
 ): Promise<MessageRef> {
 	const ref = { conversationId, id };
 	const origin: MessageOrigin = {

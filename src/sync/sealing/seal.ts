@@ -4,7 +4,8 @@ import { isSamePeer, type Peer } from "../../crypto/identity";
 import { addressing, sealContent } from "../../crypto/message";
 import type { Transaction } from "../../stores/engine/transaction";
 import type { MessageRef } from "../../stores/messages";
-import { discardParcel, type Parcel, parcels, type Sealing } from "../../stores/outbox";
+import { discardParcel, type Parcel, parcels, queueOf, type Sealing } from "../../stores/outbox";
+import { othersIn } from "../../stores/participants";
 import { saveSession } from "../../stores/sessions";
 import type { SyncContext } from "../context";
 import { audienceOf, isHeld } from "./audience";
@@ -65,6 +66,20 @@ async function trySealing(
 		.filter(({ to }) => isAmong(recipients, to))
 		.map(({ to, envelope }) => ({ recipientId: to.id, envelope }));
 	return { message: { ...parcel.label, epoch, nonce, ciphertext, envelopes } };
+}
+
+/**
+ * Seals in the write that queued a message, if it is about to go out, which spares it a second one.
+ * A group's envelopes would hold up the sender's own bubble, so those wait.
+ */
+export async function sealAhead(
+	context: SyncContext,
+	tx: Transaction,
+	ref: MessageRef,
+): Promise<void> {
+	const isNext = context.link.isUp() && queueOf(tx, ref.conversationId).length === 1;
+	if (isNext && othersIn(tx, ref.conversationId).length === 1)
+		await trySealing(context, tx, ref, []);
 }
 
 /** A parcel as it goes to its present audience, or nothing if it was discarded or is held. */
