@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { CallLayer } from "@/components/calls/call-layer";
 import { Gate } from "@/components/shell/gate";
+import { preloadScreens } from "@/components/shell/preload";
 import { SystemBars } from "@/components/shell/system-bars";
 import { SwitcherCover } from "@/components/ui/switcher-cover";
 import { useShell } from "@/contexts/shell";
@@ -26,7 +27,9 @@ export default function RootLayout(): ReactElement | null {
 	const isReady = useObserved(shell.startup) !== "starting" && (hasFonts || fontError !== null);
 
 	useEffect(() => {
-		if (isReady) hideSplash();
+		if (!isReady) return;
+		hideSplash();
+		void preloadScreens();
 	}, [isReady]);
 
 	if (!isReady) return null;

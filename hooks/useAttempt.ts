@@ -25,23 +25,21 @@ export function useAttempt<Args extends unknown[]>(
 	// A second tap can land before the control is redrawn as busy.
 	const isRunning = useRef(false);
 
-	async function perform(args: Args): Promise<void> {
+	// No `finally` clause: React Compiler would skip this hook, and `run` would change on each render.
+	const run = (...args: Args): void => {
+		if (isRunning.current) return;
 		isRunning.current = true;
 		setBusy(true);
-		try {
-			await task(...args);
-		} catch (error) {
-			haptics.play("error");
-			onFailure(describeFailure(error), () => run(...args));
-		} finally {
-			isRunning.current = false;
-			setBusy(false);
-		}
-	}
-
-	function run(...args: Args): void {
-		if (!isRunning.current) void perform(args);
-	}
+		void new Promise((resolve) => resolve(task(...args)))
+			.catch((error: unknown) => {
+				haptics.play("error");
+				onFailure(describeFailure(error), () => run(...args));
+			})
+			.finally(() => {
+				isRunning.current = false;
+				setBusy(false);
+			});
+	};
 
 	return { run, isBusy };
 }

@@ -1,6 +1,6 @@
 import { useClient } from "@/contexts/client";
 import { chatMarks, isMuted } from "@/src/stores/chat-marks";
-import { chats } from "@/src/stores/chats";
+import { useChats } from "./useChats";
 import { useRows } from "./useRows";
 
 /** The unread messages of a profile, but for those in muted or archived chats. */
@@ -10,5 +10,5 @@ export function useUnreadTotal(): number {
 		({ id, putAway }) => putAway === "archived" || isMuted(store, id, clock.serverNow()),
 	);
 	const quietIds = new Set(quiet.map(({ id }) => id));
-	return useRows(chats).reduce((sum, { id, unread }) => (quietIds.has(id) ? sum : sum + unread), 0);
+	return useChats().reduce((sum, { id, unread }) => (quietIds.has(id) ? sum : sum + unread), 0);
 }

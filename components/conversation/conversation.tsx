@@ -1,4 +1,4 @@
-import { Stack, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import { type ReactElement, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { JoinBar } from "@/components/calls/join-bar";
@@ -57,8 +57,6 @@ export function Conversation({ chat, messageId, isSearching }: ConversationProps
 	);
 	return (
 		<ScreenFrame>
-			{/* From iOS 26 a swipe anywhere would go back, and none could reply. */}
-			<Stack.Screen options={{ fullScreenGestureEnabled: false }} />
 			{isSearching ? (
 				<ChatSearchBar
 					conversationId={chat.id}

@@ -84,6 +84,7 @@ export function useScrolling(
 	}
 
 	const goToEnd = useAction(async () => {
+		if (isAtEnd && heldFrom === null && metrics.current.offset === 0) return;
 		if (heldFrom !== null) await showLatestMessages(client, conversationId);
 		metrics.current.offset = 0;
 		scrollTo(0);

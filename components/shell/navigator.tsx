@@ -23,11 +23,13 @@ export function Navigator({ keptRef }: NavigatorProps): ReactElement | null {
 	return (
 		<>
 			<Stack
-				screenOptions={{
+				screenOptions={({ route }) => ({
 					animation,
 					headerShown: false,
 					contentStyle: { backgroundColor: colors.ground },
-				}}
+					// From iOS 26 a swipe anywhere would go back, and none could reply.
+					...(route.name === "chat/[id]" && { fullScreenGestureEnabled: false }),
+				})}
 			/>
 			<Wayfinder profileId={profileId} />
 		</>
