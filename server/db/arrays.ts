@@ -10,6 +10,8 @@ const HEADER_BYTES = 20;
 const LENGTH_BYTES = 4;
 const NULL_LENGTH = -1;
 
+// In UTF-8, for each UTF-16 unit.
+const MOST_BYTES_A_CHARACTER = 3;
 const UUID_BYTES = 16;
 const DASH = "-".charCodeAt(0);
 
@@ -27,7 +29,7 @@ function writeUuid(to: Buffer, at: number, id: string): number {
 
 const text: ElementType = {
 	oid: 25,
-	room: (value) => Buffer.byteLength(`${value}`),
+	room: (value) => `${value}`.length * MOST_BYTES_A_CHARACTER,
 	write: (to, at, value) => at + to.write(`${value}`, at),
 };
 

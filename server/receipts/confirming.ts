@@ -1,15 +1,33 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { Services } from "../feature";
-import { type Confirmation, findNewlyPassed } from "./queries";
+import { type Confirmation, findNewlyPassed, type NewlyPassed } from "./queries";
 
 const GATHER_FOR_MS = 100;
 
 const gatherings = new WeakMap<Services, { confirmations: Confirmation[]; done: Promise<void> }>();
 
-async function settle({ database, mail }: Services, confirmations: Confirmation[]): Promise<void> {
-	// Read before the commit, because it says which mailboxes the commit must lock.
-	const { cursors, receipts } = await findNewlyPassed(database, confirmations);
-	if (cursors.length === 0) return;
+/**
+ * Keeps together only those who share a receipt. One job for all would need every mailbox at once,
+ * and so would stop every send.
+ */
+function divide({ cursors, receipts }: NewlyPassed): NewlyPassed[] {
+	const partOf = new Map<string, NewlyPassed>(
+		cursors.map((cursor) => [cursor.userId, { cursors: [cursor], receipts: [] }]),
+	);
+	for (const receipt of receipts) {
+		const [part, ...others] = new Set(receipt.holderIds.flatMap((id) => partOf.get(id) ?? []));
+		if (!part) continue;
+		for (const other of others) {
+			part.cursors.push(...other.cursors);
+			part.receipts.push(...other.receipts);
+			for (const { userId } of other.cursors) partOf.set(userId, part);
+		}
+		part.receipts.push(receipt);
+	}
+	return [...new Set(partOf.values())];
+}
+
+async function record({ mail }: Services, { cursors, receipts }: NewlyPassed): Promise<void> {
 	await mail.share({
 		userIds: [...cursors.map(({ userId }) => userId), ...receipts.map(({ authorId }) => authorId)],
 		prepare: async () => (commit) => {
@@ -32,7 +50,13 @@ async function settle({ database, mail }: Services, confirmations: Confirmation[
 	});
 }
 
-/** A tick can wait a moment, so confirmations gather to share one read and one commit. */
+async function settle(services: Services, confirmations: Confirmation[]): Promise<void> {
+	// Read before the commit, because it says which mailboxes the commit must lock.
+	const passed = await findNewlyPassed(services.database, confirmations);
+	await Promise.all(divide(passed).map((part) => record(services, part)));
+}
+
+/** A tick can wait a moment, so confirmations gather to share a read and their commits. */
 export function confirm(services: Services, confirmation: Confirmation): Promise<void> {
 	let gathering = gatherings.get(services);
 	if (!gathering) {

@@ -8,7 +8,7 @@ export interface Confirmation extends Cursor {
 	userId: string;
 }
 
-interface NewlyPassed {
+export interface NewlyPassed {
 	/** Each user's furthest, of those that are in the mailbox and weren't acknowledged before. */
 	cursors: Confirmation[];
 	/** Oldest first. A holder whose own messages wouldn't reach the author is left out. */
