@@ -29,9 +29,19 @@ export async function sendText(
 	});
 }
 
-export function retrySending({ store }: ActionContext, ref: MessageRef): Promise<void> {
-	return store.transact(async (tx) => {
-		if ((await findMessage(tx, ref))?.unsent?.state === "failed") await requeue(tx, ref);
+export function retrySending(context: ActionContext, ref: MessageRef): Promise<void> {
+	return context.store.transact(async (tx) => {
+		const message = await findMessage(tx, ref);
+		if (message?.unsent?.state !== "failed") return;
+		await requeue(tx, ref);
+		// The user's own reaction went out when this failed, and found nothing there.
+		const emoji = message.reactions?.[context.identity.id]?.emoji;
+		if (emoji)
+			await enqueue(context, tx, ref.conversationId, {
+				type: "reaction",
+				messageId: ref.id,
+				emoji,
+			});
 	});
 }
 

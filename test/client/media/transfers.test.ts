@@ -2,9 +2,10 @@ import { randomBytes } from "node:crypto";
 import { copyFile, rename, rm, truncate, writeFile } from "node:fs/promises";
 import { SEALED_CHUNK_BYTES } from "@alcove/protocol/attachments";
 import { fetchFile, stopFetching } from "@/src/actions/attachments";
-import { retrySending } from "@/src/actions/messages";
+import { react, retrySending } from "@/src/actions/messages";
 import { sendTray } from "@/src/actions/tray";
 import { messageKey } from "@/src/stores/messages";
+import { queue } from "@/src/stores/outbox";
 import { transferProgress } from "@/src/stores/transfers";
 import { eventually } from "@/test/harness/eventually";
 import { expectTexts, expectTicks } from "@/test/harness/world";
@@ -68,6 +69,22 @@ test("an upload that keeps failing is retried three times, and again on a tap", 
 	ava.traps.upload = undefined;
 	await retrySending(ava.client, message);
 	expect(await ben.opened(message)).toBe(hashOf(small));
+});
+
+test("a reaction to a file whose upload failed follows it when it is sent again", async () => {
+	const { ava, ben, chat } = await contacts();
+	ava.traps.upload = fail;
+	const message = await ava.sendDocument(chat, small);
+	await react(ava.client, message, "👍");
+	await expectTicks(ava, chat, ["failed"]);
+	await eventually(() => expect(ava.client.store.all(queue)).toEqual([]));
+
+	ava.traps.upload = undefined;
+	await retrySending(ava.client, message);
+	await eventually(async () => {
+		const [received] = await ben.history(chat);
+		expect(Object.values(received?.reactions ?? {})).toMatchObject([{ emoji: "👍" }]);
+	});
 });
 
 test("an upload that moves nothing times out, and goes on when the link does", async () => {
