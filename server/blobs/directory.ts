@@ -5,15 +5,20 @@ import { type BlobStore, checkedKey, isKey } from "./blob-store";
 
 // Each read is a trip to the thread pool, which costs more than Node's usual 64 KiB are worth.
 const READ_BYTES = 384 * 1024;
+const DRAFT = ".draft";
 
 export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 	await mkdir(directory, { recursive: true, mode: 0o700 });
+	// Left by a crash. If another node is still writing one, that upload fails and is tried again.
+	for (const name of await readdir(directory)) {
+		if (name.endsWith(DRAFT)) await rm(join(directory, name), { force: true });
+	}
 	const pathOf = (key: string): string => join(directory, checkedKey(key));
 
 	return {
 		async put(key, content) {
 			// A retry can overlap the upload that it replaces.
-			const draft = `${pathOf(key)}.${randomUUID()}.draft`;
+			const draft = `${pathOf(key)}.${randomUUID()}${DRAFT}`;
 			try {
 				await writeFile(draft, content, { flush: true });
 				await rename(draft, pathOf(key));
