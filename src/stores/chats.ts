@@ -10,6 +10,8 @@ export interface Ticks {
 	read: number;
 	/** Spans of stamps that the server didn't keep for them, and that stay at "sent". */
 	missed?: [first: number, last: number][];
+	/** The last of those spans can still grow, since they have taken in nothing after it. */
+	isAway?: boolean;
 }
 
 /** All that the chat list needs, so that start-up reads no history. */

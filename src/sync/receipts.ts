@@ -38,17 +38,22 @@ export function startReadReceipts({ store, link, tasks }: SyncContext): void {
 
 /** All that someone misses in one absence makes one span. */
 function withMissed(ticks: Ticks, stamp: number): Ticks {
-	const { delivered, missed = [] } = ticks;
+	const { delivered, missed = [], isAway } = ticks;
 	if (stamp <= delivered) return ticks;
-	const earlier = missed.filter(([first]) => first <= delivered);
+	const earlier = isAway ? missed.slice(0, -1) : missed;
 	const latest = [...missed.slice(earlier.length).flat(), stamp];
-	return { ...ticks, missed: [...earlier, [Math.min(...latest), Math.max(...latest)]] };
+	return {
+		...ticks,
+		isAway: true,
+		missed: [...earlier, [Math.min(...latest), Math.max(...latest)]],
+	};
 }
 
-function advance(ticks: Ticks, { status, upTo }: Receipt): Ticks {
+export function advance(ticks: Ticks, { status, upTo }: Receipt): Ticks {
 	if (status === "missed") return withMissed(ticks, upTo);
 	return {
 		...ticks,
+		isAway: undefined,
 		delivered: Math.max(ticks.delivered, upTo),
 		read: status === "read" ? Math.max(ticks.read, upTo) : ticks.read,
 	};
