@@ -64,3 +64,25 @@ test("chats are filtered, pinned, muted, archived and deleted", async ({
 	await show("Groups");
 	await expect(rows).toHaveText([/Crew.*No messages yet/]);
 });
+
+test("a muted chat's messages count on the tab once its mute has ended", async ({
+	newPerson,
+	newMember,
+}) => {
+	const [ava, ben] = await Promise.all([
+		newPerson("Ava", { hasFakeClock: true }),
+		newMember("Ben"),
+	]);
+	const { page } = ava;
+	const row = page.getByRole("main").getByRole("button", { name: /^Ben / });
+	const badge = page.getByRole("tab", { name: "Chats" }).getByText("1");
+	await ben.say(await ben.add(ava), "hello");
+	await expect(badge).toBeVisible();
+	await choose(ava, row, "Mute");
+	await tap(ava, "For 1 hour");
+	await expect(row.getByLabel("Muted")).toBeVisible();
+	await expect(badge).toBeHidden();
+	await ava.goOffline();
+	await page.clock.fastForward("01:01:00");
+	await expect(badge).toBeVisible();
+});
