@@ -6,13 +6,18 @@ import { type BlobStore, checkedKey, isKey } from "./blob-store";
 // Each read is a trip to the thread pool, which costs more than Node's usual 64 KiB are worth.
 const READ_BYTES = 384 * 1024;
 const DRAFT = ".draft";
+const DRAFT_GRACE_MS = 10 * 60_000;
+
+/** A draft that is there at the start was left by a crash, unless another node soon finishes it. */
+async function dropAbandonedDrafts(directory: string): Promise<void> {
+	const drafts = (await readdir(directory)).filter((name) => name.endsWith(DRAFT));
+	const drop = (): unknown => Promise.allSettled(drafts.map((name) => rm(join(directory, name))));
+	setTimeout(drop, DRAFT_GRACE_MS).unref();
+}
 
 export async function openBlobDirectory(directory: string): Promise<BlobStore> {
 	await mkdir(directory, { recursive: true, mode: 0o700 });
-	// Left by a crash. If another node is still writing one, that upload fails and is tried again.
-	for (const name of await readdir(directory)) {
-		if (name.endsWith(DRAFT)) await rm(join(directory, name), { force: true });
-	}
+	await dropAbandonedDrafts(directory);
 	const pathOf = (key: string): string => join(directory, checkedKey(key));
 
 	return {
