@@ -12,7 +12,7 @@ import type { FileLabel, PlainFiles } from "../ports/files";
 import type { HandOver } from "../ports/media";
 import { type FileDetails, type FileMessage, hasFile } from "../stores/attachments";
 import { type MessageRef, messageKey } from "../stores/messages";
-import { findMessage } from "../stores/places";
+import { continueRun, findMessage } from "../stores/places";
 import { addTransfer, strayFiles, transfers } from "../stores/transfers";
 import type { Unsent } from "../stores/tray";
 import { enqueue } from "../sync/outbox/enqueue";
@@ -36,13 +36,15 @@ async function sealAndSend(
 ): Promise<MessageRef> {
 	if (content.size > MAX_FILE_BYTES) throw new AppError("file_too_large");
 	const { store, files, newId } = context;
-	const ref = { conversationId, id: newId() };
-	const key = messageKey(ref);
-	await store.transact((tx) => tx.put(strayFiles, key, { ...ref, isBeingSealed: true }));
+	const ref = await store.transact((tx) => {
+		const next = { conversationId, id: continueRun(tx, conversationId, newId()) };
+		tx.put(strayFiles, messageKey(next), { ...next, isBeingSealed: true });
+		return next;
+	});
 	try {
 		const file = { id: newId(), ...(await files.seal(ref, content)) };
 		return await store.transact((tx) => {
-			tx.put(strayFiles, key, undefined);
+			tx.put(strayFiles, messageKey(ref), undefined);
 			return enqueue(context, tx, conversationId, { ...details, file }, { id: ref.id });
 		});
 	} catch (error) {
