@@ -8,6 +8,7 @@ import { Gate } from "@/components/shell/gate";
 import { preloadScreens } from "@/components/shell/preload";
 import { SystemBars } from "@/components/shell/system-bars";
 import { SwitcherCover } from "@/components/ui/switcher-cover";
+import { useDevice } from "@/contexts/device";
 import { useShell } from "@/contexts/shell";
 import { useObserved } from "@/hooks/useObserved";
 import { ThemeProvider } from "@/theme";
@@ -21,6 +22,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
+	const { clock } = useDevice();
 	const shell = useShell();
 	const { appearance } = useObserved(shell.preferences);
 	const [hasFonts, fontError] = useFonts(fontFiles);
@@ -29,8 +31,8 @@ export default function RootLayout(): ReactElement | null {
 	useEffect(() => {
 		if (!isReady) return;
 		hideSplash();
-		void preloadScreens();
-	}, [isReady]);
+		void preloadScreens(clock);
+	}, [isReady, clock]);
 
 	if (!isReady) return null;
 	return (

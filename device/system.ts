@@ -2,6 +2,7 @@ import { getRandomValues } from "expo-crypto";
 import { addNetworkStateListener } from "expo-network";
 import { AppState, type AppStateStatus } from "react-native";
 import type { AppPhase, Clock, Lifecycle, LogSink, NetworkMonitor } from "@/src/ports/system";
+import { giveWay } from "./give-way";
 
 // Not getRandomBytes, which can fall back to Math.random in a development build.
 export function randomBytes(length: number): Uint8Array {
@@ -11,6 +12,7 @@ export function randomBytes(length: number): Uint8Array {
 export const clock: Clock = {
 	now: () => Date.now(),
 	monotonic: () => performance.now(),
+	giveWay,
 };
 
 export const network: NetworkMonitor = {

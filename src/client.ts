@@ -58,6 +58,7 @@ export async function createClient(
 		clock: {
 			now: () => clock.now(),
 			monotonic: () => clock.monotonic(),
+			giveWay: () => clock.giveWay(),
 			serverNow: () => clock.now() + store.value(clockSkew),
 		},
 		newId: () => randomUuid({ random: ports.randomBytes(16) }),

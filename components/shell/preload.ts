@@ -1,4 +1,4 @@
-import { giveWay } from "@/src/support/yielding";
+import type { Clock } from "@/src/ports/system";
 import { splitLinks } from "@/src/text/links";
 
 const STEPS = [
@@ -9,9 +9,9 @@ const STEPS = [
 ];
 
 /** The router loads a screen when it is first opened. This uses the moment before the PIN is typed. */
-export async function preloadScreens(): Promise<void> {
+export async function preloadScreens(clock: Clock): Promise<void> {
 	for (const step of STEPS) {
-		await giveWay();
+		await clock.giveWay();
 		step();
 	}
 }

@@ -2,6 +2,7 @@ import { randomBytes, randomFillSync } from "node:crypto";
 import sodium from "libsodium-wrappers-sumo";
 import type { ClientPorts } from "@/src/ports/device";
 import type { KeyValueStorage } from "@/src/ports/storage";
+import { clock } from "./clock";
 import { memoryFolders } from "./memory-files";
 import { memoryStorage, secretsIn } from "./memory-storage";
 import { noWebRtc } from "./no-webrtc";
@@ -27,7 +28,7 @@ export async function headlessPorts(
 		secrets: secretsIn(newStorage("secrets")),
 		network: { onChange: () => () => undefined },
 		webrtc: noWebRtc,
-		clock: { now: () => Date.now(), monotonic: () => performance.now() },
+		clock,
 		log: (level, line) => process.stderr.write(`${level} ${line}\n`),
 	};
 }

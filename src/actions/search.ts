@@ -3,7 +3,6 @@ import { isExpired } from "../stores/expiries";
 import { changedMessages } from "../stores/history";
 import { HistoryScan } from "../stores/history-scan";
 import type { Message } from "../stores/messages";
-import { giveWay } from "../support/yielding";
 import { matches, queryOf } from "../text/query";
 import type { ActionContext } from "./context";
 
@@ -72,7 +71,7 @@ export function startSearch(
 			wanted = Math.max(wanted, count);
 			publish();
 			while (results.state === "searching" && !isStopped) {
-				await giveWay();
+				await clock.giveWay();
 				const sliceEnd = clock.monotonic() + SLICE_MS;
 				// Each step is a transaction of its own, so incoming mail waits for one at most.
 				while (!scan.isDone && !isStopped && clock.monotonic() < sliceEnd) {

@@ -1,3 +1,4 @@
+import { clock } from "@/dev/headless/clock";
 import { fakeMedia } from "@/test/fakes/media";
 import { fakeLifecycle } from "@/test/fakes/system";
 import type { PlainCopy } from "./plain-file";
@@ -7,7 +8,7 @@ import { record } from "./recording";
 const newPhone = () => ({
 	...fakeMedia(),
 	lifecycle: fakeLifecycle(),
-	clock: { now: () => Date.now(), monotonic: () => Date.now() },
+	clock: { ...clock, monotonic: () => Date.now() },
 });
 
 const ignore = () => {};

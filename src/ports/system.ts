@@ -5,6 +5,8 @@ export interface Clock {
 	now(): number;
 	/** Milliseconds that only go forward. They start again with the app and may pause in sleep. */
 	monotonic(): number;
+	/** Resolves once the touches and drawing that are waiting have had their turn. */
+	giveWay(): Promise<void>;
 }
 
 export interface NetworkMonitor {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import sodium from "libsodium-wrappers-sumo";
+import { clock } from "@/dev/headless/clock";
 import { createDisk } from "@/test/harness/disk";
 import { Store } from "./engine/store";
 import type { Transaction } from "./engine/transaction";
@@ -15,13 +16,7 @@ const CHAT = "chat";
 beforeAll(() => sodium.ready);
 
 const open = (storage = createDisk()) =>
-	Store.open({
-		storage,
-		sodium,
-		clock: { now: Date.now, monotonic: Date.now },
-		key: new Uint8Array(32),
-		migrations: [],
-	});
+	Store.open({ storage, sodium, clock, key: new Uint8Array(32), migrations: [] });
 
 function message(id: number, stamp: number, length = 20): Message {
 	const body = { type: "text", text: "x".repeat(length) } as const;

@@ -1,23 +1,14 @@
-import { unstable_LowPriority, unstable_scheduleCallback } from "scheduler";
 import type { Clock } from "../ports/system";
 
 // Half a frame at 60 Hz.
 const SLICE_MS = 8;
-
-/**
- * Lets touches and drawing through. A timer would add a wait of its own, and Android stops timers
- * while the app is in the background.
- */
-export function giveWay(): Promise<void> {
-	return new Promise((resume) => unstable_scheduleCallback(unstable_LowPriority, () => resume()));
-}
 
 /** Returns a function to await between steps of slow work, which gives way when it is time to. */
 export function startPacing(clock: Clock): () => Promise<void> {
 	let sliceStart = clock.monotonic();
 	return async () => {
 		if (clock.monotonic() - sliceStart <= SLICE_MS) return;
-		await giveWay();
+		await clock.giveWay();
 		sliceStart = clock.monotonic();
 	};
 }

@@ -1,3 +1,4 @@
+import { clock } from "@/dev/headless/clock";
 import type { BiometricKind, Biometrics } from "@/src/ports/protection";
 import type { SecretStorage } from "@/src/ports/storage";
 import type { AppPhase, Clock, Lifecycle } from "@/src/ports/system";
@@ -15,6 +16,7 @@ export function fakeClock(): FakeClock {
 	let origin = Date.now();
 	let elapsed = 0;
 	return {
+		...clock,
 		now: () => origin + elapsed,
 		monotonic: () => elapsed,
 		advance(milliseconds) {

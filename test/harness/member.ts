@@ -55,10 +55,7 @@ export class Member {
 			sodium: disk.observe(headless.sodium),
 			profileId: "test",
 			openStorage: () => disk,
-			clock: {
-				now: () => Date.now() + (options.clockError ?? 0),
-				monotonic: () => performance.now(),
-			},
+			clock: { ...headless.clock, now: () => Date.now() + (options.clockError ?? 0) },
 			log: (level, line) => logged.push(`${level} ${line}`),
 			...options.ports,
 		};

@@ -1,4 +1,5 @@
 import sodium from "libsodium-wrappers-sumo";
+import { clock } from "@/dev/headless/clock";
 import { createDisk, type Disk } from "@/test/harness/disk";
 import { liveValue, savedTable, shelf } from "./definitions";
 import { type Migration, Store } from "./store";
@@ -6,8 +7,6 @@ import { type Migration, Store } from "./store";
 const names = savedTable<string>("names");
 const notes = shelf<string>("notes");
 const mood = liveValue("mood", "calm");
-
-const clock = { now: Date.now, monotonic: Date.now };
 
 let disk: Disk;
 
@@ -62,6 +61,16 @@ test("part of a transaction can fail while the rest stands", async () => {
 	});
 	expect(await contentsOf(await open())).toEqual(["Ada", "note"]);
 	expect(followUp).not.toHaveBeenCalled();
+});
+
+test("an item is found even if a read beside it pushes it out of the cache", async () => {
+	await (await open()).transact((tx) => tx.write(notes, "long", "x".repeat(1024 * 1024)));
+	const store = await open();
+	await contentsOf(store);
+	const [, found] = await store.transact((tx) =>
+		Promise.all([tx.read(notes, "long"), tx.readMany(notes, ["a", "b"])]),
+	);
+	expect(found).toEqual(["note", undefined]);
 });
 
 test("another key, or values swapped on disk, stop the store from opening", async () => {

@@ -12,7 +12,10 @@ interface Staged {
 	effects: (() => void)[];
 }
 
-/** Changes that reach the disk and the screen together or not at all. Treat what it returns as frozen. */
+/**
+ * Changes that reach the disk and the screen together or not at all. Treat what it returns as
+ * frozen, and await each change before the next: two that read the same item would lose one.
+ */
 export class Transaction implements Reader {
 	readonly #tables: Tables;
 	readonly #vault: Vault;

@@ -58,11 +58,13 @@ export class Vault {
 	}
 
 	async read(names: string[]): Promise<Map<string, unknown>> {
-		const found = await this.#load(names.filter((name) => !this.#recent.get(name)));
+		const found = new Map<string, KnownItem>();
 		for (const name of names) {
 			const recent = this.#recent.get(name);
 			if (recent) found.set(name, recent);
 		}
+		const missing = names.filter((name) => !found.has(name));
+		for (const [name, item] of await this.#load(missing)) found.set(name, item);
 		this.#recent.remember(found);
 		return new Map(names.map((name) => [name, found.get(name)?.value]));
 	}
@@ -88,16 +90,14 @@ export class Vault {
 		if (emptied.length > 0) await this.#storage.removeMany(emptied).catch(() => undefined);
 	}
 
-	async #load(names: string[]): Promise<Map<string, KnownItem>> {
-		if (names.length === 0) return new Map();
+	async #load(names: string[]): Promise<[string, KnownItem][]> {
+		if (names.length === 0) return [];
 		const slots = new Map(names.map((name) => [this.#slotOf(name), name]));
 		const stored = await this.#storage.getMany([...slots.keys()]).catch(failStorage);
-		return new Map(
-			await mapYielding(this.#clock, slots, ([slot, name]): [string, KnownItem] => [
-				name,
-				{ value: this.#open(name, stored[slot]), length: stored[slot]?.length ?? 0 },
-			]),
-		);
+		return mapYielding(this.#clock, slots, ([slot, name]) => [
+			name,
+			{ value: this.#open(name, stored[slot]), length: stored[slot]?.length ?? 0 },
+		]);
 	}
 
 	#slotOf(name: string): string {
