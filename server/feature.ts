@@ -89,11 +89,11 @@ export interface ByteReply {
 }
 
 /** A reply that its route has already written out. */
-export type JsonText = `{${string}}`;
+export type JsonBytes = Buffer;
 
 type Reply<E extends Endpoint> = E extends { bytes: "response" }
 	? ByteReply
-	: EndpointResponse<E> | JsonText;
+	: EndpointResponse<E> | JsonBytes;
 
 export function route<E extends Endpoint>(
 	endpoint: E,

@@ -4,6 +4,7 @@ import type { Logger } from "pino";
 import { BulkReader } from "./bulk-reader";
 import type { Db } from "./tables";
 import { Transaction } from "./transaction";
+import { types } from "./types";
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -20,9 +21,6 @@ const SESSION_SETTINGS = [
 ];
 
 function createPool(connectionString: string, log: Logger): pg.Pool {
-	const types = new pg.TypeOverrides();
-	// Positions and stamps stay below 2^53.
-	types.setTypeParser(pg.types.builtins.INT8, Number);
 	return new pg.Pool({
 		connectionString,
 		types,

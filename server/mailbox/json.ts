@@ -1,5 +1,5 @@
 import type { MailboxEntry } from "@alcove/protocol/mailbox";
-import type { JsonText } from "../feature";
+import type { JsonBytes } from "../feature";
 import type { Page } from "./pages";
 
 /** A message's fields are checked ids and base64, which JSON.stringify would search for escapes. */
@@ -18,6 +18,6 @@ export function entriesAsJson(entries: MailboxEntry[]): string {
 	return `[${entries.map(entryAsJson).join()}]`;
 }
 
-export function pageAsJson({ entries, ...rest }: Page): JsonText {
-	return `{"entries":${entriesAsJson(entries)},${JSON.stringify(rest).slice(1, -1)}}`;
+export function pageAsJson({ entries, ...rest }: Page): JsonBytes {
+	return Buffer.from(`{"entries":${entriesAsJson(entries)},${JSON.stringify(rest).slice(1, -1)}}`);
 }

@@ -1,10 +1,9 @@
 import type { EndpointResponse } from "@alcove/protocol/contract";
 import type { Cursor, MailboxEntry, mailSince, News } from "@alcove/protocol/mailbox";
 import type { IncomingMessage } from "@alcove/protocol/messages";
-import { sql } from "kysely";
 import type { Bulk } from "../db/bulk";
 import type { Database } from "../db/database";
-import type { Db } from "../db/tables";
+import { typesWithBase64 } from "../db/types";
 import { Refusal } from "../refusal";
 import { messageWithId } from "./queries";
 
@@ -16,10 +15,8 @@ export interface Page extends EndpointResponse<typeof mailSince> {
 }
 
 /** With `news`, the message's columns are null. */
-interface EntryRow extends Cursor, Omit<IncomingMessage, "type" | "ciphertext" | "envelope"> {
+interface EntryRow extends Cursor, IncomingMessage {
 	news: News | null;
-	ciphertext: Buffer;
-	envelope: Buffer;
 }
 
 const mailboxAt: Bulk<
@@ -39,7 +36,7 @@ const mailboxAt: Bulk<
 export async function readPage(database: Database, userId: string, since: Cursor): Promise<Page> {
 	const { lastPosition, rewoundTo } = await locate(database, userId, since);
 	const { position } = rewoundTo ?? since;
-	const entries = position < lastPosition ? await entriesAfter(database.db, userId, position) : [];
+	const entries = position < lastPosition ? await entriesAfter(database, userId, position) : [];
 	const hasMore = (entries.at(-1)?.position ?? lastPosition) < lastPosition;
 	return { entries, hasMore, rewoundTo };
 }
@@ -61,37 +58,31 @@ async function locate(
 }
 
 /** A page ends with the entry that takes it past the byte limit, so it always makes progress. */
-async function entriesAfter(db: Db, userId: string, position: number): Promise<MailboxEntry[]> {
-	const { rows } = await sql<EntryRow>`
-		select position, tag, news, message_id as "messageId", conversation_id as "conversationId",
-			sender_id as "senderId", sender_key as "senderKey", stamp, kind, nonce, ciphertext, envelope
-		from (
-			select *, sum(octet_length(ciphertext) + octet_length(envelope))
-				over (order by position rows between unbounded preceding and 1 preceding) as bytes_before
-			from mailbox_entries left join ${sql.raw(messageWithId("message_id"))} on true
-			where user_id = ${userId} and position > ${position}
-				and position <= ${position + MAX_PAGE_ENTRIES}
-		) page
-		where coalesce(bytes_before, 0) < ${MAX_PAGE_BYTES}
-		order by position`.execute(db);
-	return rows.map(toEntry);
-}
+const ENTRIES_AFTER = `
+	select position, tag, news, 'message' as type, message_id as "messageId",
+		conversation_id as "conversationId", sender_id as "senderId", sender_key as "senderKey",
+		stamp, kind, nonce, ciphertext, envelope
+	from (
+		select *, sum(octet_length(ciphertext) + octet_length(envelope))
+			over (order by position rows between unbounded preceding and 1 preceding) as bytes_before
+		from mailbox_entries left join ${messageWithId("message_id")} on true
+		where user_id = $1 and position > $2 and position <= $2 + ${MAX_PAGE_ENTRIES}
+	) page
+	where coalesce(bytes_before, 0) < ${MAX_PAGE_BYTES}
+	order by position`;
 
-function toEntry(row: EntryRow): MailboxEntry {
-	const { position, tag, news } = row;
-	if (news) return { position, tag, ...news };
-	return {
-		position,
-		tag,
-		type: "message",
-		messageId: row.messageId,
-		conversationId: row.conversationId,
-		senderId: row.senderId,
-		senderKey: row.senderKey,
-		stamp: row.stamp,
-		kind: row.kind,
-		nonce: row.nonce,
-		ciphertext: row.ciphertext.toString("base64"),
-		envelope: row.envelope.toString("base64"),
-	};
+async function entriesAfter(
+	database: Database,
+	userId: string,
+	after: number,
+): Promise<MailboxEntry[]> {
+	const rows = await database.rows<EntryRow>({
+		name: "entries_after",
+		text: ENTRIES_AFTER,
+		values: [userId, after],
+		types: typesWithBase64,
+	});
+	return rows.map((row) =>
+		row.news ? { position: row.position, tag: row.tag, ...row.news } : row,
+	);
 }

@@ -30,6 +30,7 @@ const MAX_PARAMETER_LENGTH = 16 * 1024;
 // Long enough for a part of a file on a very slow link.
 const REQUEST_TIMEOUT_MS = 10 * 60_000;
 const SILENCE_TIMEOUT_MS = 2 * 60_000;
+const JSON_TYPE = "application/json; charset=utf-8";
 const PREFLIGHT_LIFETIME_SECONDS = 7200;
 
 export function createHttpApp(services: Services, activity: Activity): FastifyInstance {
@@ -103,7 +104,7 @@ function mount(app: FastifyInstance, services: Services, { endpoint, rate, answe
 		},
 		async handler(request, reply) {
 			const answered = await answer(services, request);
-			if (endpoint.bytes !== "response") return reply.type("application/json").send(answered);
+			if (endpoint.bytes !== "response") return reply.type(JSON_TYPE).send(answered);
 			const { status, headers, content } = answered as ByteReply;
 			return reply.code(status).type("application/octet-stream").headers(headers).send(content);
 		},
