@@ -6,9 +6,6 @@ import type { Message } from "../stores/messages";
 import { matches, queryOf } from "../text/query";
 import type { ActionContext } from "./context";
 
-// Under a frame, so that typing stays smooth.
-const SLICE_MS = 12;
-
 export interface SearchResults {
 	/** Newest first. */
 	messages: Message[];
@@ -72,11 +69,8 @@ export function startSearch(
 			publish();
 			while (results.state === "searching" && !isStopped) {
 				await clock.giveWay();
-				const sliceEnd = clock.monotonic() + SLICE_MS;
 				// Each step is a transaction of its own, so incoming mail waits for one at most.
-				while (!scan.isDone && !isStopped && clock.monotonic() < sliceEnd) {
-					await store.transact((tx) => scan.step(tx));
-				}
+				if (!isStopped) await store.transact((tx) => scan.step(tx));
 				publish();
 			}
 		},
