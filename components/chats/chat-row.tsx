@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { CountBadge } from "@/components/ui/count-badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { useClient } from "@/contexts/client";
 import type { ChatListing } from "@/hooks/useChatList";
 import { useMutedUntil } from "@/hooks/useMutedUntil";
+import { prepareChat } from "@/src/actions/timeline";
 import { timeOrDay } from "@/src/text/times";
 import { type ColorName, space, useTheme } from "@/theme";
 import { ChatCard } from "./chat-card";
@@ -20,6 +22,7 @@ interface ChatRowProps extends ChatListing {
 
 export function ChatRow(props: ChatRowProps): ReactElement {
 	const { chat, peer, title, distinction, pinnedAt, today, onPress, onLongPress } = props;
+	const client = useClient();
 	const { colors } = useTheme();
 	const isMuted = useMutedUntil(chat.id) !== null;
 	return (
@@ -34,6 +37,7 @@ export function ChatRow(props: ChatRowProps): ReactElement {
 			}
 			time={timeOrDay(chat.last?.time ?? chat.activeAt, today)}
 			isFresh={chat.unread > 0 && !isMuted}
+			onPressIn={() => prepareChat(client, chat.id)}
 			onPress={onPress}
 			onLongPress={onLongPress}
 			accessibilityActions={onLongPress && SPOKEN_MENU}

@@ -12,6 +12,7 @@ const PRESSED_FADE = 0.25;
 type OwnProps = "style" | "children" | "onPress" | "onLongPress" | "onPressIn" | "onPressOut";
 
 export interface TouchableProps extends Omit<PressableProps, OwnProps> {
+	onPressIn?: () => void;
 	onPress?: () => void;
 	onLongPress?: () => void;
 	/** Small controls need to shrink further than wide ones for the press to show. */
@@ -22,6 +23,7 @@ export interface TouchableProps extends Omit<PressableProps, OwnProps> {
 
 /** The base of every control: it springs under the finger and answers with a haptic tick. */
 export function Touchable({
+	onPressIn,
 	onPress,
 	onLongPress,
 	pressedScale = 0.98,
@@ -48,7 +50,10 @@ export function Touchable({
 			role="button"
 			onPress={onPress && withHaptic("tap", onPress)}
 			onLongPress={onLongPress && withHaptic("press", onLongPress)}
-			onPressIn={() => depth.set(withSpring(1, SPRING))}
+			onPressIn={() => {
+				depth.set(withSpring(1, SPRING));
+				onPressIn?.();
+			}}
 			onPressOut={() => depth.set(withSpring(0, SPRING))}
 			style={[style, pressStyle]}
 			{...rest}

@@ -11,6 +11,7 @@ import {
 	jumps,
 	openTimeline,
 	openTimelineAt,
+	timelines,
 	unreadMarks,
 } from "../stores/timeline";
 import type { ActionContext } from "./context";
@@ -49,6 +50,16 @@ export function openChat(
 		const start = wanted ?? firstUnread;
 		await (start ? jumpTo(tx, start, start === wanted) : openTimeline(tx, conversationId));
 	});
+}
+
+/** Reads what `openChat` will need from the disk, and changes nothing. */
+export function prepareChat({ store, tasks }: ActionContext, conversationId: string): void {
+	const reading = store.transact(async (tx) => {
+		if (tx.get(timelines, conversationId)) return;
+		await openTimeline(tx, conversationId);
+		closeTimeline(tx, conversationId);
+	});
+	tasks.detach("preparing a chat", reading);
 }
 
 /** Moves an open chat to a message, however old. Does nothing if the message is gone. */

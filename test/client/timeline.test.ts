@@ -3,6 +3,7 @@ import { deleteForMe, sendText } from "@/src/actions/messages";
 import {
 	closeChat,
 	openChat,
+	prepareChat,
 	showLatestMessages,
 	showMessage,
 	showNewerMessages,
@@ -100,4 +101,22 @@ test("a quoted message far outside the window is at hand until it is deleted", a
 	expect(textOf(messageKey(oldest))).toBeUndefined();
 	await showMessage(client, oldest);
 	expect(client.store.get(jumps, chat)).toBeUndefined();
+});
+
+test("a chat that was prepared opens without the disk, and preparing it shows and hides nothing", async () => {
+	const { ava, ben, chat } = await world.pair();
+	await fillHistory(ava.client, { conversationId: chat, authorIds: [ben.id], count: 200 });
+	await markRead(ava.client, chat);
+	await ava.goOffline();
+	await ava.restart();
+	const { client, phone } = ava;
+	const shownCount = () => client.store.transact((tx) => tx.all(shownMessages).length);
+
+	prepareChat(client, chat);
+	expect(await shownCount()).toBe(0);
+	phone.disk.traffic.read = 0;
+	await openChat(client, chat);
+	expect(phone.disk.traffic.read).toBe(0);
+	prepareChat(client, chat);
+	expect(await shownCount()).toBe(30);
 });
