@@ -41,9 +41,11 @@ test("check 5: the database, the server's log and the devices hold only cipherte
 }) => {
 	const [ava, ben] = await Promise.all([newPerson("Ava"), newPerson("Ben")]);
 	await startChat(ava, ben);
-	await send(ava, "hello");
+	// Five letters alone turn up by chance in the megabytes of base64 that prekeys take.
+	const words = "hello from Ava";
+	await send(ava, words);
 	await openChat(ben, ava);
-	await expect(tick(ava, "hello", "Read")).toBeVisible();
+	await expect(tick(ava, words, "Read")).toBeVisible();
 
 	const rows = await server.query(
 		`select ciphertext from messages join users on users.id = sender_id where secure_id = $1`,
@@ -51,7 +53,11 @@ test("check 5: the database, the server's log and the devices hold only cipherte
 	);
 	expect(rows).toEqual([{ ciphertext: expect.anything() }]);
 	// As typed, in hex, and in base64 at each of the three alignments.
-	const hello = /hello|68656c6c6f|aGVsbG[8-9+/]|[GWm2]hlbGxv|oZWxsb[w-z0-3]/;
+	const forms = [
+		words,
+		Buffer.from(words).toString("hex"),
+		...[0, 1, 2].map((start) => btoa(words.slice(start, start + 12))),
+	];
 	const stored = [
 		await server.dumpText(),
 		server.logText(),
@@ -60,7 +66,7 @@ test("check 5: the database, the server's log and the devices hold only cipherte
 	];
 	for (const text of stored) {
 		expect(text).not.toBe("");
-		expect(text).not.toMatch(hello);
+		expect(forms.filter((form) => text.includes(form))).toEqual([]);
 	}
 });
 
