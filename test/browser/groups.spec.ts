@@ -2,7 +2,7 @@ import type { Locator } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
 import { bubble, choose, expectBubbles, tick } from "./support/conversation";
 import { expect, test } from "./support/fixtures";
-import { type Person, send, startChat, tap } from "./support/steps";
+import { named, type Person, send, startChat, tap } from "./support/steps";
 
 /** Screens further down the stack stay in the page, hidden. */
 function words({ page }: Person, text: string): Locator {
@@ -18,7 +18,7 @@ async function found(ava: Person, ben: Person): Promise<void> {
 	await row(ava, "New group").click();
 	await ava.page.getByRole("textbox", { name: "Search" }).fill("bén");
 	await expect(ava.page.getByRole("checkbox")).toHaveCount(1);
-	await ava.page.getByRole("checkbox", { name: ben.name }).click();
+	await ava.page.getByRole("checkbox", named(ben)).click();
 	await tap(ava, "Create group");
 	await sees(ava, "Enter a name with at least one visible character.");
 	await ava.page.getByRole("textbox", { name: "Group name" }).fill("Field team");

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 import { type CallProbe, probeCalls, type Traffic } from "./call-probe";
-import { type Person, startChat, tap } from "./steps";
+import { named, type Person, startChat, tap } from "./steps";
 
 export type Caller = Person & CallProbe;
 
@@ -37,7 +37,7 @@ export async function startGroup(admin: Person, name: string, members: Person[])
 	}
 	await tap(admin, "New chat", "New group");
 	await page.getByRole("textbox", { name: "Group name" }).fill(name);
-	for (const member of members) await page.getByRole("checkbox", { name: member.name }).click();
+	for (const member of members) await page.getByRole("checkbox", named(member)).click();
 	await tap(admin, "Create group");
 	await expect(page.getByRole("button", { name: "Group info" })).toBeVisible();
 }

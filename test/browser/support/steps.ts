@@ -28,6 +28,11 @@ export async function signUp(phone: Phone, name: string): Promise<Person> {
 	return { ...phone, name, secureId };
 }
 
+/** A plain string would ignore case, and so match the letters of someone else's Secure ID. */
+export function named({ name }: Pick<Person, "name">): { name: RegExp } {
+	return { name: RegExp(name) };
+}
+
 /** From the chat list to the conversation with the other person. */
 export async function startChat({ page }: Phone, other: Pick<Person, "secureId">): Promise<void> {
 	await page.getByRole("button", { name: "New chat" }).click();
@@ -39,7 +44,7 @@ export async function startChat({ page }: Phone, other: Pick<Person, "secureId">
 
 /** From the chat list. */
 export async function openChat({ page }: Phone, other: Pick<Person, "name">): Promise<void> {
-	await page.getByRole("main").getByRole("button", { name: other.name }).click();
+	await page.getByRole("main").getByRole("button", named(other)).click();
 	await expect(page.getByRole("button", { name: "Contact info" })).toBeVisible();
 }
 
