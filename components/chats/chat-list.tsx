@@ -16,7 +16,7 @@ interface ChatListProps {
 
 export function ChatList({ listings, whenEmpty }: ChatListProps): ReactElement {
 	const today = useToday();
-	// Reordering can wait for an open chat to be drawn, and gives way to touches while mail pours in.
+	// Reordering gives way to touches while mail pours in.
 	const shown = useDeferredValue(listings);
 	const [swipedId, setSwipedId] = useState<string>();
 	// Drawn here, since a row can leave the list while its sheet is open.

@@ -52,6 +52,7 @@ test("check 5: the database, the server's log and the devices hold only cipherte
 		[ava.secureId.replace("-", "")],
 	);
 	expect(rows).toEqual([{ ciphertext: expect.anything() }]);
+	expect(rows[0]?.ciphertext.toString("latin1")).not.toContain("hello");
 	// As typed, in hex, and in base64 at each of the three alignments.
 	const forms = [
 		words,
